@@ -1,0 +1,5 @@
+export type HapticPattern = 'selection' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}
