@@ -1,0 +1,121 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stowline.auth.actor import Actor
+from stowline.cart import schemas
+from stowline.cart.allocations import (
+    SELECT_ALLOCATIONS,
+    get_stored_allocations,
+    lock_cart,
+    write_allocations,
+)
+from stowline.cart.models import Cart, CartAllocation, CartWrite
+from stowline.cart.schemas import CartChange, CartConflictDetails, CartUpdate, WrittenVersion
+from stowline.catalog.service import get_products_by_id, get_storage_units_by_id
+from stowline.errors import ConflictError, NotFoundError
+
+SELECT_CHANGED_ALLOCATIONS = SELECT_ALLOCATIONS.where(
+    CartAllocation.revision > bindparam("since_revision")
+).order_by(CartAllocation.revision)
+
+
+async def get_cart(session: AsyncSession, *, site_id: UUID, since_revision: int) -> schemas.Cart:
+    cart = await session.get_one(Cart, site_id)
+    parameters = {"site_id": site_id, "since_revision": since_revision}
+    rows = (await session.execute(SELECT_CHANGED_ALLOCATIONS, parameters)).all()
+    return schemas.Cart(
+        # A write may commit between the two queries.
+        revision=max([cart.revision, *(row.revision for row in rows)]),
+        allocations=[schemas.CartAllocation.model_validate(row) for row in rows],
+    )
+
+
+async def require_site_references(
+    session: AsyncSession, *, site_id: UUID, changes: list[CartChange]
+) -> None:
+    product_ids = {change.product_id for change in changes}
+    products = await get_products_by_id(session, site_id=site_id, product_ids=product_ids)
+    if unknown_ids := product_ids - products.keys():
+        raise NotFoundError("product", min(unknown_ids))
+
+    unit_ids = {change.storage_unit_id for change in changes}
+    units = await get_storage_units_by_id(session, site_id=site_id, storage_unit_ids=unit_ids)
+    if unknown_ids := unit_ids - units.keys():
+        raise NotFoundError("storage_unit", min(unknown_ids))
+
+
+def is_conflict(change: CartChange, stored: schemas.CartAllocation) -> bool:
+    if change.base_version == stored.version:
+        return False
+    return change.quantity != stored.quantity or stored.order_id is not None
+
+
+async def apply_changes(
+    session: AsyncSession, *, actor: Actor, cart: Cart, changes: list[CartChange]
+) -> list[WrittenVersion]:
+    stored = await get_stored_allocations(session, site_id=cart.site_id, references=changes)
+    if additions := [change for change in changes if stored[change.key].version == 0]:
+        await require_site_references(session, site_id=cart.site_id, changes=additions)
+
+    conflicts = [
+        stored[change.key] for change in changes if is_conflict(change, stored[change.key])
+    ]
+    if conflicts:
+        raise ConflictError(
+            "cart_conflict",
+            f"baseVersion is stale for {len(conflicts)} of {len(changes)} changes",
+            CartConflictDetails(conflicts=conflicts),
+        )
+
+    # A change to the stored quantity is not written, so that it makes no teammate's base stale.
+    quantities = {
+        change.key: change.quantity
+        for change in changes
+        if change.quantity != stored[change.key].quantity
+    }
+    if quantities:
+        await write_allocations(
+            session, actor=actor, cart=cart, stored=stored, quantities=quantities
+        )
+    return [
+        WrittenVersion(
+            product_id=allocation.product_id,
+            storage_unit_id=allocation.storage_unit_id,
+            version=allocation.version + 1 if key in quantities else allocation.version,
+        )
+        for key, allocation in stored.items()
+    ]
+
+
+async def apply_changes_once(
+    session: AsyncSession, *, actor: Actor, cart: Cart, update: CartUpdate
+) -> list[WrittenVersion]:
+    if update.client_request_id is None:
+        return await apply_changes(session, actor=actor, cart=cart, changes=update.changes)
+
+    earlier_write = await session.get(CartWrite, (cart.site_id, update.client_request_id))
+    if earlier_write is not None:
+        return [WrittenVersion.model_validate(item) for item in earlier_write.written_versions]
+
+    written_versions = await apply_changes(session, actor=actor, cart=cart, changes=update.changes)
+    session.add(
+        CartWrite(
+            site_id=cart.site_id,
+            client_request_id=update.client_request_id,
+            written_versions=[item.model_dump(mode="json") for item in written_versions],
+        )
+    )
+    return written_versions
+
+
+async def update_cart(
+    session: AsyncSession, *, actor: Actor, site_id: UUID, update: CartUpdate, since_revision: int
+) -> schemas.CartUpdateResult:
+    cart = await lock_cart(session, site_id=site_id)
+    written_versions = await apply_changes_once(session, actor=actor, cart=cart, update=update)
+    result = await get_cart(session, site_id=site_id, since_revision=since_revision)
+    return schemas.CartUpdateResult(
+        revision=result.revision, allocations=result.allocations, written_versions=written_versions
+    )

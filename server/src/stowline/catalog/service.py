@@ -1,0 +1,43 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import any_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stowline.auth.actor import Actor
+from stowline.catalog.models import Product, StorageUnit
+from stowline.catalog.schemas import StorageUnitMatch
+
+SELECT_PRODUCTS = select(Product).where(
+    Product.site_id == bindparam("site_id"), Product.id == any_(bindparam("ids"))
+)
+SELECT_STORAGE_UNITS = select(StorageUnit).where(
+    StorageUnit.site_id == bindparam("site_id"), StorageUnit.id == any_(bindparam("ids"))
+)
+
+
+async def get_products_by_id(
+    session: AsyncSession, *, site_id: UUID, product_ids: Collection[UUID]
+) -> dict[UUID, Product]:
+    """Include removed products, and leave out identifiers that are not of this site."""
+    parameters = {"site_id": site_id, "ids": list(product_ids)}
+    return {product.id: product for product in await session.scalars(SELECT_PRODUCTS, parameters)}
+
+
+async def get_storage_units_by_id(
+    session: AsyncSession, *, site_id: UUID, storage_unit_ids: Collection[UUID]
+) -> dict[UUID, StorageUnit]:
+    """Include removed units, and leave out identifiers that are not of this site."""
+    parameters = {"site_id": site_id, "ids": list(storage_unit_ids)}
+    return {unit.id: unit for unit in await session.scalars(SELECT_STORAGE_UNITS, parameters)}
+
+
+async def find_storage_units_by_barcode(
+    session: AsyncSession, *, actor: Actor, barcode: str
+) -> list[StorageUnitMatch]:
+    statement = select(StorageUnit.id, StorageUnit.site_id).where(
+        StorageUnit.site_id.in_(actor.site_ids),
+        StorageUnit.barcode == barcode,
+        ~StorageUnit.is_deleted,
+    )
+    return [StorageUnitMatch.model_validate(row) for row in await session.execute(statement)]

@@ -1,0 +1,93 @@
+"""One worker's `LISTEN` connection, and the delivery of its events to that worker's sockets."""
+
+import asyncio
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from uuid import UUID
+
+import psycopg
+from pydantic import ValidationError
+
+from stowline.database import CONNECT_TIMEOUT_SECONDS, get_driver_url
+from stowline.live.events import LiveEvent, SiteEvent, UserEvent
+from stowline.live.publish import CHANNEL
+
+logger = logging.getLogger(__name__)
+
+RECONNECT_DELAY_SECONDS = 1
+LISTENER_CHECK_INTERVAL_SECONDS = 10
+MAXIMUM_BACKLOG_SIZE = 1_000
+
+
+@dataclass(eq=False)
+class Subscription:
+    site_id: UUID
+    user_id: UUID
+    # None means that events were lost, so the client must reconnect and fetch again.
+    events: asyncio.Queue[SiteEvent | UserEvent | None] = field(default_factory=asyncio.Queue)
+
+    def deliver_event(self, event: SiteEvent | UserEvent) -> None:
+        backlog_size = self.events.qsize()
+        if backlog_size < MAXIMUM_BACKLOG_SIZE:
+            self.events.put_nowait(event)
+        elif backlog_size == MAXIMUM_BACKLOG_SIZE:
+            self.events.put_nowait(None)
+
+
+class LiveHub:
+    def __init__(self, database_url: str) -> None:
+        url = get_driver_url(database_url).set(drivername="postgresql")
+        self._connection_string = url.render_as_string(hide_password=False)
+        self._subscriptions: set[Subscription] = set()
+        self.is_listening = asyncio.Event()
+
+    @contextmanager
+    def subscribe(self, *, site_id: UUID, user_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription(site_id=site_id, user_id=user_id)
+        if not self.is_listening.is_set():
+            subscription.events.put_nowait(None)
+        self._subscriptions.add(subscription)
+        try:
+            yield subscription
+        finally:
+            self._subscriptions.discard(subscription)
+
+    async def listen_forever(self) -> None:
+        while True:
+            try:
+                await self._listen_until_disconnected()
+            except psycopg.Error as error:
+                logger.warning("The LISTEN connection failed: %s", error)
+            self.is_listening.clear()
+            for subscription in self._subscriptions:
+                subscription.events.put_nowait(None)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _listen_until_disconnected(self) -> None:
+        async with await psycopg.AsyncConnection.connect(
+            self._connection_string,
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            tcp_user_timeout=LISTENER_CHECK_INTERVAL_SECONDS * 1000,
+        ) as connection:
+            while True:
+                # Repeating LISTEN changes nothing, and detects a connection that died silently.
+                await connection.execute(f"LISTEN {CHANNEL}")
+                self.is_listening.set()
+                async for notify in connection.notifies(timeout=LISTENER_CHECK_INTERVAL_SECONDS):
+                    self._dispatch_payload(notify.payload)
+
+    def _dispatch_payload(self, payload: str) -> None:
+        try:
+            event = LiveEvent.model_validate_json(payload).root
+        except ValidationError:
+            # During a rolling upgrade, a newer worker may publish a type that this one lacks.
+            logger.warning("Ignored an unknown live event: %s", payload)
+            return
+        for subscription in self._subscriptions:
+            if isinstance(event, SiteEvent) and event.site_id == subscription.site_id:
+                subscription.deliver_event(event)
+            if isinstance(event, UserEvent) and event.user_id == subscription.user_id:
+                subscription.deliver_event(event)

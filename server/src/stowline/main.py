@@ -1,0 +1,53 @@
+"""The ASGI application: `uvicorn --factory stowline.main:create_app`."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+import stowline.models  # noqa: F401  Registers every table before the first query.
+from stowline.api import create_api
+from stowline.body_limit import BodyLimitMiddleware
+from stowline.database import create_engine, create_session_factory
+from stowline.live.hub import LiveHub
+from stowline.settings import Settings
+
+GZIP_LEVEL = 5
+GZIP_MINIMUM_BYTE_COUNT = 2_000
+
+
+@asynccontextmanager
+async def run_resources(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
+    engine = create_engine(settings)
+    app.state.session_factory = create_session_factory(engine)
+    app.state.live_hub = LiveHub(settings.database_url)
+    listener = asyncio.create_task(app.state.live_hub.listen_forever())
+    try:
+        yield
+    finally:
+        listener.cancel()
+        await asyncio.wait([listener])
+        await engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_api(lifespan=run_resources)
+    app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=GZIP_LEVEL, minimum_size=GZIP_MINIMUM_BYTE_COUNT
+    )
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["Authorization"],
+        # The app measures its clock's offset from this header.
+        expose_headers=["Date"],
+    )
+    return app

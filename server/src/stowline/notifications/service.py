@@ -1,0 +1,106 @@
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stowline.auth.actor import Actor
+from stowline.errors import NotFoundError
+from stowline.live.events import NotificationCreatedEvent, NotificationsReadEvent
+from stowline.live.publish import publish_event
+from stowline.notifications import schemas
+from stowline.notifications.models import Notification, NotificationType, TargetType
+from stowline.pagination import PageRequest, create_page, select_page
+from stowline.users.models import SiteMembership, User
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    """`title` and `body` are shown to users as they are."""
+
+    site_id: UUID
+    type: NotificationType
+    target_type: TargetType
+    target_id: UUID
+    title: str
+    body: str
+
+
+async def insert_notifications(
+    session: AsyncSession, *, content: NotificationContent, is_recipient: ColumnElement[bool]
+) -> None:
+    values = {
+        name: literal(value, Notification.__table__.c[name].type)
+        for name, value in (vars(content) | {"read": False}).items()
+    }
+    recipients = (
+        select(User.id, *values.values())
+        .join(SiteMembership)
+        .where(SiteMembership.site_id == content.site_id, User.is_active, is_recipient)
+    )
+    statement = (
+        insert(Notification)
+        .from_select(["user_id", *values], recipients, include_defaults=False)
+        # A user has at most one unread notification for each cart.
+        .on_conflict_do_nothing()
+        .returning(Notification.id, Notification.user_id)
+    )
+    for notification_id, user_id in await session.execute(statement):
+        publish_event(
+            session, NotificationCreatedEvent(user_id=user_id, notification_id=notification_id)
+        )
+
+
+async def notify_users(
+    session: AsyncSession, *, content: NotificationContent, user_ids: Collection[UUID]
+) -> None:
+    """Notify those of `user_ids` who are active and may use the site."""
+    if user_ids:
+        await insert_notifications(session, content=content, is_recipient=User.id.in_(user_ids))
+
+
+async def notify_site_users(
+    session: AsyncSession, *, content: NotificationContent, excluded_user_id: UUID | None = None
+) -> None:
+    await insert_notifications(session, content=content, is_recipient=User.id != excluded_user_id)
+
+
+def is_visible_to(actor: Actor) -> ColumnElement[bool]:
+    return (Notification.user_id == actor.id) & Notification.site_id.in_(actor.site_ids)
+
+
+async def list_notifications(
+    session: AsyncSession, *, actor: Actor, page: PageRequest
+) -> schemas.NotificationFeed:
+    statement = select_page(
+        select(Notification).where(is_visible_to(actor)),
+        created_at=Notification.created_at,
+        identifier=Notification.id,
+        page=page,
+    )
+    items = [schemas.Notification.model_validate(row) for row in await session.scalars(statement)]
+    result = create_page(items, page=page)
+    unread_count = await session.execute(
+        select(func.count()).where(is_visible_to(actor), ~Notification.read)
+    )
+    return schemas.NotificationFeed(
+        items=result.items, next_cursor=result.next_cursor, unread_count=unread_count.scalar_one()
+    )
+
+
+async def mark_notification_read(
+    session: AsyncSession, *, actor: Actor, notification_id: UUID
+) -> None:
+    statement = update(Notification).where(is_visible_to(actor), Notification.id == notification_id)
+    if await session.scalar(statement.values(read=True).returning(Notification.id)) is None:
+        raise NotFoundError("notification", notification_id)
+    publish_event(session, NotificationsReadEvent(user_id=actor.id))
+
+
+async def mark_all_notifications_read(session: AsyncSession, *, actor: Actor) -> None:
+    await session.execute(
+        update(Notification).where(is_visible_to(actor), ~Notification.read).values(read=True)
+    )
+    publish_event(session, NotificationsReadEvent(user_id=actor.id))
