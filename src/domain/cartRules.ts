@@ -1,0 +1,100 @@
+import type { Product, Site, StorageUnit } from '../services/generated';
+import {
+  calculateLineAmount,
+  calculateOrderCosts,
+  compareAmounts,
+  subtractAmounts,
+  type CostRates,
+  type OrderCosts,
+} from './money';
+
+/** The server's limit for one allocation. */
+export const MAXIMUM_QUANTITY = 1_000_000;
+
+export interface LineAllocation {
+  storageUnitId: string;
+  quantity: number;
+  /** Undefined if the saved catalog does not have the unit. */
+  unit: StorageUnit | undefined;
+}
+
+/** A product's allocations, joined with the saved catalog. */
+export interface CartLine {
+  productId: string;
+  /** Undefined if the saved catalog does not have the product. */
+  product: Product | undefined;
+  allocations: readonly LineAllocation[];
+}
+
+export type CartLineProblem =
+  | { code: 'product_unavailable' }
+  | { code: 'storage_unit_unavailable' | 'empty_allocation'; storageUnitId: string }
+  | { code: 'below_moq'; moq: number; missingQuantity: number };
+
+export function isAvailable<T extends { deleted: boolean }>(record: T | undefined): record is T {
+  return record !== undefined && !record.deleted;
+}
+
+export function sumQuantities(allocations: readonly { quantity: number }[]): number {
+  return allocations.reduce((sum, allocation) => sum + allocation.quantity, 0);
+}
+
+/** Returns the problem that the buyer has to fix first, or null if the line can be ordered. */
+export function validateCartLine({ product, allocations }: CartLine): CartLineProblem | null {
+  if (!isAvailable(product)) {
+    return { code: 'product_unavailable' };
+  }
+  const unavailable = allocations.find(allocation => !isAvailable(allocation.unit));
+  if (unavailable) {
+    return { code: 'storage_unit_unavailable', storageUnitId: unavailable.storageUnitId };
+  }
+  const empty = allocations.find(allocation => allocation.quantity < 1);
+  if (empty) {
+    return { code: 'empty_allocation', storageUnitId: empty.storageUnitId };
+  }
+  const missingQuantity = product.moq - sumQuantities(allocations);
+  return missingQuantity > 0 ? { code: 'below_moq', moq: product.moq, missingQuantity } : null;
+}
+
+function getFreeCapacity({ unit, quantity }: LineAllocation): number {
+  return unit ? unit.restockTarget - unit.onHand - quantity : -quantity;
+}
+
+/**
+ * Returns the allocation to raise, with its new quantity, so that the line meets `moq`. It is the
+ * one whose unit has the most room left. Returns null if there is nothing to raise.
+ */
+export function getMoqTopUp(
+  allocations: readonly LineAllocation[],
+  moq: number,
+): Pick<LineAllocation, 'storageUnitId' | 'quantity'> | null {
+  const missingQuantity = moq - sumQuantities(allocations);
+  if (missingQuantity <= 0 || allocations.length === 0) {
+    return null;
+  }
+  const target = allocations.reduce((best, allocation) =>
+    getFreeCapacity(allocation) > getFreeCapacity(best) ? allocation : best,
+  );
+  return { storageUnitId: target.storageUnitId, quantity: target.quantity + missingQuantity };
+}
+
+/** A line whose product is unavailable cannot be ordered, so it costs nothing. */
+export function calculateCartLineAmount({ product, allocations }: CartLine, currency: string) {
+  const unitPrice = isAvailable(product) ? product.unitPrice : '0';
+  return calculateLineAmount(sumQuantities(allocations), unitPrice, currency);
+}
+
+export function calculateCartCosts(lines: readonly CartLine[], rates: CostRates): OrderCosts {
+  const lineAmounts = lines.map(line => calculateCartLineAmount(line, rates.currency));
+  return calculateOrderCosts(lineAmounts, rates);
+}
+
+/** Returns the amount by which `total` exceeds the blanket PO's balance, or null if it fits. */
+export function getBlanketPoExcess(
+  total: string,
+  { blanketPoRemaining }: Pick<Site, 'blanketPoRemaining'>,
+): string | null {
+  return compareAmounts(total, blanketPoRemaining) > 0
+    ? subtractAmounts(total, blanketPoRemaining)
+    : null;
+}
