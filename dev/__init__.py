@@ -1,0 +1,1 @@
+"""Development tools. Nothing in this directory ships."""
