@@ -7,16 +7,21 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.sessions import SessionMiddleware
 
 import stowline.models  # noqa: F401  Registers every table before the first query.
 from stowline.api import create_api
 from stowline.body_limit import BodyLimitMiddleware
 from stowline.database import create_engine, create_session_factory
+from stowline.jobs import create_scheduler
 from stowline.live.hub import LiveHub
 from stowline.settings import Settings
+from stowline.sign_on.provider import create_provider_client
+from stowline.sign_on.router import SIGN_ON_PATH
 
 GZIP_LEVEL = 5
 GZIP_MINIMUM_BYTE_COUNT = 2_000
+SIGN_ON_COOKIE_SECONDS = 600
 
 
 @asynccontextmanager
@@ -26,9 +31,12 @@ async def run_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     app.state.live_hub = LiveHub(settings.database_url)
     listener = asyncio.create_task(app.state.live_hub.listen_forever())
+    scheduler = create_scheduler(app.state.session_factory, settings)
+    scheduler.start()
     try:
         yield
     finally:
+        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await engine.dispose()
@@ -38,6 +46,15 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
     app = create_api(lifespan=run_resources)
     app.state.settings = settings
+    app.state.sign_on_client = create_provider_client(settings)
+    app.add_middleware(
+        SessionMiddleware,
+        secret_key=settings.session_secret.get_secret_value(),
+        session_cookie="stowline_sign_on",
+        path=SIGN_ON_PATH,
+        max_age=SIGN_ON_COOKIE_SECONDS,
+        https_only=settings.public_url.startswith("https://"),
+    )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         GZipMiddleware, compresslevel=GZIP_LEVEL, minimum_size=GZIP_MINIMUM_BYTE_COUNT

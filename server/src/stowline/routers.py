@@ -7,11 +7,13 @@ from stowline.health import router as health_router
 from stowline.live.router import router as live_router
 from stowline.notifications.router import router as notifications_router
 from stowline.orders.router import router as orders_router
+from stowline.sign_on.router import router as sign_on_router
 from stowline.sites.router import router as sites_router
 
 API_ROUTERS = [
     health_router,
     auth_router,
+    sign_on_router,
     sites_router,
     catalog_router,
     cart_router,

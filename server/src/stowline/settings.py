@@ -1,11 +1,11 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -45,6 +45,12 @@ class Settings(DatabaseSettings):
     @classmethod
     def strip_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
+
+    @model_validator(mode="after")
+    def require_oidc_client_id(self) -> Self:
+        if self.oidc_issuer and not self.oidc_client_id:
+            raise ValueError("OIDC_CLIENT_ID is required when OIDC_ISSUER is set")
+        return self
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

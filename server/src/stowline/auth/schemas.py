@@ -25,12 +25,6 @@ class WrongCodeDetails(ApiModel):
     remaining_attempt_count: int
 
 
-class SignOnExchange(ApiModel):
-    code: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{1,128}$")]
-    # RFC 7636, section 4.1.
-    code_verifier: Annotated[str, Field(pattern=r"^[A-Za-z0-9._~-]{43,128}$")]
-
-
 class User(ApiModel):
     id: UUID
     email: str

@@ -1,0 +1,47 @@
+"""Periodic jobs. Every worker schedules them, and an advisory lock lets one run each at a time."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from stowline.auth.cleanup import delete_expired_sign_in_records
+from stowline.database import SessionFactory
+from stowline.settings import Settings
+
+
+@dataclass(frozen=True)
+class Job:
+    name: str
+    interval: timedelta
+    run: Callable[[AsyncSession], Awaitable[object]]
+
+
+def list_jobs(settings: Settings) -> list[Job]:
+    return [
+        Job(
+            "delete-expired-sign-in-records", timedelta(minutes=15), delete_expired_sign_in_records
+        ),
+    ]
+
+
+async def run_job(job: Job, session_factory: SessionFactory) -> None:
+    async with session_factory.begin() as session:
+        if await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext(job.name)))):
+            await job.run(session)
+
+
+def create_scheduler(session_factory: SessionFactory, settings: Settings) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in list_jobs(settings):
+        scheduler.add_job(
+            run_job,
+            "interval",
+            seconds=job.interval.total_seconds(),
+            args=[job, session_factory],
+            name=job.name,
+        )
+    return scheduler

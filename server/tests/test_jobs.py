@@ -1,0 +1,24 @@
+import asyncio
+from datetime import timedelta
+
+from stowline.jobs import Job, run_job
+
+
+async def test_job_is_skipped_while_another_worker_runs_it(app):
+    has_started, may_finish = asyncio.Event(), asyncio.Event()
+    sessions = []
+
+    async def record_run(session):
+        sessions.append(session)
+        has_started.set()
+        await may_finish.wait()
+
+    job = Job("test-job", timedelta(hours=1), record_run)
+    first_run = asyncio.create_task(run_job(job, app.state.session_factory))
+    await has_started.wait()
+
+    await run_job(job, app.state.session_factory)
+
+    may_finish.set()
+    await first_run
+    assert len(sessions) == 1
