@@ -1,17 +1,27 @@
 /* eslint-env jest */
 const { readFileSync } = require('node:fs');
+const { configure } = require('@testing-library/react-native');
+const { colorScheme } = require('nativewind');
 const { Platform } = require('react-native');
+const { registerCSS, setupAllComponents } = require('react-native-css-interop/test');
+const getStylesPath = require('./getStylesPath');
 
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
 
+// Rendering the whole app exceeds the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
 // NativeWind ignores className when NODE_ENV is "test" unless components and styles are registered.
-const { registerCSS, setupAllComponents } = require('react-native-css-interop/test');
-const css = readFileSync(`node_modules/.cache/jest-styles/${Platform.OS}.css`, 'utf8');
+const css = readFileSync(getStylesPath(Platform.OS), 'utf8');
+
 beforeEach(() => {
   setupAllComponents();
   registerCSS(css, {
@@ -19,5 +29,5 @@ beforeEach(() => {
     ignorePropertyWarningRegex: ['^--tw-'],
     grouping: ['^group(/.*)?'],
   });
-  require('nativewind').colorScheme.set('light');
+  colorScheme.set('light');
 });

@@ -1,0 +1,3 @@
+module.exports = function getStylesPath(platform) {
+  return `node_modules/.cache/jest-styles/${platform}.css`;
+};
