@@ -5,17 +5,16 @@ import {
   getBlanketPoExcess,
   getMoqTopUp,
   validateCartLine,
-  type CartLine,
+  type LineContent,
   type LineAllocation,
 } from './cartRules';
 
 function createAllocation(quantity: number, unit = createStorageUnit()): LineAllocation {
-  return { storageUnitId: unit.id, quantity, unit };
+  return { storageUnitId: unit.id, quantity, storageUnit: unit };
 }
 
-function createLine(overrides: Partial<Product>, ...allocations: LineAllocation[]): CartLine {
-  const product = createProduct(overrides);
-  return { productId: product.id, product, allocations };
+function createLine(overrides: Partial<Product>, ...allocations: LineAllocation[]): LineContent {
+  return { product: createProduct(overrides), allocations };
 }
 
 describe('validateCartLine', () => {

@@ -14,25 +14,26 @@ export const MAXIMUM_QUANTITY = 1_000_000;
 export interface LineAllocation {
   storageUnitId: string;
   quantity: number;
-  /** Undefined if the saved catalog does not have the unit. */
-  unit: StorageUnit | undefined;
+  /** Null if the saved catalog does not have the unit. */
+  storageUnit: StorageUnit | null;
 }
 
-/** A product's allocations, joined with the saved catalog. */
-export interface CartLine {
-  productId: string;
-  /** Undefined if the saved catalog does not have the product. */
-  product: Product | undefined;
+/** A product's allocations, joined with the saved catalog. A quantity of 0 is never in a line. */
+export interface LineContent {
+  /** Null if the saved catalog does not have the product. */
+  product: Product | null;
   allocations: readonly LineAllocation[];
 }
 
 export type CartLineProblem =
   | { code: 'product_unavailable' }
-  | { code: 'storage_unit_unavailable' | 'empty_allocation'; storageUnitId: string }
+  | { code: 'storage_unit_unavailable'; storageUnitId: string }
   | { code: 'below_moq'; moq: number; missingQuantity: number };
 
-export function isAvailable<T extends { deleted: boolean }>(record: T | undefined): record is T {
-  return record !== undefined && !record.deleted;
+export function isAvailable<T extends { deleted: boolean }>(
+  record: T | null | undefined,
+): record is T {
+  return record?.deleted === false;
 }
 
 export function sumQuantities(allocations: readonly { quantity: number }[]): number {
@@ -40,24 +41,20 @@ export function sumQuantities(allocations: readonly { quantity: number }[]): num
 }
 
 /** Returns the problem that the buyer has to fix first, or null if the line can be ordered. */
-export function validateCartLine({ product, allocations }: CartLine): CartLineProblem | null {
+export function validateCartLine({ product, allocations }: LineContent): CartLineProblem | null {
   if (!isAvailable(product)) {
     return { code: 'product_unavailable' };
   }
-  const unavailable = allocations.find(allocation => !isAvailable(allocation.unit));
+  const unavailable = allocations.find(allocation => !isAvailable(allocation.storageUnit));
   if (unavailable) {
     return { code: 'storage_unit_unavailable', storageUnitId: unavailable.storageUnitId };
-  }
-  const empty = allocations.find(allocation => allocation.quantity < 1);
-  if (empty) {
-    return { code: 'empty_allocation', storageUnitId: empty.storageUnitId };
   }
   const missingQuantity = product.moq - sumQuantities(allocations);
   return missingQuantity > 0 ? { code: 'below_moq', moq: product.moq, missingQuantity } : null;
 }
 
-function getFreeCapacity({ unit, quantity }: LineAllocation): number {
-  return unit ? unit.restockTarget - unit.onHand - quantity : -quantity;
+function getFreeCapacity({ storageUnit, quantity }: LineAllocation): number {
+  return (storageUnit ? storageUnit.restockTarget - storageUnit.onHand : 0) - quantity;
 }
 
 /**
@@ -79,12 +76,12 @@ export function getMoqTopUp(
 }
 
 /** A line whose product is unavailable cannot be ordered, so it costs nothing. */
-export function calculateCartLineAmount({ product, allocations }: CartLine, currency: string) {
+export function calculateCartLineAmount({ product, allocations }: LineContent, currency: string) {
   const unitPrice = isAvailable(product) ? product.unitPrice : '0';
   return calculateLineAmount(sumQuantities(allocations), unitPrice, currency);
 }
 
-export function calculateCartCosts(lines: readonly CartLine[], rates: CostRates): OrderCosts {
+export function calculateCartCosts(lines: readonly LineContent[], rates: CostRates): OrderCosts {
   const lineAmounts = lines.map(line => calculateCartLineAmount(line, rates.currency));
   return calculateOrderCosts(lineAmounts, rates);
 }

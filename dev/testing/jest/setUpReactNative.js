@@ -2,7 +2,7 @@
 const { readFileSync } = require('node:fs');
 const { configure } = require('@testing-library/react-native');
 const { colorScheme } = require('nativewind');
-const { Platform } = require('react-native');
+const { Platform, ReactNativeVersion } = require('react-native');
 const { registerCSS, setupAllComponents } = require('react-native-css-interop/test');
 const getStylesPath = require('./getStylesPath');
 
@@ -15,6 +15,10 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
+
+// The preset reports version 1000.0.0, for which the drawer uses a deprecated API and warns.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // Rendering the whole app exceeds the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
