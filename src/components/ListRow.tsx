@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '../theme/tokens';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the place of the icon. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+  isSelected?: boolean;
+  hasChevron?: boolean;
+  /** A plain row has no card of its own, for use inside one. */
+  variant?: 'card' | 'plain';
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+  isSelected,
+  hasChevron = false,
+  variant = 'card',
+  'aria-label': accessibleName,
+}: ListRowProps) {
+  const content = (
+    <View className="min-h-14 flex-row items-center gap-3 px-4 py-3.5">
+      {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {trailing ? <View className="max-w-[45%] items-end gap-1">{trailing}</View> : null}
+      {hasChevron && <Icon name="chevron-right" />}
+    </View>
+  );
+
+  if (variant === 'card') {
+    return (
+      <Card
+        hasPadding={false}
+        onPress={onPress}
+        isSelected={isSelected}
+        aria-label={accessibleName}
+      >
+        {content}
+      </Card>
+    );
+  }
+  if (onPress === undefined) {
+    return content;
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      className="active:bg-raised"
+    >
+      {content}
+    </Pressable>
+  );
+}

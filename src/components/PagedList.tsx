@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { GUTTER } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { FormScrollView } from './FormScrollView';
+
+const ROW_CLASS = 'w-full max-w-content gap-3 self-center px-4 pb-3';
+
+// A new first row must come into view, instead of the list holding its position below it.
+const SCROLL_ANCHORING = { disabled: true };
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement | null;
+  getKey(item: Item): string;
+  getItemType?(item: Item): string;
+  header?: ReactNode;
+  empty?: ReactElement;
+  onRefresh?(): unknown;
+  onEndReached?(): void;
+  isLoadingMore?: boolean;
+  /** Keeps a focused field in a row above the keyboard. */
+  hasInputs?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+export function PagedList<Item>({
+  items,
+  renderItem,
+  getKey,
+  getItemType,
+  header,
+  empty,
+  onRefresh,
+  onEndReached,
+  isLoadingMore = false,
+  hasInputs = false,
+  ref,
+}: PagedListProps<Item>) {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      ref={ref}
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => <View className={ROW_CLASS}>{renderItem(item, index)}</View>}
+      renderScrollComponent={hasInputs ? FormScrollView : undefined}
+      ListHeaderComponent={header ? <View className={ROW_CLASS}>{header}</View> : null}
+      ListEmptyComponent={empty}
+      ListFooterComponent={
+        isLoadingMore ? (
+          <ActivityIndicator aria-label="Loading more" color={colors.primary} className="p-4" />
+        ) : null
+      }
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={hasInputs ? 'none' : 'on-drag'}
+      contentContainerStyle={{ paddingTop: GUTTER, paddingBottom: bottomInset }}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { Pressable, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row flex-wrap gap-1 rounded-2xl bg-neutral-tint p-1"
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'primary' : 'neutral';
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
+          >
+            {option.icon && <Icon name={option.icon} size={18} color={color} />}
+            <Text variant="captionStrong" color={color}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ViewStyle } from 'react-native';
+import { GUTTER, MAXIMUM_CONTENT_WIDTH } from '../theme/tokens';
+import { useBottomInset } from './useBottomInset';
+
+/** The gutter and width of a screen's scrolling content. */
+export function useContentStyle(): ViewStyle {
+  return {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAXIMUM_CONTENT_WIDTH,
+    padding: GUTTER,
+    paddingBottom: GUTTER + useBottomInset(),
+  };
+}
