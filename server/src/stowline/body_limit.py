@@ -10,9 +10,15 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MEBIBYTE = 1024 * 1024
 DEFAULT_BODY_LIMIT = MEBIBYTE
+# For an image or an invoice PDF.
+MAXIMUM_FILE_BYTE_COUNT = 10 * MEBIBYTE
 
 # By path prefix. Each is the route's file limit plus DEFAULT_BODY_LIMIT for the rest of the form.
-UPLOAD_BODY_LIMITS: dict[str, int] = {}
+UPLOAD_BODY_LIMITS: dict[str, int] = {
+    "/media": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
+    "/workspace/invoices": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
+    "/workspace/media": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
+}
 
 
 def get_body_limit(path: str) -> int:

@@ -11,6 +11,7 @@ from stowline.auth.schemas import WrongCodeDetails
 from stowline.cart.schemas import CartConflictDetails
 from stowline.errors import RetryDetails
 from stowline.live.events import AuthenticateFrame, LiveEvent
+from stowline.media.schemas import MissingMediaDetails
 from stowline.orders.schemas import OrderRejectionDetails
 
 # Socket frames and error details, which no route's signature names.
@@ -18,6 +19,7 @@ ADDITIONAL_SCHEMAS: list[type[BaseModel]] = [
     AuthenticateFrame,
     CartConflictDetails,
     LiveEvent,
+    MissingMediaDetails,
     OrderRejectionDetails,
     RetryDetails,
     WrongCodeDetails,

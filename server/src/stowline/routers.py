@@ -4,11 +4,17 @@ from stowline.auth.router import router as auth_router
 from stowline.cart.router import router as cart_router
 from stowline.catalog.router import router as catalog_router
 from stowline.health import router as health_router
+from stowline.invoices.router import router as invoices_router
+from stowline.invoices.workspace_router import router as workspace_invoices_router
 from stowline.live.router import router as live_router
+from stowline.media.router import router as media_router
+from stowline.media.workspace_router import router as workspace_media_router
 from stowline.notifications.router import router as notifications_router
 from stowline.orders.router import router as orders_router
 from stowline.sign_on.router import router as sign_on_router
 from stowline.sites.router import router as sites_router
+from stowline.tickets.router import router as tickets_router
+from stowline.tickets.workspace_router import router as workspace_tickets_router
 
 API_ROUTERS = [
     health_router,
@@ -18,6 +24,12 @@ API_ROUTERS = [
     catalog_router,
     cart_router,
     orders_router,
+    invoices_router,
+    tickets_router,
+    media_router,
     notifications_router,
     live_router,
+    workspace_invoices_router,
+    workspace_tickets_router,
+    workspace_media_router,
 ]

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from stowline.auth.dependencies import CurrentUser, PathSiteId
 from stowline.database import DatabaseSession
 from stowline.pagination import Page
-from stowline.sites import service
+from stowline.sites import service, summary
 from stowline.sites.schemas import Site, SiteSummary
 
 router = APIRouter(prefix="/sites", tags=["sites"])
@@ -16,5 +16,7 @@ async def list_sites(actor: CurrentUser, session: DatabaseSession) -> Page[Site]
 
 
 @router.get("/{site_id}/summary")
-async def get_site_summary(site_id: PathSiteId, session: DatabaseSession) -> SiteSummary:
-    return await service.get_site_summary(session, site_id=site_id)
+async def get_site_summary(
+    actor: CurrentUser, site_id: PathSiteId, session: DatabaseSession
+) -> SiteSummary:
+    return await summary.get_site_summary(session, actor=actor, site_id=site_id)

@@ -24,3 +24,6 @@ class SiteSummary(ApiModel):
     """The counts on the home screen that the device cannot derive from its saved data."""
 
     open_order_count: int
+    open_invoice_count: int
+    open_ticket_count: int = Field(description="Tickets that are not closed")
+    unread_ticket_count: int = Field(description="Tickets with a reply that the caller has to read")

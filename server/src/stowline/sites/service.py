@@ -1,16 +1,18 @@
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
 from stowline.cart.models import Cart
 from stowline.catalog.models import CatalogClock
 from stowline.errors import NotFoundError
-from stowline.orders.models import OPEN_ORDER_STATUSES, Order
 from stowline.sites.models import Site
-from stowline.sites.schemas import SiteSummary
+
+# The scope of a query: a user's `actor.site_ids`, or `select_organization_site_ids(actor)`.
+SiteIds = Sequence[UUID] | Select[UUID]
 
 SELECT_SITES = select(Site).where(Site.id == any_(bindparam("site_ids"))).order_by(Site.name)
 
@@ -36,9 +38,5 @@ async def get_organization_site(session: AsyncSession, *, actor: Actor, site_id:
     return site
 
 
-async def get_site_summary(session: AsyncSession, *, site_id: UUID) -> SiteSummary:
-    open_orders = select(func.count()).where(
-        Order.site_id == site_id, Order.status.in_(OPEN_ORDER_STATUSES)
-    )
-    statement = select(open_orders.scalar_subquery().label("open_order_count"))
-    return SiteSummary.model_validate((await session.execute(statement)).one())
+def select_organization_site_ids(actor: Actor) -> Select[UUID]:
+    return select(Site.id).where(Site.organization_id == actor.organization_id).correlate(None)

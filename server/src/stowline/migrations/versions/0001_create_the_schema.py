@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
@@ -113,6 +114,30 @@ def upgrade() -> None:
         sa.Column("last_timestamp", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_catalog_clocks_site_id")),
         sa.PrimaryKeyConstraint("site_id", name=op.f("pk_catalog_clocks")),
+    )
+    op.create_table(
+        "media",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_media_created_by")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_media_site_id")),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("site_id IS NULL"),
     )
     op.create_table(
         "notifications",
@@ -403,6 +428,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("site_id", "client_request_id", name=op.f("pk_cart_writes")),
     )
     op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "paid", name="invoicestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("subtotal", sa.Numeric(), nullable=False),
+        sa.Column("total", sa.Numeric(), nullable=False),
+        sa.Column("pdf_key", sa.Text(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_invoices_created_by")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_invoices_order_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_invoices_site_id")),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_invoices_supplier_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint(
+            "site_id", "supplier_id", "number", name=op.f("uq_invoices_site_id_supplier_id_number")
+        ),
+    )
+    op.create_index(op.f("ix_invoices_order_id"), "invoices", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_site_id_created_at_id"),
+        "invoices",
+        ["site_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_site_id_status_created_at_id"),
+        "invoices",
+        ["site_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "order_events",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -582,6 +657,45 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "invoice_charges",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_invoice_charges_invoice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_charges")),
+    )
+    op.create_index(
+        op.f("ix_invoice_charges_invoice_id"), "invoice_charges", ["invoice_id"], unique=False
+    )
+    op.create_table(
+        "invoice_lines",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("order_line_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("unit_price", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_invoice_lines_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_line_id"], ["order_lines.id"], name=op.f("fk_invoice_lines_order_line_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_lines")),
+    )
+    op.create_index(
+        op.f("ix_invoice_lines_invoice_id"), "invoice_lines", ["invoice_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoice_lines_order_line_id"), "invoice_lines", ["order_line_id"], unique=False
+    )
+    op.create_table(
         "order_allocations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("order_line_id", sa.Uuid(), nullable=False),
@@ -666,6 +780,67 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_shipment_lines_order_line_id"), "shipment_lines", ["order_line_id"], unique=False
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "order_issue",
+                "quote",
+                "product_info",
+                name="ticketcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "awaiting_user", "closed", name="ticketstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("shipment_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_tickets_created_by")),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_tickets_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_tickets_order_id")),
+        sa.ForeignKeyConstraint(
+            ["shipment_id"], ["shipments.id"], name=op.f("fk_tickets_shipment_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_tickets_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "site_id", "client_request_id", name=op.f("uq_tickets_site_id_client_request_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_tickets_site_id_created_at_id"),
+        "tickets",
+        ["site_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_site_id_status_created_at_id"),
+        "tickets",
+        ["site_id", "status", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "receipt_lines",
@@ -753,4 +928,69 @@ def upgrade() -> None:
         "stock_movements",
         ["storage_unit_id", "occurred_at"],
         unique=False,
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "author_role",
+            sa.Enum("user", "helpdesk", name="authorrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("image_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "sent_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("clock_timestamp()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_ticket_messages_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+        sa.UniqueConstraint(
+            "ticket_id",
+            "client_request_id",
+            name=op.f("uq_ticket_messages_ticket_id_client_request_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_image_keys"),
+        "ticket_messages",
+        ["image_keys"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id_sent_at"),
+        "ticket_messages",
+        ["ticket_id", "sent_at"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_participants",
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("has_unread_reply", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_participants_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ticket_participants_user_id")
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", "user_id", name=op.f("pk_ticket_participants")),
+    )
+    op.create_index(
+        op.f("ix_ticket_participants_user_id"),
+        "ticket_participants",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("has_unread_reply"),
     )

@@ -1,0 +1,77 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Form, UploadFile
+from fastapi.responses import FileResponse
+from pydantic import Json
+
+from stowline.auth.dependencies import Administrator
+from stowline.database import DatabaseSession
+from stowline.invoices import posting, queries, service
+from stowline.invoices.router import StatusFilter
+from stowline.invoices.schemas import Invoice, InvoiceInput, InvoiceSummary
+from stowline.pagination import Page, PageParameters
+from stowline.schemas import SearchText
+from stowline.settings import AppSettings
+from stowline.sites.service import select_organization_site_ids
+
+router = APIRouter(prefix="/workspace/invoices", tags=["workspace"])
+
+
+@router.get("")
+async def list_workspace_invoices(
+    actor: Administrator,
+    statuses: StatusFilter,
+    page: PageParameters,
+    session: DatabaseSession,
+    search: SearchText = "",
+) -> Page[InvoiceSummary]:
+    """List the invoices of all of the organization's sites, newest first."""
+    site_ids = select_organization_site_ids(actor)
+    return await queries.list_invoices(
+        session, site_ids=site_ids, statuses=statuses, search=search, page=page
+    )
+
+
+@router.get("/{invoice_id}")
+async def get_workspace_invoice(
+    invoice_id: UUID, actor: Administrator, session: DatabaseSession
+) -> Invoice:
+    return await queries.get_invoice_detail(
+        session, invoice_id=invoice_id, site_ids=select_organization_site_ids(actor)
+    )
+
+
+@router.get("/{invoice_id}/pdf", response_class=FileResponse)
+async def get_workspace_invoice_pdf(
+    invoice_id: UUID, actor: Administrator, session: DatabaseSession, settings: AppSettings
+) -> FileResponse:
+    return await service.create_pdf_response(
+        session,
+        invoice_id=invoice_id,
+        site_ids=select_organization_site_ids(actor),
+        media_directory=settings.media_directory,
+    )
+
+
+@router.post("")
+async def post_invoice(
+    invoice: Annotated[Json[InvoiceInput], Form()],
+    file: UploadFile,
+    actor: Administrator,
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> Invoice:
+    """Post an invoice. The form's `invoice` field is JSON, and `file` a PDF of up to 10 MiB."""
+    invoice_id = await posting.post_invoice(
+        session, actor=actor, invoice=invoice, file=file, media_directory=settings.media_directory
+    )
+    return await get_workspace_invoice(invoice_id, actor, session)
+
+
+@router.post("/{invoice_id}/pay")
+async def mark_invoice_paid(
+    invoice_id: UUID, actor: Administrator, session: DatabaseSession
+) -> Invoice:
+    await service.mark_invoice_paid(session, actor=actor, invoice_id=invoice_id)
+    return await get_workspace_invoice(invoice_id, actor, session)
