@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import UTC, timedelta
+from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import func, select
@@ -10,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.cleanup import delete_expired_sign_in_records
 from stowline.database import SessionFactory
+from stowline.media.service import delete_unattached_media
 from stowline.settings import Settings
 
 
@@ -24,6 +26,11 @@ def list_jobs(settings: Settings) -> list[Job]:
     return [
         Job(
             "delete-expired-sign-in-records", timedelta(minutes=15), delete_expired_sign_in_records
+        ),
+        Job(
+            "delete-unattached-media",
+            timedelta(hours=1),
+            partial(delete_unattached_media, media_directory=settings.media_directory),
         ),
     ]
 
