@@ -6,6 +6,7 @@ from stowline.catalog.router import router as catalog_router
 from stowline.health import router as health_router
 from stowline.invoices.router import router as invoices_router
 from stowline.invoices.workspace_router import router as workspace_invoices_router
+from stowline.labels.router import router as labels_router
 from stowline.live.router import router as live_router
 from stowline.media.router import router as media_router
 from stowline.media.workspace_router import router as workspace_media_router
@@ -22,6 +23,7 @@ API_ROUTERS = [
     sign_on_router,
     sites_router,
     catalog_router,
+    labels_router,
     cart_router,
     orders_router,
     invoices_router,
