@@ -4,5 +4,6 @@ pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.mail",
     "tests.fixtures.server",
+    "tests.fixtures.shipments",
     "tests.fixtures.warehouse",
 ]

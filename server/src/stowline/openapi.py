@@ -13,6 +13,7 @@ from stowline.errors import RetryDetails
 from stowline.live.events import AuthenticateFrame, LiveEvent
 from stowline.media.schemas import MissingMediaDetails
 from stowline.orders.schemas import OrderRejectionDetails
+from stowline.shipments.schemas import ReceiptRejectionDetails
 
 # Socket frames and error details, which no route's signature names.
 ADDITIONAL_SCHEMAS: list[type[BaseModel]] = [
@@ -21,6 +22,7 @@ ADDITIONAL_SCHEMAS: list[type[BaseModel]] = [
     LiveEvent,
     MissingMediaDetails,
     OrderRejectionDetails,
+    ReceiptRejectionDetails,
     RetryDetails,
     WrongCodeDetails,
 ]

@@ -12,6 +12,9 @@ from stowline.media.router import router as media_router
 from stowline.media.workspace_router import router as workspace_media_router
 from stowline.notifications.router import router as notifications_router
 from stowline.orders.router import router as orders_router
+from stowline.orders.workspace_router import router as workspace_orders_router
+from stowline.shipments.router import router as shipments_router
+from stowline.shipments.workspace_router import router as workspace_shipments_router
 from stowline.sign_on.router import router as sign_on_router
 from stowline.sites.router import router as sites_router
 from stowline.tickets.router import router as tickets_router
@@ -26,11 +29,14 @@ API_ROUTERS = [
     labels_router,
     cart_router,
     orders_router,
+    shipments_router,
     invoices_router,
     tickets_router,
     media_router,
     notifications_router,
     live_router,
+    workspace_orders_router,
+    workspace_shipments_router,
     workspace_invoices_router,
     workspace_tickets_router,
     workspace_media_router,

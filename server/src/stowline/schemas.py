@@ -80,4 +80,10 @@ def convert_to_utc(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def limit_to_present(timestamp: datetime) -> datetime:
+    return min(timestamp, datetime.now(UTC))
+
+
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+# For the time of an event on a device, whose clock may be ahead.
+PastTimestamp = Annotated[Timestamp, AfterValidator(limit_to_present)]

@@ -15,6 +15,7 @@ class NotificationType(StrEnum):
     ORDER_CANCELLED = "order_cancelled"
     ORDER_DELIVERED = "order_delivered"
     ORDER_FAILED = "order_failed"
+    ORDER_REMAINDER_CLOSED = "order_remainder_closed"
     ORDER_SHIPPED = "order_shipped"
     SHIPMENT_CREATED = "shipment_created"
     SHIPMENT_ARRIVED = "shipment_arrived"

@@ -81,8 +81,8 @@ class OrderAllocation(Entity):
     received_quantity: Mapped[int] = mapped_column(default=0)
     # The cart allocation's version that the order was based on.
     base_version: Mapped[int]
-    # True while the order is pending, approved or shipped. A unit's quantity on order is the sum
-    # of quantity - received_quantity over its open allocations.
+    # True while pieces of the line may still arrive. A unit's quantity on order is the sum of
+    # quantity - received_quantity over its open allocations.
     is_open: Mapped[bool]
 
 

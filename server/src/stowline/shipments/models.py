@@ -20,6 +20,7 @@ class Shipment(Entity):
     __table_args__ = (
         UniqueConstraint("site_id", "number"),
         Index(None, "site_id", "created_at", "id"),
+        Index(None, "site_id", "status", "created_at", "id"),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
@@ -36,6 +37,8 @@ class Shipment(Entity):
 
 
 class ShipmentLine(Entity):
+    """All columns after `expected_qty` summarize the receipts that were not reversed."""
+
     __tablename__ = "shipment_lines"
     __table_args__ = (UniqueConstraint("shipment_id", "order_line_id"),)
 
@@ -46,6 +49,12 @@ class ShipmentLine(Entity):
     damaged_quantity: Mapped[int] = mapped_column(default=0)
     is_closed_short: Mapped[bool] = mapped_column(default=False)
     note: Mapped[str | None]
+
+
+# A line is open until it is complete or closed short.
+IS_LINE_OPEN = ~ShipmentLine.is_closed_short & (
+    ShipmentLine.received_qty < ShipmentLine.expected_qty
+)
 
 
 class Receipt(Entity):
@@ -66,7 +75,7 @@ class ReceiptLine(Entity):
     __tablename__ = "receipt_lines"
 
     receipt_id: Mapped[UUID] = mapped_column(ForeignKey("receipts.id"), index=True)
-    shipment_line_id: Mapped[UUID] = mapped_column(ForeignKey("shipment_lines.id"))
+    shipment_line_id: Mapped[UUID] = mapped_column(ForeignKey("shipment_lines.id"), index=True)
     quantity: Mapped[int]
     damaged_quantity: Mapped[int]
     is_closed_short: Mapped[bool]

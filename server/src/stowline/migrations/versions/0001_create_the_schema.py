@@ -152,6 +152,7 @@ def upgrade() -> None:
                 "order_cancelled",
                 "order_delivered",
                 "order_failed",
+                "order_remainder_closed",
                 "order_shipped",
                 "shipment_created",
                 "shipment_arrived",
@@ -583,6 +584,12 @@ def upgrade() -> None:
         ["site_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_shipments_site_id_status_created_at_id"),
+        "shipments",
+        ["site_id", "status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "storage_units",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -864,6 +871,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_receipt_lines_receipt_id"), "receipt_lines", ["receipt_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_receipt_lines_shipment_line_id"),
+        "receipt_lines",
+        ["shipment_line_id"],
+        unique=False,
     )
     op.create_table(
         "stock_movements",

@@ -1,0 +1,54 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from stowline.auth.dependencies import Administrator
+from stowline.database import DatabaseSession
+from stowline.pagination import Page, PageParameters
+from stowline.schemas import SearchText
+from stowline.shipments import queries, workspace_service
+from stowline.shipments.router import StatusFilter
+from stowline.shipments.schemas import Shipment, ShipmentInput
+from stowline.sites.scope import FilteredSiteIds, ManagedSiteIds
+
+router = APIRouter(prefix="/workspace", tags=["workspace"])
+
+
+@router.post("/orders/{order_id}/shipments")
+async def create_shipment(
+    order_id: UUID, body: ShipmentInput, actor: Administrator, session: DatabaseSession
+) -> Shipment:
+    """Record a shipment from one supplier, of no more than remains to ship."""
+    return await workspace_service.create_shipment(
+        session, actor=actor, order_id=order_id, values=body
+    )
+
+
+@router.get("/shipments")
+async def list_workspace_shipments(
+    site_ids: FilteredSiteIds,
+    statuses: StatusFilter,
+    page: PageParameters,
+    session: DatabaseSession,
+    search: SearchText = "",
+) -> Page[Shipment]:
+    """List the organization's shipments, newest first."""
+    return await queries.list_shipments(
+        session, site_ids=site_ids, statuses=statuses, search=search, page=page
+    )
+
+
+@router.get("/shipments/{shipment_id}")
+async def get_workspace_shipment(
+    shipment_id: UUID, site_ids: ManagedSiteIds, session: DatabaseSession
+) -> Shipment:
+    return await queries.get_shipment_detail(session, shipment_id=shipment_id, site_ids=site_ids)
+
+
+@router.post("/shipments/{shipment_id}/arrive")
+async def mark_shipment_arrived(
+    shipment_id: UUID, actor: Administrator, session: DatabaseSession
+) -> Shipment:
+    return await workspace_service.mark_shipment_arrived(
+        session, actor=actor, shipment_id=shipment_id
+    )
