@@ -100,7 +100,9 @@ async def insert_invoice(
         pdf_key=f"{storage.generate_key()}.pdf",
         created_by=actor.id,
     )
-    new_invoice = await session.scalar(statement.on_conflict_do_nothing().returning(Invoice))
+    new_invoice: Invoice | None = await session.scalar(
+        statement.on_conflict_do_nothing().returning(Invoice)
+    )
     if new_invoice is None:
         raise ConflictError(
             "invoice_number_in_use",

@@ -1,6 +1,6 @@
 """Decides which images the organization's side reads."""
 
-from sqlalchemy import exists
+from sqlalchemy import ColumnElement, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -13,7 +13,7 @@ from stowline.users.models import Role
 
 async def get_workspace_media(session: AsyncSession, *, actor: Actor, key: str) -> Media:
     """Administrators read every image of the organization; helpdesk agents, those of tickets."""
-    is_readable = Media.site_id.in_(select_organization_site_ids(actor))
+    is_readable: ColumnElement[bool] = Media.site_id.in_(select_organization_site_ids(actor))
     if actor.role != Role.ADMIN:
         is_readable &= exists().where(TicketMessage.image_keys.contains([key]))
     return await get_media(

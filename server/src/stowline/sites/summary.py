@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -12,7 +12,7 @@ from stowline.sites.schemas import SiteSummary
 from stowline.tickets.models import Ticket, TicketStatus
 from stowline.tickets.queries import HAS_UNREAD_REPLY
 
-SITE_ID = bindparam("site_id")
+SITE_ID = bindparam("site_id", type_=Uuid())
 
 CONDITIONS_BY_FIELD = {
     "open_order_count": (Order.site_id == SITE_ID) & Order.status.in_(OPEN_ORDER_STATUSES),

@@ -104,7 +104,9 @@ async def create_ticket(session: AsyncSession, *, actor: Actor, ticket: TicketIn
         status=TicketStatus.OPEN,
         created_by=actor.id,
     )
-    new_ticket = await session.scalar(statement.on_conflict_do_nothing().returning(Ticket))
+    new_ticket: Ticket | None = await session.scalar(
+        statement.on_conflict_do_nothing().returning(Ticket)
+    )
     if new_ticket is None:
         earlier_ticket_id = select(Ticket.id).where(
             Ticket.site_id == ticket.site_id, Ticket.client_request_id == ticket.client_request_id
