@@ -61,6 +61,7 @@ function createFileServices(server: TestServer) {
 export function createTestDevice(server: TestServer) {
   const { camera, wedge, ...scannerServices } = createTestScanner();
   const networkListeners = new Set<(state: NetworkState) => void>();
+  const linkListeners = new Set<(url: string) => void>();
   let networkState: NetworkState = { isConnected: true, isWifi: true };
 
   const services = {
@@ -88,6 +89,13 @@ export function createTestDevice(server: TestServer) {
       openSignOn: mockMethod<Services['systemBrowser']['openSignOn']>(async () => null),
       openUrl: mockMethod<Services['systemBrowser']['openUrl']>(async () => {}),
     },
+    incomingLinks: {
+      getLaunchUrl: mockMethod<Services['incomingLinks']['getLaunchUrl']>(async () => null),
+      subscribe(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+    },
     haptics: { play: jest.fn() },
     clipboard: { copyText: jest.fn() },
     createPushService: liveMessages => ({
@@ -106,7 +114,9 @@ export function createTestDevice(server: TestServer) {
   const setOnline = (isOnline: boolean) =>
     setNetworkState({ isConnected: isOnline, isWifi: isOnline });
 
-  return { services, camera, wedge, setNetworkState, setOnline };
+  const openLink = (url: string) => linkListeners.forEach(listener => listener(url));
+
+  return { services, camera, wedge, setNetworkState, setOnline, openLink };
 }
 
 export type TestDevice = ReturnType<typeof createTestDevice>;

@@ -5,6 +5,7 @@ import type { DatabaseProvider } from './database';
 import type { FileTransfer, PdfRenderer, ShareSheet } from './files';
 import type { Haptics } from './haptics';
 import type { AuthenticatedImage, ImagePicker } from './images';
+import type { IncomingLinks } from './links';
 import type { Network, NetworkStatus } from './network';
 import type { PushMessageSource, PushService } from './push';
 import type { CameraScanner, HardwareScannerInput } from './scanner';
@@ -35,6 +36,7 @@ export interface Services {
   imagePicker: ImagePicker;
   AuthenticatedImage: AuthenticatedImage;
   systemBrowser: SystemBrowser;
+  incomingLinks: IncomingLinks;
   haptics: Haptics;
   clipboard: Clipboard;
   createPushService(liveMessages: PushMessageSource): PushService;
