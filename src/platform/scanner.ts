@@ -8,6 +8,8 @@ export interface ScannerViewProps {
   isTorchOn: boolean;
   /** Called for every frame that contains barcodes, so one label is reported many times. */
   onBarcodesDetected(values: string[]): void;
+  /** Reports whether the camera has a torch. Many tablets have none. */
+  onTorchDetected?(hasTorch: boolean): void;
   onError(error: Error): void;
 }
 

@@ -13,6 +13,7 @@ import type { KeyValueStorage, SecureStorage } from './storage';
 
 export interface AppConfiguration {
   version: string;
+  /** Empty if the build has no default address. */
   defaultServerUrl: string;
   /** False in release builds, which accept HTTPS server addresses only. */
   isHttpAllowed: boolean;
