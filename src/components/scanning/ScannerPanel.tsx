@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useCamera } from '../../hooks/scanning/useCamera';
+import type { Scanner } from '../../hooks/scanning/useScanner';
+import { Banner } from '../Banner';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { IconSquare } from '../IconSquare';
+import { Text } from '../Text';
+import { CameraButton, CameraPrompt, TorchButton } from './CameraControls';
+import { CameraPreview } from './CameraPreview';
+import { CodeEntry } from './CodeEntry';
+import { describeCameraProblem } from './describeCameraProblem';
+import { ScanChoiceSheet } from './ScanChoiceSheet';
+import { ScanFrame } from './ScanFrame';
+import { ScanResultRow } from './ScanResultRow';
+
+const CAMERA_HEIGHT_FRACTION = 0.2;
+const MINIMUM_CAMERA_HEIGHT = 124;
+
+interface ScannerPanelProps {
+  scanner: Scanner;
+  /** What to scan next. */
+  prompt: string;
+  /** Opens the full-screen scanner. */
+  onExpand?(): void;
+}
+
+/** A camera that stays open above a list, with the latest result and manual entry. */
+export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [isCameraHidden, setIsCameraHidden] = useState(false);
+  const [isTyping, setIsTyping] = useState(false);
+  // The keyboard needs the camera's space.
+  const isCameraEnabled = !isCameraHidden && !isTyping;
+  const camera = useCamera({ isEnabled: isCameraEnabled });
+  const problem = isCameraEnabled ? camera.problem : undefined;
+  const isCameraShown = isCameraEnabled && problem === undefined;
+  const cameraHeight = Math.max(windowHeight * CAMERA_HEIGHT_FRACTION, MINIMUM_CAMERA_HEIGHT);
+  const [latestRecord] = scanner.records;
+
+  function toggleCamera() {
+    setIsCameraHidden(isCameraEnabled);
+    setIsTyping(false);
+  }
+
+  const buttons = (
+    <View className="-mr-2 flex-row">
+      {!isTyping && !problem && (
+        <IconButton icon="keyboard-outline" label="Type a code" onPress={() => setIsTyping(true)} />
+      )}
+      <IconButton
+        icon={isCameraEnabled ? 'chevron-up' : 'camera-outline'}
+        label={isCameraEnabled ? 'Hide camera' : 'Show camera'}
+        onPress={toggleCamera}
+      />
+    </View>
+  );
+
+  return (
+    <Card hasPadding={false} className="overflow-hidden">
+      {isCameraShown && (
+        <View className="flex-row gap-2 p-2.5" style={{ height: cameraHeight }}>
+          <CameraPreview camera={camera} scanner={scanner} />
+          <View className="w-12">
+            {onExpand && (
+              <CameraButton icon="arrow-expand" label="Full-screen scanner" onPress={onExpand} />
+            )}
+          </View>
+          <View className="pointer-events-none flex-1 items-center gap-2">
+            <View className="w-full max-w-80 flex-1">
+              <ScanFrame status={scanner.frameStatus} />
+            </View>
+            <CameraPrompt text={prompt} />
+          </View>
+          <View className="w-12">
+            <TorchButton camera={camera} />
+          </View>
+        </View>
+      )}
+      <View className="gap-2 px-3 py-1.5">
+        {latestRecord ? (
+          <ScanResultRow
+            result={latestRecord}
+            onActionPressed={scanner.dismissOptions}
+            trailing={buttons}
+          />
+        ) : (
+          <View className="flex-row items-center gap-3">
+            <IconSquare icon="barcode-scan" size="small" />
+            <Text variant="strong" className="flex-1">
+              {isCameraShown ? 'Ready to scan' : prompt}
+            </Text>
+            {buttons}
+          </View>
+        )}
+        {problem && <Banner {...describeCameraProblem(problem, camera)} tone="neutral" />}
+        {(isTyping || problem) && (
+          <View className="pb-2">
+            <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
+          </View>
+        )}
+      </View>
+      <ScanChoiceSheet scanner={scanner} />
+    </Card>
+  );
+}

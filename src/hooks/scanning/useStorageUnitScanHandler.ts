@@ -1,0 +1,23 @@
+import type { ParsedBarcode } from '../../domain/barcode/parseBarcode';
+import { findStorageUnitByBarcode } from '../../features/catalog/catalogLookups';
+import type { StorageUnit } from '../../services/generated';
+import { useAppDispatch } from '../useAppDispatch';
+import type { ScanHandler, ScanResult } from './scanResult';
+import { useSiteSwitchOffer } from './useSiteSwitchOffer';
+
+/** A handler that passes the scanned unit to `handleUnit`, and explains any other code. */
+export function useStorageUnitScanHandler(
+  handleUnit: (unit: StorageUnit) => ScanResult | Promise<ScanResult>,
+): ScanHandler {
+  const dispatch = useAppDispatch();
+  const offerSiteSwitch = useSiteSwitchOffer();
+
+  return async ({ text }: ParsedBarcode) => {
+    const unit = await dispatch(findStorageUnitByBarcode([text]));
+    if (unit !== null) {
+      return handleUnit(unit);
+    }
+    const offer = await offerSiteSwitch(text);
+    return offer ?? { status: 'notFound', title: 'Unit not found at this site', detail: text };
+  };
+}
