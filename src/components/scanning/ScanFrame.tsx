@@ -17,7 +17,11 @@ export function ScanFrame({ status }: { status: Scanner['frameStatus'] }) {
   return (
     <View aria-hidden testID={`scan-frame-${status}`} style={styles.frame}>
       {CORNER_CLASSES.map(cornerClass => (
-        <View key={cornerClass} className={`absolute h-8 w-8 ${cornerClass}`} style={{ borderColor }} />
+        <View
+          key={cornerClass}
+          className={`absolute h-8 w-8 ${cornerClass}`}
+          style={{ borderColor }}
+        />
       ))}
       {appearance && (
         <View className="h-12 w-12 items-center justify-center rounded-full bg-card">

@@ -58,7 +58,7 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   );
 
   return (
-    <Card hasPadding={false} className="overflow-hidden">
+    <Card hasPadding={false}>
       {isCameraShown && (
         <View className="flex-row gap-2 p-2.5" style={{ height: cameraHeight }}>
           <CameraPreview camera={camera} scanner={scanner} />

@@ -56,9 +56,12 @@ export const fileTransfer: FileTransfer = {
       data: ReactNativeBlobUtil.wrap(toFilePath(file.uri)),
     };
     const response = await sendRequest(signal, () =>
-      ReactNativeBlobUtil.fetch('POST', url, { ...headers, 'Content-Type': 'multipart/form-data' }, [
-        field,
-      ]).uploadProgress((sent, total) => onProgress(getFraction(sent, total))),
+      ReactNativeBlobUtil.fetch(
+        'POST',
+        url,
+        { ...headers, 'Content-Type': 'multipart/form-data' },
+        [field],
+      ).uploadProgress((sent, total) => onProgress(getFraction(sent, total))),
     );
     return { status: response.info().status, body: await response.text() };
   },
