@@ -3,6 +3,7 @@
 import typer
 
 from stowline.commands.create_organization import create_organization
+from stowline.commands.import_file import import_file, print_template
 from stowline.commands.serve import serve
 from stowline.commands.upgrade_database import upgrade_database
 
@@ -15,4 +16,6 @@ app = typer.Typer(
 )
 app.command("upgrade-database")(upgrade_database)
 app.command("create-organization")(create_organization)
+app.command("import")(import_file)
+app.command("import-template")(print_template)
 app.command("serve")(serve)

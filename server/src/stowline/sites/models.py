@@ -22,6 +22,8 @@ class Site(Entity):
     blanket_po_remaining: Mapped[Decimal]
     # The balance that an import or an administrator last set. Approvals do not change it.
     blanket_po_amount: Mapped[Decimal]
+    # An import sets the balance only when its value differs from this one.
+    imported_blanket_po_remaining: Mapped[Decimal | None]
     currency: Mapped[str]
     tax_rate: Mapped[Decimal] = mapped_column(default=Decimal(0))
     freight_fee: Mapped[Decimal] = mapped_column(default=Decimal(0))

@@ -40,6 +40,7 @@ def upgrade() -> None:
         sa.Column("blanket_po_number", sa.Text(), nullable=False),
         sa.Column("blanket_po_remaining", sa.Numeric(), nullable=False),
         sa.Column("blanket_po_amount", sa.Numeric(), nullable=False),
+        sa.Column("imported_blanket_po_remaining", sa.Numeric(), nullable=True),
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("tax_rate", sa.Numeric(), nullable=False),
         sa.Column("freight_fee", sa.Numeric(), nullable=False),

@@ -1,0 +1,106 @@
+import re
+import warnings
+import zlib
+from collections.abc import Generator, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from decimal import Decimal
+from pathlib import Path
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile, ZipFile
+
+from openpyxl import load_workbook
+from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.worksheet.worksheet import Worksheet
+
+from stowline.imports.errors import UnreadableFileError
+from stowline.imports.files.sheet import Cell, Percentage
+from stowline.imports.limits import MAXIMUM_EXPANDED_BYTE_COUNT, MEGABYTE
+
+# openpyxl has no error class of its own for a damaged workbook.
+WORKBOOK_ERRORS = (BadZipFile, ParseError, zlib.error, LookupError, OSError, TypeError, ValueError)
+# Excel shows 15 digits. Those beyond are the noise of binary floating point.
+SIGNIFICANT_DIGIT_COUNT = 15
+ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
+# A quoted or escaped % is a label, and does not scale the value.
+FORMAT_LITERALS = re.compile(r'"[^"]*"|\\.')
+
+
+@contextmanager
+def refuse_damaged_workbook() -> Iterator[None]:
+    try:
+        yield
+    except WORKBOOK_ERRORS as error:
+        raise UnreadableFileError(
+            "The file is damaged or is not an Excel workbook. Save it as .xlsx or CSV."
+        ) from error
+
+
+def convert_number(value: float, *, number_format: str) -> Cell:
+    number = Decimal(f"{value:.{SIGNIFICANT_DIGIT_COUNT}g}")
+    if "%" in FORMAT_LITERALS.sub("", number_format):
+        return Percentage(number.scaleb(2))
+    if isinstance(value, int) and ZERO_PADDED_FORMAT.fullmatch(number_format):
+        return str(value).zfill(len(number_format))
+    return number
+
+
+def convert_cell(cell: ReadOnlyCell) -> Cell:
+    value: Cell | float | None = cell.value
+    if value is None:
+        return ""
+    if isinstance(value, bool):
+        return str(value).upper()
+    if isinstance(value, int | float):
+        return convert_number(value, number_format=cell.number_format)
+    return value
+
+
+@dataclass(frozen=True)
+class XlsxSheet:
+    worksheet: Worksheet
+    declared_row_count: int
+    delimiter: None = None
+
+    def read_rows(self) -> Generator[list[Cell], None, None]:
+        with refuse_damaged_workbook():
+            for row in self.worksheet.iter_rows():
+                yield [convert_cell(cell) for cell in row]
+
+    def count_rows(self) -> None:
+        return None
+
+    def estimate_last_row_number(self) -> int:
+        return self.declared_row_count
+
+
+def create_sheet(worksheet: Worksheet) -> XlsxSheet:
+    sheet = XlsxSheet(worksheet, declared_row_count=worksheet.max_row or 0)
+    # Some programs declare too small a range, and openpyxl would stop reading at its end.
+    worksheet.reset_dimensions()
+    return sheet
+
+
+def check_expanded_size(path: Path) -> None:
+    with ZipFile(path) as archive:
+        if sum(entry.file_size for entry in archive.infolist()) > MAXIMUM_EXPANDED_BYTE_COUNT:
+            raise UnreadableFileError(
+                f"The workbook expands to more than {MAXIMUM_EXPANDED_BYTE_COUNT // MEGABYTE:,} MB."
+                " Split it into several files."
+            )
+
+
+@contextmanager
+def open_xlsx_sheets(path: Path) -> Iterator[list[XlsxSheet]]:
+    # Given a path, openpyxl would judge the file by its extension.
+    with path.open("rb") as file, warnings.catch_warnings():
+        # These warn of styles and extensions that would be lost if the workbook were saved.
+        warnings.filterwarnings("ignore", module="openpyxl")
+        with refuse_damaged_workbook():
+            check_expanded_size(path)
+            workbook = load_workbook(file, read_only=True, data_only=True)
+        yield [
+            create_sheet(worksheet)
+            for worksheet in workbook.worksheets
+            if worksheet.sheet_state == "visible"
+        ]
