@@ -17,6 +17,7 @@ from stowline.shipments.router import router as shipments_router
 from stowline.shipments.workspace_router import router as workspace_shipments_router
 from stowline.sign_on.router import router as sign_on_router
 from stowline.sites.router import router as sites_router
+from stowline.stock.router import router as stock_router
 from stowline.tickets.router import router as tickets_router
 from stowline.tickets.workspace_router import router as workspace_tickets_router
 
@@ -26,6 +27,7 @@ API_ROUTERS = [
     sign_on_router,
     sites_router,
     catalog_router,
+    stock_router,
     labels_router,
     cart_router,
     orders_router,

@@ -46,6 +46,10 @@ TOUCH_STORAGE_UNITS = (
 )
 
 
+async def lock_catalog(session: AsyncSession, *, site_id: UUID) -> None:
+    await session.get_one(CatalogClock, site_id, with_for_update={"key_share": True})
+
+
 async def reserve_timestamps(session: AsyncSession, *, site_id: UUID, row_count: int) -> datetime:
     """Lock the site's catalog and return the first of `row_count` consecutive timestamps."""
     duration = row_count * TIMESTAMP_STEP

@@ -1,10 +1,12 @@
+from http import HTTPStatus
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
 from stowline.auth.dependencies import CurrentUser, PathSiteId
 from stowline.catalog import feed, service
-from stowline.catalog.schemas import CatalogPage, StorageUnitMatches
+from stowline.catalog.schemas import CatalogPage, ProductAssignment, StorageUnitMatches
 from stowline.database import DatabaseSession
 from stowline.schemas import EPOCH, ShortText, Timestamp
 
@@ -40,3 +42,13 @@ async def find_storage_units(
     """Look up a barcode in all of the caller's sites."""
     matches = await service.find_storage_units_by_barcode(session, actor=actor, barcode=barcode)
     return StorageUnitMatches(items=matches)
+
+
+@router.put("/storage-units/{storage_unit_id}/product", status_code=HTTPStatus.NO_CONTENT)
+async def assign_unit_product(
+    storage_unit_id: UUID, body: ProductAssignment, actor: CurrentUser, session: DatabaseSession
+) -> None:
+    """Set the product that the unit is stocked with."""
+    await service.assign_unit_product(
+        session, actor=actor, storage_unit_id=storage_unit_id, product_id=body.product_id
+    )

@@ -65,3 +65,7 @@ class StorageUnitMatch(ApiModel):
 
 class StorageUnitMatches(ApiModel):
     items: list[StorageUnitMatch]
+
+
+class ProductAssignment(ApiModel):
+    product_id: UUID
