@@ -4,6 +4,7 @@ import pytest
 
 from stowline.users.models import Role
 from tests.factories.media import upload_image
+from tests.factories.shipments import list_notification_types
 from tests.factories.tickets import open_ticket, post_helpdesk_reply, post_user_reply
 
 
@@ -23,10 +24,6 @@ async def get_ticket(user, ticket):
 
 async def close_ticket(agent, ticket):
     return await agent.client.post(f"/workspace/tickets/{ticket['id']}/close")
-
-
-async def list_notification_types(user):
-    return [item["type"] for item in (await user.client.get("/notifications")).json()["items"]]
 
 
 async def test_helpdesk_reply_sets_awaiting_user(agent, ticket):
