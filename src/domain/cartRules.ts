@@ -64,7 +64,7 @@ function getFreeCapacity({ storageUnit, quantity }: LineAllocation): number {
 export function getMoqTopUp(
   allocations: readonly LineAllocation[],
   moq: number,
-): Pick<LineAllocation, 'storageUnitId' | 'quantity'> | null {
+): LineAllocation | null {
   const missingQuantity = moq - sumQuantities(allocations);
   if (missingQuantity <= 0 || allocations.length === 0) {
     return null;
@@ -72,7 +72,7 @@ export function getMoqTopUp(
   const target = allocations.reduce((best, allocation) =>
     getFreeCapacity(allocation) > getFreeCapacity(best) ? allocation : best,
   );
-  return { storageUnitId: target.storageUnitId, quantity: target.quantity + missingQuantity };
+  return { ...target, quantity: target.quantity + missingQuantity };
 }
 
 /** A line whose product is unavailable cannot be ordered, so it costs nothing. */
