@@ -1,4 +1,4 @@
-import type { ParsedBarcode } from '../../domain/barcode/parseBarcode';
+import { formatBarcode } from '../../domain/barcode/formatBarcode';
 import { findStorageUnitByBarcode } from '../../features/catalog/catalogLookups';
 import type { StorageUnit } from '../../services/generated';
 import { useAppDispatch } from '../useAppDispatch';
@@ -12,12 +12,18 @@ export function useStorageUnitScanHandler(
   const dispatch = useAppDispatch();
   const offerSiteSwitch = useSiteSwitchOffer();
 
-  return async ({ text }: ParsedBarcode) => {
-    const unit = await dispatch(findStorageUnitByBarcode([text]));
+  return async barcode => {
+    const unit = await dispatch(findStorageUnitByBarcode([barcode.text]));
     if (unit !== null) {
       return handleUnit(unit);
     }
-    const offer = await offerSiteSwitch(text);
-    return offer ?? { status: 'notFound', title: 'Unit not found at this site', detail: text };
+    const offer = await offerSiteSwitch(barcode.text);
+    return (
+      offer ?? {
+        status: 'notFound',
+        title: 'Unit not found at this site',
+        detail: formatBarcode(barcode),
+      }
+    );
   };
 }

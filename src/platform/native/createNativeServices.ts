@@ -13,6 +13,7 @@ import { fileTransfer } from './fileTransfer';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { ImageWithHeaders } from './ImageWithHeaders';
+import { incomingLinks } from './incomingLinks';
 import { network } from './network';
 import { pdfRenderer } from './pdfRenderer';
 import { powerStatus } from './powerStatus';
@@ -44,6 +45,7 @@ export function createNativeServices(): Services {
     imagePicker,
     AuthenticatedImage: ImageWithHeaders,
     systemBrowser,
+    incomingLinks,
     haptics,
     clipboard: { copyText: text => Clipboard.setString(text) },
     createPushService: createLivePushService,
