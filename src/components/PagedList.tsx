@@ -18,6 +18,7 @@ interface PagedListProps<Item> {
   getKey(item: Item): string;
   getItemType?(item: Item): string;
   header?: ReactNode;
+  footer?: ReactNode;
   empty?: ReactElement;
   onRefresh?(): unknown;
   onEndReached?(): void;
@@ -33,6 +34,7 @@ export function PagedList<Item>({
   getKey,
   getItemType,
   header,
+  footer,
   empty,
   onRefresh,
   onEndReached,
@@ -54,9 +56,10 @@ export function PagedList<Item>({
       ListHeaderComponent={header ? <View className={ROW_CLASS}>{header}</View> : null}
       ListEmptyComponent={empty}
       ListFooterComponent={
-        isLoadingMore ? (
-          <ActivityIndicator aria-label="Loading more" color={colors.primary} className="p-4" />
-        ) : null
+        <View className={ROW_CLASS}>
+          {isLoadingMore && <ActivityIndicator aria-label="Loading more" color={colors.primary} />}
+          {footer}
+        </View>
       }
       refreshControl={refreshControl}
       onEndReached={onEndReached}

@@ -19,6 +19,7 @@ interface StepperProps {
   isDisabled?: boolean;
   /** Whether a typed number is reported on each keystroke or when the field loses focus. */
   commitOn?: 'change' | 'blur';
+  onFocus?(): void;
   ref?: Ref<TextInput>;
 }
 
@@ -32,6 +33,7 @@ export function Stepper({
   isInvalid = false,
   isDisabled = false,
   commitOn = 'change',
+  onFocus,
   ref,
 }: StepperProps) {
   const { haptics } = useServices();
@@ -94,6 +96,7 @@ export function Stepper({
         maxLength={String(maximum).length}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         onChangeText={changeText}
+        onFocus={onFocus}
         onBlur={finishTyping}
         className="min-h-12 p-0"
         style={[styles.input, { width: inputWidth }]}
