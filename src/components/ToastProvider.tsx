@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useEffect, useState } from 'react';
+import { type PropsWithChildren, useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { ToastContext, type ToastRequest } from '../hooks/useToast';
@@ -12,6 +12,14 @@ const DURATION_WITH_ACTION_MS = 8000;
 export function ToastProvider({ children }: PropsWithChildren) {
   const [request, setRequest] = useState<ToastRequest | null>(null);
 
+  const showToast = useCallback((nextRequest: ToastRequest) => {
+    setRequest(shownRequest =>
+      nextRequest.isBackground && shownRequest && !shownRequest.isBackground
+        ? shownRequest
+        : nextRequest,
+    );
+  }, []);
+
   useEffect(() => {
     if (request === null) {
       return;
@@ -24,7 +32,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   const toast = request && <Toast {...request} onDismiss={() => setRequest(null)} />;
   return (
-    <ToastContext value={setRequest}>
+    <ToastContext value={showToast}>
       {children}
       {toast && Platform.OS === 'ios' ? (
         // On iOS, modal screens are presented above the root view.

@@ -6,6 +6,8 @@ export interface ToastRequest {
   message: string;
   tone?: Tone;
   action?: Action;
+  /** News that the user did not ask for. It never replaces the answer to their own action. */
+  isBackground?: boolean;
 }
 
 type ShowToast = (request: ToastRequest) => void;

@@ -16,7 +16,7 @@ export const LIGHT_COLORS = {
   card: '#FFFFFF',
   raised: '#F1F5F9',
   text: '#0F172A',
-  secondaryText: '#5B6B81',
+  secondaryText: '#58687E',
   cardBorder: '#DBEAFE',
   inputBorder: '#7C8BA1',
   primary: '#5558E3',

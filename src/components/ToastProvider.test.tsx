@@ -1,0 +1,30 @@
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { type ToastRequest, useToast } from '../hooks/useToast';
+import { ToastProvider } from './ToastProvider';
+
+function showToasts(...requests: ToastRequest[]) {
+  const { result } = renderHook(useToast, { wrapper: ToastProvider });
+  act(() => requests.forEach(result.current));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('hides a toast after 4 seconds', () => {
+  showToasts({ message: 'Saved' });
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(4000));
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+it('runs the action of a toast', () => {
+  const onPress = jest.fn();
+  showToasts({ message: 'Removed', action: { label: 'Undo', onPress } });
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a toast when a background one arrives', () => {
+  showToasts({ message: 'Removed' }, { message: 'Order delivered', isBackground: true });
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
+});
