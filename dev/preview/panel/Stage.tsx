@@ -1,0 +1,55 @@
+import { useEffect, useRef, useState } from 'react';
+import { DEVICE_SIZES } from '../deviceSizes';
+import './stage.css';
+
+const SIZE_LABELS = { small: 'Small phone', phone: 'Phone', tablet: 'Tablet' };
+const SIZE_NAMES = ['small', 'phone', 'tablet'] as const;
+const BEZEL_WIDTH = 12;
+
+function useElementSize() {
+  const ref = useRef<HTMLDivElement>(null);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => entry && setSize(entry.contentRect));
+    if (ref.current) {
+      observer.observe(ref.current);
+    }
+    return () => observer.disconnect();
+  }, []);
+  return [ref, size] as const;
+}
+
+/** The app runs in an iframe, so that it takes the device's size for its window's. */
+export function Stage() {
+  const [sizeName, setSizeName] = useState<(typeof SIZE_NAMES)[number]>('phone');
+  const [areaRef, area] = useElementSize();
+  const { width, height, systemBars } = DEVICE_SIZES[sizeName];
+  const scale = Math.min(
+    1,
+    area.width / (width + 2 * BEZEL_WIDTH),
+    area.height / (height + 2 * BEZEL_WIDTH),
+  );
+
+  return (
+    <main className="stage">
+      <div className="size-picker" role="group" aria-label="Device size">
+        {SIZE_NAMES.map(name => (
+          <button key={name} aria-pressed={name === sizeName} onClick={() => setSizeName(name)}>
+            {SIZE_LABELS[name]}
+          </button>
+        ))}
+      </div>
+      <div ref={areaRef} className="stage-area">
+        <div className="device" data-size={sizeName} style={{ padding: BEZEL_WIDTH, scale }}>
+          <iframe
+            name="app"
+            title="Stowline"
+            src={`/?view=app&systemBars=${systemBars}`}
+            width={width}
+            height={height}
+          />
+        </div>
+      </div>
+    </main>
+  );
+}

@@ -1,0 +1,1 @@
+"""Sample data, created through the server's own services."""

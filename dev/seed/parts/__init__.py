@@ -1,0 +1,1 @@
+"""The sample catalog. Suppliers, prices and most part numbers are invented."""
