@@ -20,6 +20,8 @@ interface StepperProps {
   /** Whether a typed number is reported on each keystroke or when the field loses focus. */
   commitOn?: 'change' | 'blur';
   onFocus?(): void;
+  /** Called after the typed number is reported. */
+  onBlur?(): void;
   ref?: Ref<TextInput>;
 }
 
@@ -34,6 +36,7 @@ export function Stepper({
   isDisabled = false,
   commitOn = 'change',
   onFocus,
+  onBlur,
   ref,
 }: StepperProps) {
   const { haptics } = useServices();
@@ -65,6 +68,7 @@ export function Stepper({
       commitValue(shownValue);
     }
     setTypedText(null);
+    onBlur?.();
   }
 
   function stepValue(change: number) {
