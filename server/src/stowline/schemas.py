@@ -18,6 +18,7 @@ from pydantic.alias_generators import to_camel
 
 MAXIMUM_QUANTITY = 1_000_000
 MAXIMUM_INTEGER = 2**31 - 1
+MAXIMUM_DECIMAL_EXPONENT = 30
 MAXIMUM_LINE_COUNT = 2_000
 MAXIMUM_SHORT_TEXT_LENGTH = 200
 MAXIMUM_LONG_TEXT_LENGTH = 5_000
@@ -46,14 +47,25 @@ def format_decimal(value: Decimal) -> str:
 DECIMAL_AS_STRING = PlainSerializer(format_decimal, return_type=str, when_used="json")
 DECIMAL_JSON_SCHEMA = WithJsonSchema({"type": "string", "pattern": r"^-?\d+(\.\d+)?$"})
 
-# Money is for responses; MoneyInput adds the limits that apply to requests and imports.
+
+def check_exponent(amount: Decimal) -> Decimal:
+    """`max_digits` ignores zeros, so it accepts 0e-999999, which PostgreSQL cannot store."""
+    exponent = int(amount.as_tuple().exponent)
+    if abs(exponent) > MAXIMUM_DECIMAL_EXPONENT:
+        raise ValueError(f"exponent must be within +/-{MAXIMUM_DECIMAL_EXPONENT}, got {exponent}")
+    return amount
+
+
+# Money is for responses. The input types add the limits of requests and imports.
 Money = Annotated[Decimal, DECIMAL_AS_STRING, DECIMAL_JSON_SCHEMA]
-MoneyInput = Annotated[
+SignedMoneyInput = Annotated[
     Decimal,
-    Field(ge=0, max_digits=18, decimal_places=6),
+    Field(max_digits=18, decimal_places=6),
+    AfterValidator(check_exponent),
     DECIMAL_AS_STRING,
     DECIMAL_JSON_SCHEMA,
 ]
+MoneyInput = Annotated[SignedMoneyInput, Field(ge=0)]
 
 Quantity = Annotated[int, Field(ge=0, le=MAXIMUM_QUANTITY)]
 PositiveQuantity = Annotated[int, Field(ge=1, le=MAXIMUM_QUANTITY)]

@@ -218,3 +218,12 @@ async def test_repeated_allocation_is_invalid(warehouse, buyer, product, unit):
     response = await post_order(buyer, warehouse.site, allocation, allocation)
 
     assert response.status_code == 422
+
+
+@pytest.mark.parametrize("unit_price", ["-1", "0.0000001", "0e-999999", "NaN"])
+async def test_price_outside_the_limits_is_invalid(warehouse, buyer, product, unit, unit_price):
+    allocation = create_allocation(product, unit, 3) | {"unitPrice": unit_price}
+
+    response = await post_order(buyer, warehouse.site, allocation)
+
+    assert response.status_code == 422
