@@ -1,0 +1,124 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { sumQuantities, type CartLine as Line, type LineAllocation } from '../../domain/cartRules';
+import { compareNames } from '../../domain/compareNames';
+import { formatUnitLocation } from '../../domain/storageUnit';
+import type { CartAllocation } from '../../services/generated';
+import type { RootState } from '../../store';
+import { getCartItems, type CartItem } from '../../sync/cartOverlay';
+import type { ConflictingEdit } from '../../sync/records';
+import { getServerAllocation, listSiteValues } from '../../sync/serverCart';
+import {
+  selectLoadedProducts,
+  selectLoadedStorageUnits,
+  type CatalogRows,
+} from '../catalog/catalogSlice';
+import { selectQueueEntries } from '../queue/queueSelectors';
+import { selectRecords } from '../records/recordsSlice';
+import { selectCurrentSiteId } from '../sites/sitesSlice';
+
+export interface CartLineAllocation extends LineAllocation, CartItem {}
+
+export interface CartLine extends Line {
+  allocations: CartLineAllocation[];
+}
+
+export interface CartConflict extends ConflictingEdit {
+  theirs: CartAllocation;
+}
+
+const selectSiteId = (state: RootState) => selectCurrentSiteId(state) ?? '';
+export const selectServerAllocations = (state: RootState) => selectRecords(state).cartAllocations;
+const selectConflictingEdits = (state: RootState) => selectRecords(state).cartConflicts;
+
+/** The allocations that the user sees in the current site's cart, by product. */
+export const selectCartItems = createSelector(
+  [selectServerAllocations, selectQueueEntries, selectConflictingEdits, selectSiteId],
+  (cartAllocations, queueEntries, cartConflicts, siteId) => {
+    const items = getCartItems({ cartAllocations, queueEntries, cartConflicts }, siteId);
+    const itemsByProduct = new Map<string, CartItem[]>();
+    for (const item of items.values()) {
+      itemsByProduct.set(item.productId, [...(itemsByProduct.get(item.productId) ?? []), item]);
+    }
+    return itemsByProduct;
+  },
+);
+
+function getLocation({ unit, storageUnitId }: LineAllocation): string {
+  return unit ? formatUnitLocation(unit) : storageUnitId;
+}
+
+function joinAllocations(items: CartItem[], units: CatalogRows['storageUnits']) {
+  return items
+    .map((item): CartLineAllocation => ({ ...item, unit: units[item.storageUnitId] ?? undefined }))
+    .sort((left, right) => compareNames(getLocation(left), getLocation(right)));
+}
+
+const selectLinesByProduct = createSelector(
+  [selectCartItems, selectLoadedProducts, selectLoadedStorageUnits],
+  (itemsByProduct, products, units) => {
+    const lines = new Map<string, CartLine>();
+    for (const [productId, items] of itemsByProduct) {
+      // A row appears once its catalog rows have been read; until then it would look removed.
+      const loadedItems = items.filter(
+        item => productId in products && item.storageUnitId in units,
+      );
+      if (loadedItems.length > 0) {
+        const product = products[productId] ?? undefined;
+        lines.set(productId, {
+          productId,
+          product,
+          allocations: joinAllocations(loadedItems, units),
+        });
+      }
+    }
+    return lines;
+  },
+);
+
+// Sorting depends on this key and not on the lines, so that a change of quantity needs no sort.
+const selectJoinedProductIds = createSelector([selectLinesByProduct], lines =>
+  [...lines.keys()].sort().join(),
+);
+
+/** Sorted by product name. The array changes only when a line is added, removed or renamed. */
+export const selectCartProductIds = createSelector(
+  [selectJoinedProductIds, selectLoadedProducts],
+  (joinedIds, products) =>
+    joinedIds
+      .split(',')
+      .filter(id => id !== '')
+      .sort((left, right) => compareNames(products[left]?.name ?? '', products[right]?.name ?? '')),
+);
+
+export const selectCartLines = createSelector(
+  [selectCartProductIds, selectLinesByProduct],
+  (productIds, lines) => productIds.flatMap(productId => lines.get(productId) ?? []),
+);
+
+export function selectCartLine(state: RootState, productId: string): CartLine | undefined {
+  return selectLinesByProduct(state).get(productId);
+}
+
+export function areLinesEqual(left: CartLine | undefined, right: CartLine | undefined): boolean {
+  return copyWithStructuralSharing(left, right) === left;
+}
+
+export const selectCartLineCount = (state: RootState) => selectCartItems(state).size;
+
+/** Without `storageUnitId`, returns the total of the product's line. */
+export function selectCartQuantity(state: RootState, productId: string, storageUnitId?: string) {
+  const items = selectCartItems(state).get(productId) ?? [];
+  return sumQuantities(
+    items.filter(item => !storageUnitId || item.storageUnitId === storageUnitId),
+  );
+}
+
+export const selectCartConflicts = createSelector(
+  [selectConflictingEdits, selectServerAllocations, selectSiteId],
+  (edits, allocations, siteId): CartConflict[] =>
+    listSiteValues(edits, siteId).map(edit => ({
+      ...edit,
+      theirs: getServerAllocation(allocations, siteId, edit),
+    })),
+);

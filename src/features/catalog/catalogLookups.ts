@@ -1,0 +1,75 @@
+import {
+  getProductsByCode,
+  getProductsById,
+  type ProductCodes,
+} from '../../database/productQueries';
+import { getStorageUnitByBarcode, getStorageUnitsById } from '../../database/storageUnitQueries';
+import type { Site } from '../../services/generated';
+import { zStorageUnitMatches } from '../../services/generated/zod.gen';
+import type { AppThunk } from '../../store';
+import { selectCurrentSiteId, selectSites } from '../sites/sitesSlice';
+import { rowsLoaded, selectCatalog, type CatalogTable } from './catalogSlice';
+import { readCatalog } from './readCatalog';
+
+function indexRows<Row extends { id: string }>(ids: string[], rows: Row[]) {
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return Object.fromEntries(ids.map(id => [id, rowsById.get(id) ?? null]));
+}
+
+/** Reads the rows that the store does not hold yet. Catalog syncs keep them current from then on. */
+export function loadCatalogRows(
+  ids: Partial<Record<CatalogTable, readonly string[]>>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const siteId = selectCurrentSiteId(getState());
+    const catalog = selectCatalog(getState());
+    const productIds = (ids.products ?? []).filter(id => !(id in catalog.products));
+    const unitIds = (ids.storageUnits ?? []).filter(id => !(id in catalog.storageUnits));
+    if (siteId === null || productIds.length + unitIds.length === 0) {
+      return;
+    }
+    const [products, units] = await dispatch(
+      readCatalog(database =>
+        Promise.all([
+          getProductsById(database, productIds),
+          getStorageUnitsById(database, unitIds),
+        ]),
+      ),
+    );
+    if (selectCatalog(getState()).revisions !== catalog.revisions) {
+      // A page was saved during the read, so these rows may already be outdated.
+      await dispatch(loadCatalogRows(ids));
+      return;
+    }
+    dispatch(
+      rowsLoaded({
+        siteId,
+        products: indexRows(productIds, products),
+        storageUnits: indexRows(unitIds, units),
+      }),
+    );
+  };
+}
+
+export function findStorageUnitByBarcode(barcodes: readonly string[]) {
+  return readCatalog(database => getStorageUnitByBarcode(database, barcodes));
+}
+
+export function findProductsByCode(codes: ProductCodes) {
+  return readCatalog(database => getProductsByCode(database, codes));
+}
+
+/** Asks the server which of the user's other sites has a unit with this barcode. */
+export function findUnitSite(barcode: string): AppThunk<Promise<Site | null>> {
+  return async (_dispatch, getState, { getApiClient }) => {
+    const { items } = await getApiClient().request({
+      path: '/storage-units',
+      params: { barcode },
+      schema: zStorageUnitMatches,
+    });
+    const otherSites = selectSites(getState()).filter(
+      site => site.id !== selectCurrentSiteId(getState()),
+    );
+    return otherSites.find(site => items.some(unit => unit.siteId === site.id)) ?? null;
+  };
+}

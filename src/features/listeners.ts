@@ -1,0 +1,14 @@
+import type { AppStartListening } from '../store';
+import { addCartListeners } from './cart/addCartListeners';
+import { addCatalogListeners } from './catalog/addCatalogListeners';
+import { addSavedQueryListeners } from './records/addSavedQueryListeners';
+import { addSiteListeners } from './sites/addSiteListeners';
+import { addLiveEventListeners } from './sync/addLiveEventListeners';
+
+export function addListeners(startListening: AppStartListening): void {
+  addSiteListeners(startListening);
+  addSavedQueryListeners(startListening);
+  addCatalogListeners(startListening);
+  addCartListeners(startListening);
+  addLiveEventListeners(startListening);
+}

@@ -1,0 +1,23 @@
+import { createApiClient, type ApiClient } from '../../services/createApiClient';
+import type { AppThunk } from '../../store';
+import { clockOffsetMeasured, reachabilityChanged } from '../connectivity/connectivitySlice';
+import { selectServerUrl } from '../preferences/preferencesSlice';
+import { selectToken } from './sessionSlice';
+import { endSession } from './sessionThunks';
+
+/** Returns a client that is bound to the present session, and fails once that has ended. */
+export function createSessionClient(): AppThunk<ApiClient> {
+  return (dispatch, getState, { services }) => {
+    const token = selectToken(getState());
+    return createApiClient({
+      network: services.network,
+      fileTransfer: services.fileTransfer,
+      serverUrl: selectServerUrl(getState()),
+      token,
+      isSessionCurrent: () => selectToken(getState()) === token,
+      onReachabilityChange: isReachable => dispatch(reachabilityChanged(isReachable)),
+      onServerTime: serverTime => dispatch(clockOffsetMeasured(serverTime - Date.now())),
+      onUnauthorized: () => token !== null && dispatch(endSession({ isExpired: true })),
+    });
+  };
+}

@@ -1,0 +1,47 @@
+import type { CartAllocation } from '../services/generated';
+import type { QueueEntry } from './queueEntry';
+
+/** The user's side of an allocation that a teammate changed first. */
+export interface ConflictingEdit {
+  productId: string;
+  storageUnitId: string;
+  quantity: number;
+  editedAt: string;
+}
+
+/** What one user of one server keeps on this device, apart from the catalog. */
+export interface Records {
+  /** By `id`. */
+  queueEntries: Record<string, QueueEntry>;
+  /** The server's carts, tombstones included, by `getAllocationKey`. */
+  cartAllocations: Record<string, CartAllocation>;
+  /** By site. */
+  cartRevisions: Record<string, number>;
+  /** By `getAllocationKey`. */
+  cartConflicts: Record<string, ConflictingEdit>;
+  /** Failed orders whose lines went back to the cart, by `clientRequestId`. */
+  returnedOrders: Record<string, true>;
+  /** By `getDraftKey`. */
+  drafts: Record<string, unknown>;
+  /** By `getSavedQueryKey`. */
+  savedQueries: Record<string, { data: unknown; savedAt: number }>;
+}
+
+/** Changes the records in place, as a reducer does with Immer. Throwing discards the changes. */
+export type RecordUpdate = (records: Records) => void;
+
+export function createEmptyRecords(): Records {
+  return {
+    queueEntries: {},
+    cartAllocations: {},
+    cartRevisions: {},
+    cartConflicts: {},
+    returnedOrders: {},
+    drafts: {},
+    savedQueries: {},
+  };
+}
+
+export function getDraftKey(siteId: string, name: string): string {
+  return `${siteId}/${name}`;
+}

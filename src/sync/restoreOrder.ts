@@ -1,0 +1,73 @@
+import { AppError } from '../services/AppError';
+import type { CartChange } from '../services/generated';
+import { queueCartChanges } from './cartEdits';
+import { getQueuedChanges, listCartEntries } from './cartSequence';
+import { listOrderAllocations, type OrderView } from './orderView';
+import type { Records } from './records';
+import { getAllocationKey, getServerAllocation, type AllocationReference } from './serverCart';
+
+export interface OrderedAllocation extends AllocationReference {
+  /** Null if the other order is still queued on this device. */
+  orderNumber: string | null;
+}
+
+export interface ReturnedOrder {
+  restoredCount: number;
+  alreadyOrdered: OrderedAllocation[];
+}
+
+/**
+ * Replaces the order's entry with changes on their original base versions, so that a teammate's
+ * change since then becomes a conflict. A quantity that the user entered after the order is kept.
+ */
+function restoreAllocations(records: Records, order: OrderView, allocations: CartChange[]) {
+  const { siteId, clientRequestId } = order;
+  const position = records.queueEntries[clientRequestId]?.position ?? 0;
+  delete records.queueEntries[clientRequestId];
+
+  const laterChanges = getQueuedChanges(
+    listCartEntries(records.queueEntries, siteId).filter(entry => entry.position > position),
+  );
+  const changes = allocations.filter(allocation => {
+    const key = getAllocationKey(siteId, allocation);
+    return !(key in records.cartConflicts) && !laterChanges.get(key)?.quantity;
+  });
+  queueCartChanges(records, siteId, changes);
+}
+
+export function withdrawQueuedOrder(records: Records, clientRequestId: string): void {
+  const entry = records.queueEntries[clientRequestId];
+  if (entry?.kind !== 'order' || entry.attemptCount > 0) {
+    throw new AppError('already_sent', `Order ${clientRequestId} is not an unsent queue entry`);
+  }
+  restoreAllocations(records, entry.payload, listOrderAllocations(entry.payload));
+}
+
+/** Restores a failed order's allocations, except those that another order has taken since. */
+export function returnFailedOrder(records: Records, order: OrderView): ReturnedOrder {
+  const { siteId, clientRequestId } = order;
+  if (records.returnedOrders[clientRequestId]) {
+    throw new AppError('already_returned', `Order ${clientRequestId} was already returned`);
+  }
+  const queuedOrderChanges = getQueuedChanges(
+    listCartEntries(records.queueEntries, siteId).filter(entry => entry.kind === 'order'),
+  );
+  const restored: CartChange[] = [];
+  const alreadyOrdered: OrderedAllocation[] = [];
+
+  for (const allocation of listOrderAllocations(order)) {
+    const { productId, storageUnitId, baseVersion } = allocation;
+    const stored = getServerAllocation(records.cartAllocations, siteId, allocation);
+    if (stored.orderId !== null && stored.version !== baseVersion) {
+      alreadyOrdered.push({ productId, storageUnitId, orderNumber: stored.orderNumber });
+    } else if (queuedOrderChanges.has(getAllocationKey(siteId, allocation))) {
+      alreadyOrdered.push({ productId, storageUnitId, orderNumber: null });
+    } else {
+      restored.push(allocation);
+    }
+  }
+
+  restoreAllocations(records, order, restored);
+  records.returnedOrders[clientRequestId] = true;
+  return { restoredCount: restored.length, alreadyOrdered };
+}
