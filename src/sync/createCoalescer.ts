@@ -8,7 +8,7 @@ export function createCoalescer(): Coalescer {
   const currentRuns = new Map<string, Promise<void>>();
   const nextRuns = new Map<string, Promise<void>>();
 
-  return function runCoalesced(key, task) {
+  return function runCoalesced(key, task): Promise<void> {
     const currentRun = currentRuns.get(key);
     if (currentRun === undefined) {
       const run = task().finally(() => currentRuns.delete(key));

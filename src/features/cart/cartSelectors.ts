@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { sumQuantities, type CartLine as Line, type LineAllocation } from '../../domain/cartRules';
+import { sumQuantities, type LineAllocation } from '../../domain/cartRules';
 import { compareNames } from '../../domain/compareNames';
 import { formatUnitLocation } from '../../domain/storageUnit';
-import type { CartAllocation } from '../../services/generated';
+import type { CartAllocation, Product } from '../../services/generated';
 import type { RootState } from '../../store';
 import { getCartItems, type CartItem } from '../../sync/cartOverlay';
 import type { ConflictingEdit } from '../../sync/records';
@@ -19,7 +19,10 @@ import { selectCurrentSiteId } from '../sites/sitesSlice';
 
 export interface CartLineAllocation extends LineAllocation, CartItem {}
 
-export interface CartLine extends Line {
+export interface CartLine {
+  productId: string;
+  /** Null if the saved catalog does not have the product. */
+  product: Product | null;
   allocations: CartLineAllocation[];
 }
 
@@ -44,13 +47,16 @@ export const selectCartItems = createSelector(
   },
 );
 
-function getLocation({ unit, storageUnitId }: LineAllocation): string {
-  return unit ? formatUnitLocation(unit) : storageUnitId;
+function getLocation({ storageUnit, storageUnitId }: LineAllocation): string {
+  return storageUnit ? formatUnitLocation(storageUnit) : storageUnitId;
 }
 
 function joinAllocations(items: CartItem[], units: CatalogRows['storageUnits']) {
   return items
-    .map((item): CartLineAllocation => ({ ...item, unit: units[item.storageUnitId] ?? undefined }))
+    .map((item): CartLineAllocation => ({
+      ...item,
+      storageUnit: units[item.storageUnitId] ?? null,
+    }))
     .sort((left, right) => compareNames(getLocation(left), getLocation(right)));
 }
 
@@ -64,7 +70,7 @@ const selectLinesByProduct = createSelector(
         item => productId in products && item.storageUnitId in units,
       );
       if (loadedItems.length > 0) {
-        const product = products[productId] ?? undefined;
+        const product = products[productId] ?? null;
         lines.set(productId, {
           productId,
           product,

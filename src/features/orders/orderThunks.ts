@@ -1,5 +1,4 @@
 import { listSuppliers } from '../../database/productQueries';
-import type { CartLine } from '../../domain/cartRules';
 import type { AppThunk } from '../../store';
 import { queueOrder } from '../../sync/queueOrder';
 import {
@@ -7,6 +6,7 @@ import {
   withdrawQueuedOrder,
   type ReturnedOrder,
 } from '../../sync/restoreOrder';
+import type { CartLine } from '../cart/cartSelectors';
 import { refreshCart } from '../cart/cartThunks';
 import { readCatalog } from '../catalog/readCatalog';
 import { syncCatalog } from '../catalog/syncCatalog';

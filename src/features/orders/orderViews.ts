@@ -1,10 +1,11 @@
 import { calculateCartCosts, calculateCartLineAmount, sumQuantities } from '../../domain/cartRules';
-import type { CartLine, LineAllocation } from '../../domain/cartRules';
+import type { LineAllocation } from '../../domain/cartRules';
 import { AppError } from '../../services/AppError';
 import type { OrderAllocation, OrderLine, Site, Supplier, User } from '../../services/generated';
 import { zOrderRejectionDetails } from '../../services/generated/zod.gen';
 import type { OrderView } from '../../sync/orderView';
 import { createEntryId, type QueueEntry } from '../../sync/queueEntry';
+import type { CartLine } from '../cart/cartSelectors';
 
 export type { OrderSummaryView, OrderView } from '../../sync/orderView';
 
@@ -14,11 +15,15 @@ interface OrderContext {
   suppliers: Supplier[];
 }
 
-function createOrderAllocation({ storageUnitId, unit, quantity }: LineAllocation): OrderAllocation {
-  if (unit === undefined) {
+function createOrderAllocation({
+  storageUnitId,
+  storageUnit,
+  quantity,
+}: LineAllocation): OrderAllocation {
+  if (storageUnit === null) {
     throw new AppError('storage_unit_unavailable', `Unit ${storageUnitId} is not in the catalog`);
   }
-  const { building, module, unitCode } = unit;
+  const { building, module, unitCode } = storageUnit;
   // `queueOrder` sets the base version, in the write that queues the order.
   return {
     storageUnitId,
@@ -33,7 +38,7 @@ function createOrderAllocation({ storageUnitId, unit, quantity }: LineAllocation
 
 function createOrderLine(line: CartLine, { site, suppliers }: OrderContext): OrderLine {
   const { productId, product, allocations } = line;
-  if (product === undefined) {
+  if (product === null) {
     throw new AppError('product_unavailable', `Product ${productId} is not in the catalog`);
   }
   return {
