@@ -16,6 +16,13 @@ from stowline.imports.service import ImportRequest, import_file
 Row = Mapping[str, object]
 
 
+def write_csv(path: Path, rows: Sequence[Row]) -> None:
+    with path.open("w", encoding="utf-8", newline="") as file:
+        writer = csv.DictWriter(file, dict.fromkeys(name for row in rows for name in row))
+        writer.writeheader()
+        writer.writerows(rows)
+
+
 async def import_rows(
     session: AsyncSession,
     *,
@@ -28,10 +35,7 @@ async def import_rows(
     problems: list[RowProblem] = []
     with TemporaryDirectory() as directory:
         path = Path(directory, "rows.csv")
-        with path.open("w", encoding="utf-8", newline="") as file:
-            writer = csv.DictWriter(file, dict.fromkeys(name for row in rows for name in row))
-            writer.writeheader()
-            writer.writerows(rows)
+        write_csv(path, rows)
         request = ImportRequest(
             kind=kind,
             path=path,
