@@ -7,6 +7,8 @@ const LAYER_ROWS = [
   ['domain', 'platform'],
 ];
 const UI_DIRECTORIES = ['components', 'navigation', 'hooks'];
+/** The data hooks in src/features are built on these. */
+const GENERIC_HOOKS = ['useAppDispatch', 'useAppSelector', 'useNow'];
 const TEST_FILES = ['*.test.ts', '*.test.tsx', '*.spec.ts'];
 
 const DEVELOPMENT_IMPORTS = {
@@ -38,6 +40,7 @@ function createLayerOverride(layer, rowIndex) {
       ...higherDirectories.map(directory => `**/${directory}/*`),
       // The API's generated types are the vocabulary of every layer.
       '!**/services/generated',
+      ...(layer === 'features' ? GENERIC_HOOKS.map(name => `!**/hooks/${name}`) : []),
     ],
     message: `src/${layer} must not import from a higher layer.`,
   };
