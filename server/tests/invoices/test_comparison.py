@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories.invoices import create_invoice, create_invoice_line
-from tests.factories.shipments import receive_shipment
+from tests.factories.shipments import get_order, receive_shipment
 
 
 @pytest.fixture
@@ -11,9 +11,11 @@ async def shipment(create_shipment):
 
 
 @pytest.fixture
-def bill_shipment(administrator, warehouse, shipment):
+async def bill_shipment(buyer, administrator, warehouse, shipment):
+    [order_line] = (await get_order(buyer, shipment["orderId"]))["lines"]
+
     async def bill(**values):
-        line = create_invoice_line(orderLineId=shipment["lines"][0]["orderLineId"], **values)
+        line = create_invoice_line(orderLineId=order_line["id"], **values)
         return await create_invoice(
             administrator, warehouse, orderId=shipment["orderId"], lines=[line]
         )
@@ -91,8 +93,8 @@ async def test_each_line_is_compared_with_its_own_order_line(
     shipment = await create_shipment(4, 9)
     await receive_shipment(buyer, shipment, 4, 7)
     lines = [
-        create_invoice_line(orderLineId=line["orderLineId"], quantity=line["expectedQty"])
-        for line in shipment["lines"]
+        create_invoice_line(orderLineId=line["id"], quantity=line["quantity"])
+        for line in (await get_order(buyer, shipment["orderId"]))["lines"]
     ]
 
     invoice = await create_invoice(
