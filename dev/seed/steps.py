@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.import_rows import import_rows
 from dev.seed.catalog import create_product_rows, create_unit_rows
 from dev.seed.context import SeedContext
+from dev.seed.orders import seed_orders
 from dev.seed.organizations import (
     ADMINISTRATOR,
     BUYER,
@@ -29,7 +30,9 @@ from stowline.sites.models import Site
 from stowline.users.models import User
 
 # They run in this order, so a step may build on the records of an earlier one.
-SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = []
+SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_orders,
+]
 
 MAIN_SITE_UNIT_COUNT = 72
 OTHER_SITE_UNIT_COUNT = 32
