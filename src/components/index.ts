@@ -20,6 +20,8 @@ export { ListRow } from './ListRow';
 export { Meter } from './Meter';
 export { OfflineState } from './OfflineState';
 export { PagedList } from './PagedList';
+export { QueryView } from './QueryView';
+export { Screen } from './Screen';
 export { ScrollContent } from './ScrollContent';
 export { SearchBar } from './SearchBar';
 export { SectionTitle } from './SectionTitle';

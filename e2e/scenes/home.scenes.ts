@@ -1,0 +1,62 @@
+import { scene } from '../harness/scene';
+
+const CATALOG_PATH = /\/catalog$/;
+
+scene('home', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.page.getByRole('button', { name: /Invoices, \d/ }).waitFor();
+  return device;
+});
+
+scene('home-offline', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.setOffline(true);
+  await device.page.getByText('Offline –').waitFor();
+  return device;
+});
+
+scene('home-first-sync', async ({ createWarehouse, openDevice }) => {
+  const { buyer, site } = await createWarehouse();
+  const device = await openDevice({ user: buyer, site: null });
+  await device.holdRequests(CATALOG_PATH);
+  await device.page.getByText(site.name).click();
+  await device.page.getByRole('progressbar', { name: 'Catalog download' }).waitFor();
+  return device;
+});
+
+scene('home-long-names', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse({
+    site: {
+      name: 'Frankfurt am Main Ostend Hyperscale Campus, Building 12',
+      blanketPoRemaining: '987654321.00',
+    },
+  });
+  const device = await openDevice({ user: buyer });
+  await device.page.getByRole('button', { name: /Invoices, \d/ }).waitFor();
+  return device;
+});
+
+scene('drawer', async ({ openDevice, seed, sizeName }) => {
+  const device = await openDevice({ user: seed.buyer });
+  if (sizeName !== 'tablet') {
+    await device.page.getByRole('button', { name: 'Open menu' }).click();
+  }
+  await device.page.getByRole('link', { name: 'Settings' }).waitFor();
+  return device;
+});
+
+scene('settings', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('Settings');
+  await device.page.getByText('Appearance').waitFor();
+  return device;
+});
+
+scene('settings-sign-out', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse();
+  const device = await openDevice({ user: buyer });
+  await device.navigate('Settings');
+  await device.page.getByRole('button', { name: 'Sign out' }).click();
+  await device.page.getByRole('dialog').waitFor();
+  return device;
+});

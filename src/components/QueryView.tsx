@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { selectIsOffline } from '../features/connectivity/connectivitySlice';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { isConnectionFailure, toFailure } from '../services/AppError';
+import { getErrorMessage } from '../services/errorMessages';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { OfflineState } from './OfflineState';
+
+const NOT_FOUND_STATUS = 404;
+
+/** An RTK Query result, or a hook's result with the same fields. */
+interface Query<Data> {
+  currentData?: Data;
+  /** Used only when there is no `currentData` field: RTK Query keeps the last argument's here. */
+  data?: Data;
+  error?: unknown;
+  isFetching?: boolean;
+  refetch(): unknown;
+}
+
+interface QueryViewProps<Data> {
+  query: Query<Data>;
+  skeleton: ReactNode;
+  notFound?: { title: string; message: string };
+  children(data: Data): ReactNode;
+}
+
+/** Shows a query's data if it has any, and otherwise its loading, offline or error state. */
+export function QueryView<Data>({ query, skeleton, notFound, children }: QueryViewProps<Data>) {
+  const isOffline = useAppSelector(selectIsOffline);
+  const data = 'currentData' in query ? query.currentData : query.data;
+  const error = query.isFetching ? undefined : query.error;
+
+  if (data !== undefined) {
+    return children(data);
+  }
+  if (!error) {
+    // Offline, a request can take the whole timeout to fail.
+    return isOffline ? <OfflineState onRetry={query.refetch} /> : skeleton;
+  }
+  if (isConnectionFailure(error)) {
+    return <OfflineState onRetry={query.refetch} />;
+  }
+  if (notFound && toFailure(error).status === NOT_FOUND_STATUS) {
+    return <EmptyState icon="file-question-outline" tone="neutral" {...notFound} />;
+  }
+  return <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />;
+}

@@ -1,0 +1,32 @@
+import type { StatusAppearance } from '../components';
+import { formatRecentTime } from '../domain/formatDate';
+import { useCatalogStatus } from '../features/catalog/useCatalogStatus';
+import { selectIsOffline } from '../features/connectivity/connectivitySlice';
+import { useAppSelector } from './useAppSelector';
+import { useUnsentWorkText } from './useUnsentWorkText';
+
+/** The one line that says whether the device and the server agree. */
+export function useSyncStatus(): StatusAppearance {
+  const isOffline = useAppSelector(selectIsOffline);
+  const unsentWork = useUnsentWorkText();
+  const { syncedAt, error, isStale } = useCatalogStatus();
+
+  if (isOffline) {
+    const label = unsentWork ? `Offline – ${unsentWork} queued` : 'Offline – using saved data';
+    return { label, icon: 'cloud-off-outline', tone: 'warning' };
+  }
+  if (unsentWork) {
+    return { label: `Sending ${unsentWork}`, icon: 'cloud-upload-outline', tone: 'info' };
+  }
+  if (error) {
+    return { label: "Catalog couldn't sync", icon: 'cloud-alert-outline', tone: 'danger' };
+  }
+  if (syncedAt === null) {
+    return { label: 'Downloading the catalog', icon: 'cloud-download-outline', tone: 'info' };
+  }
+  return {
+    label: `Catalog synced ${formatRecentTime(syncedAt)}`,
+    icon: 'cloud-check-outline',
+    tone: isStale ? 'warning' : 'success',
+  };
+}

@@ -1,0 +1,47 @@
+import { Pressable, View } from 'react-native';
+import { Badge, Icon, type IconName, Text } from '../components';
+
+interface DrawerItemProps {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  /** Puts the label under the icon, for the narrow drawer of a tablet in portrait. */
+  isRail: boolean;
+  isActive?: boolean;
+  badgeCount?: number;
+}
+
+export function DrawerItem({
+  label,
+  icon,
+  onPress,
+  isRail,
+  isActive = false,
+  badgeCount = 0,
+}: DrawerItemProps) {
+  const color = isActive ? 'primary' : 'neutral';
+  const layoutClass = isRail ? 'gap-1 py-2.5' : 'flex-row gap-4 px-4 py-2';
+  const surfaceClass = isActive ? 'bg-primary-tint' : 'bg-card';
+  return (
+    <Pressable
+      role="link"
+      aria-label={label}
+      onPress={onPress}
+      className={`min-h-[52px] items-center rounded-2xl active:bg-raised ${layoutClass} ${surfaceClass}`}
+    >
+      <Icon name={icon} size={24} color={color} />
+      <Text
+        variant={isRail ? 'chip' : 'strong'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className={isRail ? '' : 'flex-1'}
+      >
+        {label}
+      </Text>
+      <View className={isRail ? 'absolute right-4 top-1' : ''}>
+        <Badge count={badgeCount} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { Pressable, View } from 'react-native';
+import { Badge, Icon, type IconName, Text } from '../components';
+import { COMPACT_FONT_SCALE } from '../components/Text';
+import { formatCount } from '../domain/formatQuantity';
+import { useCartLineCount } from '../features/cart/cartHooks';
+import type { TabParameters } from './routes';
+
+type TabName = keyof TabParameters;
+
+const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
+  Home: { active: 'home-variant', inactive: 'home-variant-outline' },
+  Catalog: { active: 'view-grid', inactive: 'view-grid-outline' },
+  Cart: { active: 'cart', inactive: 'cart-outline' },
+  Orders: { active: 'clipboard-text', inactive: 'clipboard-text-outline' },
+  Shipments: { active: 'truck', inactive: 'truck-outline' },
+};
+
+interface TabButtonProps {
+  name: TabName;
+  isActive: boolean;
+  productCount: number;
+  onPress(): void;
+}
+
+function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
+  const color = isActive ? 'primary' : 'secondaryText';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={isActive}
+      accessibilityHint={productCount > 0 ? formatCount(productCount, 'product') : undefined}
+      onPress={onPress}
+      className="max-w-32 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-70"
+    >
+      <View
+        className={`h-8 w-14 items-center justify-center rounded-2xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
+      >
+        <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} size={24} color={color} />
+        <View className="absolute -top-1 left-8 w-12 items-start">
+          <Badge count={productCount} tone="primary" />
+        </View>
+      </View>
+      <Text
+        variant="chip"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const cartLineCount = useCartLineCount();
+
+  function selectTab(route: (typeof state.routes)[number]) {
+    // Lists listen for tabPress to scroll to their top.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      className="flex-row justify-center border-t border-card-border bg-card"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          name={route.name as TabName}
+          isActive={index === state.index}
+          productCount={route.name === 'Cart' ? cartLineCount : 0}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { Screen, ScrollContent } from '../../components';
+import { CatalogNotice } from '../../components/CatalogNotice';
+import { refreshSite } from '../../features/sync/refreshSite';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { AttentionList } from './AttentionList';
+import { BlanketPoCard } from './BlanketPoCard';
+import { DeviceWarnings } from './DeviceWarnings';
+import { HomeTiles } from './HomeTiles';
+import { SiteStatus } from './SiteStatus';
+
+export function HomeScreen() {
+  const dispatch = useAppDispatch();
+  return (
+    <Screen title="Home" hasOfflineStrip={false}>
+      <ScrollContent onRefresh={() => dispatch(refreshSite())}>
+        <SiteStatus />
+        <DeviceWarnings />
+        <CatalogNotice />
+        <AttentionList />
+        <HomeTiles />
+        <BlanketPoCard />
+      </ScrollContent>
+    </Screen>
+  );
+}

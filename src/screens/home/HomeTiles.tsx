@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { SectionTitle } from '../../components';
+import { useCartLineCount } from '../../features/cart/cartHooks';
+import { useProductCount } from '../../features/catalog/catalogHooks';
+import { useSiteSummary } from '../../features/sites/useSiteSummary';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { HomeTile } from './HomeTile';
+
+export function HomeTiles() {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { data: summary } = useSiteSummary();
+  const { data: productCount } = useProductCount();
+  const cartLineCount = useCartLineCount();
+  return (
+    <>
+      <SectionTitle title="At this site" />
+      <View className="flex-row flex-wrap gap-3">
+        <HomeTile
+          label="Catalog"
+          icon="view-grid-outline"
+          tone="primary"
+          count={productCount}
+          caption={productCount === 1 ? 'product' : 'products'}
+          onPress={() => openTab('Catalog')}
+        />
+        <HomeTile
+          label="Cart"
+          icon="cart-outline"
+          tone="success"
+          count={cartLineCount}
+          caption="to order"
+          onPress={() => openTab('Cart')}
+        />
+        <HomeTile
+          label="Orders"
+          icon="clipboard-text-outline"
+          tone="info"
+          count={summary?.openOrderCount}
+          caption="in progress"
+          onPress={() => openTab('Orders')}
+        />
+        <HomeTile
+          label="Shipments"
+          icon="truck-outline"
+          tone="warning"
+          count={undefined}
+          caption="to receive"
+          onPress={() => openTab('Shipments')}
+        />
+        <HomeTile
+          label="Invoices"
+          icon="receipt-text-outline"
+          tone="neutral"
+          count={summary?.openInvoiceCount}
+          caption="unpaid"
+          onPress={() => navigation.navigate('Invoices')}
+        />
+        <HomeTile
+          label="Support"
+          icon="lifebuoy"
+          tone="danger"
+          count={summary?.openTicketCount}
+          caption="open"
+          onPress={() => navigation.navigate('Support')}
+        />
+      </View>
+    </>
+  );
+}
