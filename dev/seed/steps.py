@@ -21,6 +21,7 @@ from dev.seed.organizations import (
     Person,
     SampleOrganization,
 )
+from dev.seed.shipments import seed_shipments
 from stowline.auth.actor import Actor, select_active_actors
 from stowline.imports.kinds.registry import ImportKind
 from stowline.organizations.schemas import NewOrganization
@@ -31,6 +32,7 @@ from stowline.users.models import User
 
 # They run in this order, so a step may build on the records of an earlier one.
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
+    seed_shipments,
     seed_orders,
 ]
 
