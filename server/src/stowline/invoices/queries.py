@@ -17,7 +17,6 @@ from stowline.orders.queries import sum_shipment_lines
 from stowline.pagination import Page, PageRequest, create_page, select_page
 from stowline.shipments.models import ShipmentLine
 from stowline.sites.models import Site
-from stowline.sites.service import SiteIds
 
 BilledLine = aliased(InvoiceLine)
 
@@ -94,7 +93,7 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
 
 
 async def get_invoice_detail(
-    session: AsyncSession, *, invoice_id: UUID, site_ids: SiteIds
+    session: AsyncSession, *, invoice_id: UUID, site_ids: Sequence[UUID]
 ) -> schemas.Invoice:
     """Raise `NotFoundError` unless the invoice belongs to one of `site_ids`."""
     statement = SELECT_DETAILS.where(Invoice.id == invoice_id, Invoice.site_id.in_(site_ids))
@@ -112,7 +111,7 @@ def matches_search(search: str) -> ColumnElement[bool]:
 async def list_invoices(
     session: AsyncSession,
     *,
-    site_ids: SiteIds,
+    site_ids: Sequence[UUID],
     statuses: Sequence[InvoiceStatus],
     search: str,
     page: PageRequest,

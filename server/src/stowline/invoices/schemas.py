@@ -1,5 +1,4 @@
 import datetime
-from decimal import Decimal
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -8,7 +7,6 @@ from pydantic import Field, model_validator
 from stowline.invoices.models import InvoiceStatus
 from stowline.pagination import PageItem
 from stowline.schemas import (
-    DECIMAL_JSON_SCHEMA,
     MAXIMUM_LINE_COUNT,
     ApiModel,
     LongText,
@@ -16,11 +14,10 @@ from stowline.schemas import (
     MoneyInput,
     PositiveQuantity,
     ShortText,
+    SignedMoneyInput,
 )
 
 MAXIMUM_CHARGE_COUNT = 50
-
-SignedMoneyInput = Annotated[Decimal, Field(max_digits=18, decimal_places=6), DECIMAL_JSON_SCHEMA]
 
 
 class InvoiceLineInput(ApiModel):

@@ -1,6 +1,7 @@
 """Acts on stored invoices."""
 
 import re
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from pathlib import Path
 from uuid import UUID
@@ -19,13 +20,13 @@ from stowline.live.publish import publish_event
 from stowline.media.storage import create_file_response
 from stowline.notifications.models import NotificationType, TargetType
 from stowline.notifications.service import NotificationContent, notify_site_users
-from stowline.sites.service import SiteIds, select_organization_site_ids
+from stowline.sites.scope import list_organization_site_ids
 
 UNSAFE_FILE_NAME_CHARACTERS = re.compile(r"[^\w.-]+")
 
 
 async def get_invoice(
-    session: AsyncSession, *, invoice_id: UUID, site_ids: SiteIds, is_locked: bool = False
+    session: AsyncSession, *, invoice_id: UUID, site_ids: Sequence[UUID], is_locked: bool = False
 ) -> Invoice:
     statement = select(Invoice).where(Invoice.id == invoice_id, Invoice.site_id.in_(site_ids))
     invoice = await session.scalar(statement.with_for_update() if is_locked else statement)
@@ -54,7 +55,7 @@ async def announce_invoice(
 
 async def mark_invoice_paid(session: AsyncSession, *, actor: Actor, invoice_id: UUID) -> None:
     """Marking a paid invoice changes nothing."""
-    site_ids = select_organization_site_ids(actor)
+    site_ids = await list_organization_site_ids(session, actor=actor)
     invoice = await get_invoice(session, invoice_id=invoice_id, site_ids=site_ids, is_locked=True)
     if invoice.status == InvoiceStatus.PAID:
         return
@@ -69,7 +70,7 @@ async def mark_invoice_paid(session: AsyncSession, *, actor: Actor, invoice_id: 
 
 
 async def create_pdf_response(
-    session: AsyncSession, *, invoice_id: UUID, site_ids: SiteIds, media_directory: Path
+    session: AsyncSession, *, invoice_id: UUID, site_ids: Sequence[UUID], media_directory: Path
 ) -> FileResponse:
     invoice = await get_invoice(session, invoice_id=invoice_id, site_ids=site_ids)
     return await create_file_response(

@@ -1,8 +1,7 @@
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -10,9 +9,6 @@ from stowline.cart.models import Cart
 from stowline.catalog.models import CatalogClock
 from stowline.errors import NotFoundError
 from stowline.sites.models import Site
-
-# The scope of a query: a user's `actor.site_ids`, or `select_organization_site_ids(actor)`.
-SiteIds = Sequence[UUID] | Select[UUID]
 
 SELECT_SITES = select(Site).where(Site.id == any_(bindparam("site_ids"))).order_by(Site.name)
 
@@ -36,7 +32,3 @@ async def get_organization_site(session: AsyncSession, *, actor: Actor, site_id:
     if site is None or site.organization_id != actor.organization_id:
         raise NotFoundError("site", site_id)
     return site
-
-
-def select_organization_site_ids(actor: Actor) -> Select[UUID]:
-    return select(Site.id).where(Site.organization_id == actor.organization_id).correlate(None)

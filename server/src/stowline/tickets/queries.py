@@ -15,7 +15,6 @@ from stowline.orders.models import Order
 from stowline.pagination import Page, PageRequest, create_page, select_page
 from stowline.shipments.models import Shipment
 from stowline.sites.models import Site
-from stowline.sites.service import SiteIds
 from stowline.tickets import schemas
 from stowline.tickets.models import Ticket, TicketMessage, TicketParticipant, TicketStatus
 from stowline.users.models import User
@@ -74,7 +73,7 @@ SELECT_DETAILS = SELECT_SUMMARIES.add_columns(aggregate_as_json(TICKET_MESSAGES)
 
 
 async def get_ticket_detail(
-    session: AsyncSession, *, actor: Actor, ticket_id: UUID, site_ids: SiteIds
+    session: AsyncSession, *, actor: Actor, ticket_id: UUID, site_ids: Sequence[UUID]
 ) -> schemas.Ticket:
     """Raise `NotFoundError` unless the ticket belongs to one of `site_ids`."""
     statement = SELECT_DETAILS.where(Ticket.id == ticket_id, Ticket.site_id.in_(site_ids))
@@ -94,7 +93,7 @@ async def list_tickets(
     session: AsyncSession,
     *,
     actor: Actor,
-    site_ids: SiteIds,
+    site_ids: Sequence[UUID],
     statuses: Sequence[TicketStatus],
     search: str,
     page: PageRequest,

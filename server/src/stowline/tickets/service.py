@@ -1,6 +1,6 @@
 """Opens, answers and closes tickets."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import exists, select, update
@@ -17,7 +17,7 @@ from stowline.notifications.models import NotificationType, TargetType
 from stowline.notifications.service import NotificationContent, notify_users
 from stowline.orders.models import Order
 from stowline.shipments.models import Shipment
-from stowline.sites.service import SiteIds, select_organization_site_ids
+from stowline.sites.scope import list_organization_site_ids
 from stowline.tickets.models import (
     AuthorRole,
     Ticket,
@@ -34,7 +34,9 @@ STATUS_AFTER_MESSAGE = {
 }
 
 
-async def lock_ticket(session: AsyncSession, *, ticket_id: UUID, site_ids: SiteIds) -> Ticket:
+async def lock_ticket(
+    session: AsyncSession, *, ticket_id: UUID, site_ids: Sequence[UUID]
+) -> Ticket:
     statement = select(Ticket).where(Ticket.id == ticket_id, Ticket.site_id.in_(site_ids))
     ticket = await session.scalar(statement.with_for_update())
     if ticket is None:
@@ -156,7 +158,7 @@ async def notify_about_ticket(
 async def reply_as_helpdesk(
     session: AsyncSession, *, actor: Actor, ticket_id: UUID, message: TicketMessageInput
 ) -> None:
-    site_ids = select_organization_site_ids(actor)
+    site_ids = await list_organization_site_ids(session, actor=actor)
     ticket = await lock_ticket(session, ticket_id=ticket_id, site_ids=site_ids)
     is_new = await add_message(
         session, actor=actor, ticket=ticket, author_role=AuthorRole.HELPDESK, message=message
@@ -181,7 +183,7 @@ async def reply_as_helpdesk(
 
 async def close_ticket(session: AsyncSession, *, actor: Actor, ticket_id: UUID) -> None:
     """Closing a closed ticket changes nothing."""
-    site_ids = select_organization_site_ids(actor)
+    site_ids = await list_organization_site_ids(session, actor=actor)
     ticket = await lock_ticket(session, ticket_id=ticket_id, site_ids=site_ids)
     if ticket.status == TicketStatus.CLOSED:
         return

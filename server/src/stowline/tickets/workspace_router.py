@@ -6,7 +6,7 @@ from stowline.auth.dependencies import HelpdeskAgent
 from stowline.database import DatabaseSession
 from stowline.pagination import Page, PageParameters
 from stowline.schemas import SearchText
-from stowline.sites.service import select_organization_site_ids
+from stowline.sites.scope import list_organization_site_ids
 from stowline.tickets import queries, service
 from stowline.tickets.router import StatusFilter
 from stowline.tickets.schemas import Ticket, TicketMessageInput, TicketSummary
@@ -23,7 +23,7 @@ async def list_workspace_tickets(
     search: SearchText = "",
 ) -> Page[TicketSummary]:
     """List the tickets of all of the organization's sites, newest first."""
-    site_ids = select_organization_site_ids(actor)
+    site_ids = await list_organization_site_ids(session, actor=actor)
     return await queries.list_tickets(
         session, actor=actor, site_ids=site_ids, statuses=statuses, search=search, page=page
     )
@@ -33,8 +33,9 @@ async def list_workspace_tickets(
 async def get_workspace_ticket(
     ticket_id: UUID, actor: HelpdeskAgent, session: DatabaseSession
 ) -> Ticket:
+    site_ids = await list_organization_site_ids(session, actor=actor)
     return await queries.get_ticket_detail(
-        session, actor=actor, ticket_id=ticket_id, site_ids=select_organization_site_ids(actor)
+        session, actor=actor, ticket_id=ticket_id, site_ids=site_ids
     )
 
 
