@@ -56,6 +56,15 @@ const MESSAGES: Record<string, string | ((details: Failure['details']) => string
   order_not_found: 'This order is no longer available.',
   product_unavailable: 'A product is no longer in the catalog.',
   storage_unit_unavailable: 'A storage unit is no longer in use.',
+
+  // Photos, tickets and invoices
+  file_too_large: 'A photo is larger than 10 MB. Remove it and try again.',
+  unsupported_file_type: "A photo isn't a JPEG or PNG image. Remove it and try again.",
+  media_not_found: 'A photo is no longer available. Remove it and try again.',
+  media_storage_unavailable: "The server can't store photos right now. Tell your administrator.",
+  file_not_found: 'This file is missing from the server. Tell your administrator.',
+  invoice_not_found: 'This invoice is no longer available.',
+  ticket_not_found: 'This ticket is no longer available.',
 };
 
 /** Puts any error, thrown or from a query, into the user's words. */
