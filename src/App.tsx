@@ -12,6 +12,7 @@ import { WedgeScannerProvider } from './context/WedgeScannerContext';
 import { selectThemePreference } from './features/preferences/preferencesSlice';
 import { useAppSelector } from './hooks/useAppSelector';
 import { AppNavigator } from './navigation/AppNavigator';
+import { TargetProvider } from './navigation/links/TargetProvider';
 import type { Services } from './platform/services';
 import { CrashScreen } from './screens/crash/CrashScreen';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -32,7 +33,9 @@ function RestoredApp() {
         <ToastProvider>
           <ConfirmationProvider>
             <WedgeScannerProvider>
-              <AppNavigator />
+              <TargetProvider>
+                <AppNavigator />
+              </TargetProvider>
             </WedgeScannerProvider>
           </ConfirmationProvider>
         </ToastProvider>

@@ -1,3 +1,5 @@
+import type { TicketCategory } from '../services/generated';
+
 /** The facts with which "Report a problem" opens the New ticket form. */
 export interface TicketPrefill {
   subject: string;
@@ -7,5 +9,5 @@ export interface TicketPrefill {
   invoiceId?: string;
   /** Photos that are already on the server, such as a receipt's. */
   imageKeys?: string[];
-  category?: 'order_issue' | 'quote' | 'product_info';
+  category?: TicketCategory;
 }

@@ -1,7 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ProductDetailScreen } from '../screens/catalog/ProductDetailScreen';
+import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
+import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SiteSelectorScreen } from '../screens/sites/SiteSelectorScreen';
+import { NewTicketScreen } from '../screens/support/NewTicketScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
+import { TicketScreen } from '../screens/support/TicketScreen';
 import type { RootStackParameters } from './routes';
 import { Tabs } from './Tabs';
 
@@ -13,6 +19,12 @@ export function RootStack() {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SiteSelector" component={SiteSelectorScreen} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+      <Stack.Screen name="Invoices" component={InvoicesScreen} />
+      <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+      <Stack.Screen name="Support" component={SupportScreen} />
+      <Stack.Screen name="NewTicket" component={NewTicketScreen} />
+      <Stack.Screen name="Ticket" component={TicketScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { usePendingTarget } from './links/usePendingTarget';
 import type { TabParameters } from './routes';
 import { TabBar } from './TabBar';
 
@@ -11,6 +12,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function Tabs() {
+  usePendingTarget();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />

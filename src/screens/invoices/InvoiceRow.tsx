@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { Card, IconSquare, StatusChip, Text } from '../../components';
+import { formatShortDate } from '../../domain/formatDate';
+import { formatCount } from '../../domain/formatQuantity';
+import { formatMoney } from '../../domain/money';
+import type { InvoiceSummary } from '../../services/generated';
+import { INVOICE_STATUSES, isOverdue, OVERDUE } from './invoiceAppearance';
+
+interface InvoiceRowProps {
+  invoice: InvoiceSummary;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function InvoiceRow({ invoice, isSelected, onPress }: InvoiceRowProps) {
+  const status = INVOICE_STATUSES[invoice.status];
+  return (
+    <Card isSelected={isSelected} onPress={onPress} className="flex-row gap-3">
+      <IconSquare
+        icon="receipt-text-outline"
+        tone={invoice.status === 'paid' ? 'success' : 'primary'}
+      />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="strong" numberOfLines={2} className="shrink">
+            {invoice.number}
+          </Text>
+          <Text variant="number">{formatMoney(invoice.total, invoice.currency)}</Text>
+        </View>
+        <Text variant="caption" numberOfLines={2}>
+          {invoice.supplierName} · {formatShortDate(invoice.date)}
+        </Text>
+        <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+          <StatusChip {...status} />
+          {isOverdue(invoice) && <StatusChip {...OVERDUE} />}
+          {invoice.flaggedLineCount > 0 && (
+            <StatusChip
+              tone="warning"
+              icon="flag-outline"
+              label={formatCount(invoice.flaggedLineCount, 'line differs', 'lines differ')}
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { IconButton, Input } from '../../components';
+import { EditablePhotoGallery } from '../../components/photos/EditablePhotoGallery';
+import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
+import {
+  isMessageEmpty,
+  MAXIMUM_BODY_LENGTH,
+  type MessageContent,
+  messageContentSchema,
+} from '../../features/tickets/ticketForm';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTheme } from '../../theme/useTheme';
+import { AddPhotosButton } from './AddPhotosButton';
+import { DeliveryNotice } from './DeliveryNotice';
+import { useMessageDraft } from './useMessageDraft';
+
+const EMPTY_MESSAGE: MessageContent = { body: '', attachments: [] };
+
+export function MessageComposer({ ticketId }: { ticketId: string }) {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const isOffline = useAppSelector(selectIsOffline);
+  const draft = useMessageDraft(`reply/${ticketId}`, messageContentSchema);
+  const [content, setContent] = useState(draft.savedContent ?? EMPTY_MESSAGE);
+  const { body, attachments } = content;
+  const isSending = draft.upload?.status === 'sending';
+
+  function changeContent(changes: Partial<MessageContent>) {
+    // Making the input read-only instead would close the keyboard after every message.
+    if (isSending) {
+      return;
+    }
+    const nextContent = { ...content, ...changes };
+    setContent(nextContent);
+    void (nextContent.body === '' && nextContent.attachments.length === 0
+      ? draft.resetDraft()
+      : draft.saveContent(nextContent));
+  }
+
+  async function sendReply() {
+    if (await draft.sendMessage({ ticketId }, content)) {
+      setContent(EMPTY_MESSAGE);
+    }
+  }
+
+  return (
+    <View className="border-t border-card-border bg-card" style={{ paddingBottom: bottomInset }}>
+      <View className="w-full max-w-content gap-2 self-center px-3 py-2">
+        <DeliveryNotice
+          isOffline={isOffline}
+          hasFailed={draft.upload?.status === 'failed'}
+          errorMessage={draft.errorMessage}
+          onRetry={sendReply}
+        />
+        {attachments.length > 0 && (
+          <EditablePhotoGallery
+            attachments={attachments}
+            upload={draft.upload}
+            onChange={remaining => changeContent({ attachments: remaining })}
+          />
+        )}
+        <View className="flex-row items-end gap-2">
+          <AddPhotosButton
+            attachmentCount={attachments.length}
+            isDisabled={isSending}
+            onAdd={photos => changeContent({ attachments: [...attachments, ...photos] })}
+          />
+          <Input
+            multiline
+            aria-label="Reply"
+            placeholder="Write a reply"
+            maxLength={MAXIMUM_BODY_LENGTH}
+            value={body}
+            onChangeText={text => changeContent({ body: text })}
+            className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3 text-[16px]"
+          />
+          {isSending ? (
+            <ActivityIndicator aria-label="Sending" color={colors.primary} className="h-12 w-12" />
+          ) : (
+            <IconButton
+              variant="filled"
+              icon="send"
+              label="Send reply"
+              isDisabled={isOffline || isMessageEmpty(content)}
+              onPress={sendReply}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

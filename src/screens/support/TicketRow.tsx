@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { Card, IconSquare, StatusChip, Text } from '../../components';
+import { formatRecentTime } from '../../domain/formatDate';
+import type { TicketSummary } from '../../services/generated';
+import { TICKET_CATEGORIES, TICKET_STATUSES } from './ticketAppearance';
+
+interface TicketRowProps {
+  ticket: TicketSummary;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function TicketRow({ ticket, isSelected, onPress }: TicketRowProps) {
+  const { subject, hasUnreadReply } = ticket;
+  const status = TICKET_STATUSES[ticket.status];
+  const author = ticket.lastMessageAuthorRole === 'helpdesk' ? 'Helpdesk: ' : '';
+  const preview = `${author}${ticket.lastMessagePreview.replace(/\s+/g, ' ') || 'Photo'}`;
+  return (
+    <Card
+      aria-label={`${subject}, ${status.label}${hasUnreadReply ? ', unread reply' : ''}`}
+      isSelected={isSelected}
+      onPress={onPress}
+      className="flex-row gap-3"
+    >
+      <IconSquare
+        icon={TICKET_CATEGORIES[ticket.category].icon}
+        tone={ticket.status === 'closed' ? 'neutral' : 'primary'}
+      />
+      <View className="flex-1 gap-1">
+        <View className="flex-row gap-2">
+          <Text variant="strong" numberOfLines={2} className="flex-1">
+            {subject}
+          </Text>
+          {hasUnreadReply && <View className="mt-1 h-3 w-3 rounded-full bg-primary" />}
+        </View>
+        <Text variant={hasUnreadReply ? 'captionStrong' : 'caption'} numberOfLines={2}>
+          {preview}
+        </Text>
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-2">
+          <StatusChip {...status} />
+          <Text variant="caption">{formatRecentTime(ticket.lastMessageAt)}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
