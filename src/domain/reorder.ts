@@ -1,10 +1,10 @@
 import type { OrderLine, Product, StorageUnit } from '../services/generated';
-import { isAvailable } from './cartRules';
+import { isAvailable, type LineContent } from './cartRules';
 
 interface SiteRecords {
-  productsById: Record<string, Product | undefined>;
-  unitsById: Record<string, StorageUnit | undefined>;
-  getCartQuantity(productId: string, storageUnitId: string): number;
+  productsById: Record<string, Product | null>;
+  unitsById: Record<string, StorageUnit | null>;
+  cartLines: readonly (LineContent & { productId: string })[];
 }
 
 /**
@@ -19,9 +19,10 @@ export function planReorder(lines: readonly OrderLine[], records: SiteRecords) {
     ({ productId, storageUnitId }) =>
       isAvailable(records.productsById[productId]) && isAvailable(records.unitsById[storageUnitId]),
   );
-  const additions = available.filter(
-    ({ productId, storageUnitId }) => records.getCartQuantity(productId, storageUnitId) === 0,
-  );
+  const additions = available.filter(({ productId, storageUnitId }) => {
+    const cartLine = records.cartLines.find(line => line.productId === productId);
+    return !cartLine?.allocations.some(other => other.storageUnitId === storageUnitId);
+  });
   return {
     additions,
     inCartCount: available.length - additions.length,

@@ -44,8 +44,3 @@ export function getRecommendation(
     reducedQuantity: Math.max(0, recommendedQuantity - onOrderQuantity),
   };
 }
-
-/** What the unit still lacks once the stock on order has arrived. */
-export function getReducedQuantity(unit: StockLevel, onOrderQuantity: number): number {
-  return Math.max(0, getRecommendedQuantity(unit) - onOrderQuantity);
-}

@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AllocationScreen } from '../screens/allocation/AllocationScreen';
+import { ConflictResolverScreen } from '../screens/cart/ConflictResolverScreen';
 import { ProductDetailScreen } from '../screens/catalog/ProductDetailScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -9,6 +12,7 @@ import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
 import type { RootStackParameters } from './routes';
+import { SHEET_OPTIONS } from './sheetOptions';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParameters>();
@@ -25,6 +29,9 @@ export function RootStack() {
       <Stack.Screen name="NewTicket" component={NewTicketScreen} />
       <Stack.Screen name="Ticket" component={TicketScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Allocation" component={AllocationScreen} options={SHEET_OPTIONS} />
+      <Stack.Screen name="ConflictResolver" component={ConflictResolverScreen} />
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

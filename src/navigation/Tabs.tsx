@@ -1,6 +1,8 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CartScreen } from '../screens/cart/CartScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { usePendingTarget } from './links/usePendingTarget';
 import type { TabParameters } from './routes';
 import { TabBar } from './TabBar';
@@ -17,6 +19,8 @@ export function Tabs() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Catalog" component={CatalogScreen} />
+      <Tab.Screen name="Cart" component={CartScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
     </Tab.Navigator>
   );
 }

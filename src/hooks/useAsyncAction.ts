@@ -1,0 +1,31 @@
+import { useRef, useState } from 'react';
+import { getErrorMessage } from '../services/errorMessages';
+import { useToast } from './useToast';
+
+/** Runs a button's action once at a time, and shows its failure in a toast. */
+export function useAsyncAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+) {
+  const showToast = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // A double tap arrives before the button has rendered as busy.
+  const isLocked = useRef(false);
+
+  async function runAction(...parameters: Parameters) {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    setIsRunning(true);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      showToast({ tone: 'danger', message: getErrorMessage(error) });
+    } finally {
+      isLocked.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return [runAction, isRunning] as const;
+}

@@ -1,0 +1,55 @@
+import { Fragment } from 'react';
+import { Card, Divider, Icon, ListRow, SectionTitle, Text } from '../../components';
+import { formatQuantity } from '../../domain/formatQuantity';
+import {
+  formatUnitArea,
+  getRecommendedQuantity,
+  STORAGE_UNIT_KINDS,
+} from '../../domain/storageUnit';
+import type { StorageUnit } from '../../services/generated';
+
+interface SuggestedUnitsProps {
+  units: StorageUnit[];
+  onAdd(unit: StorageUnit): void;
+}
+
+function SuggestedUnit({ unit, onPress }: { unit: StorageUnit; onPress(): void }) {
+  const quantity = getRecommendedQuantity(unit);
+  const need = quantity === 0 ? 'At target' : `Needs ${formatQuantity(quantity)}`;
+  return (
+    <ListRow
+      variant="plain"
+      icon={STORAGE_UNIT_KINDS[unit.kind].icon}
+      title={unit.unitCode}
+      subtitle={formatUnitArea(unit)}
+      trailing={<Icon name="plus-circle" size={28} color="primary" />}
+      aria-label={`Add ${unit.unitCode}. ${need}`}
+      onPress={onPress}
+    >
+      <Text variant="captionStrong" color={quantity === 0 ? 'success' : 'warning'}>
+        {need}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function SuggestedUnits({ units, onAdd }: SuggestedUnitsProps) {
+  const lowUnits = units.filter(unit => getRecommendedQuantity(unit) > 0);
+  const addLowUnits = { label: 'Add all low', onPress: () => lowUnits.forEach(onAdd) };
+  return (
+    <>
+      <SectionTitle
+        title="Stocked with this part"
+        action={lowUnits.length > 1 ? addLowUnits : undefined}
+      />
+      <Card hasPadding={false}>
+        {units.map((unit, index) => (
+          <Fragment key={unit.id}>
+            {index > 0 && <Divider />}
+            <SuggestedUnit unit={unit} onPress={() => onAdd(unit)} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Avatar, Icon, Stepper, Text, type IconName } from '../../components';
+import { announce } from '../../components/announce';
+import { isAvailable, MAXIMUM_QUANTITY } from '../../domain/cartRules';
+import { formatUnitArea } from '../../domain/storageUnit';
+import { useTeammateEdit } from '../../features/cart/cartHooks';
+import type { CartLine, CartLineAllocation } from '../../features/cart/cartSelectors';
+import type { ColorName } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { getProductName, getUnitCode } from './cartTexts';
+import { useCartEditing } from './useCartEditing';
+
+const FLASH_FADE_MS = 400;
+
+function Flash({ isVisible }: { isVisible: boolean }) {
+  const { colors } = useTheme();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, { duration: FLASH_FADE_MS }),
+  }));
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.warningTint }, fadeStyle]}
+    />
+  );
+}
+
+function Mark({ icon, label, color }: { icon: IconName; label: string; color: ColorName }) {
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={icon} size={14} color={color} />
+      <Text variant="chip" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface CartAllocationRowProps {
+  line: CartLine;
+  allocation: CartLineAllocation;
+}
+
+export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) {
+  const { productId, product } = line;
+  const { storageUnitId, storageUnit, quantity, isPending, hasConflict } = allocation;
+  const { applyEdits, applyEditsWithUndo } = useCartEditing();
+  const editorName = useTeammateEdit(productId, storageUnitId);
+  // A teammate's edit during typing must become a conflict, not be overwritten unseen.
+  const quantityAtFocus = useRef<number | null>(null);
+  const unitCode = getUnitCode(storageUnit);
+  const label = `${getProductName(product)} in ${unitCode}`;
+
+  const announcement = editorName && `${editorName} changed ${label} to ${quantity}`;
+  useEffect(() => {
+    if (announcement) {
+      announce(announcement);
+    }
+  }, [announcement]);
+
+  function changeQuantity(nextQuantity: number) {
+    const seenQuantity = quantityAtFocus.current ?? undefined;
+    quantityAtFocus.current = null;
+    const edit = { productId, storageUnitId, quantity: nextQuantity, seenQuantity };
+    return nextQuantity > 0
+      ? applyEdits([edit])
+      : applyEditsWithUndo(
+          [{ ...edit, seenQuantity: seenQuantity ?? quantity }],
+          `Removed ${label}`,
+        );
+  }
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 py-2">
+      <Flash isVisible={editorName !== null} />
+      <View className="min-w-24 flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" color={isAvailable(storageUnit) ? 'text' : 'danger'}>
+            {unitCode}
+          </Text>
+          {editorName && <Avatar name={editorName} size="small" />}
+          {hasConflict && <Mark icon="call-split" label="Conflict" color="danger" />}
+          {isPending && !hasConflict && (
+            <Mark icon="cloud-upload-outline" label="Not sent" color="secondaryText" />
+          )}
+        </View>
+        {storageUnit && <Text variant="caption">{formatUnitArea(storageUnit)}</Text>}
+      </View>
+      <Stepper
+        label={`Quantity of ${label}`}
+        value={quantity}
+        maximum={MAXIMUM_QUANTITY}
+        commitOn="blur"
+        isDisabled={hasConflict || !isAvailable(product)}
+        onFocus={() => (quantityAtFocus.current = quantity)}
+        onBlur={() => (quantityAtFocus.current = null)}
+        onChange={changeQuantity}
+      />
+    </View>
+  );
+}

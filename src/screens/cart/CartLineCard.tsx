@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Button, Card, Divider, IconButton, Text } from '../../components';
+import {
+  calculateCartLineAmount,
+  isAvailable,
+  sumQuantities,
+  validateCartLine,
+} from '../../domain/cartRules';
+import { formatQuantity } from '../../domain/formatQuantity';
+import { formatMoney, formatUnitPrice } from '../../domain/money';
+import { useCartLine } from '../../features/cart/cartHooks';
+import { useCurrentSite } from '../../features/sites/useCurrentSite';
+import { CartAllocationRow } from './CartAllocationRow';
+import { CartLineFix } from './CartLineFix';
+import { getProductName } from './cartTexts';
+import { useCartEditing } from './useCartEditing';
+
+interface CartLineCardProps {
+  productId: string;
+  isHighlighted: boolean;
+}
+
+/** Subscribes to its own line, so an edit renders this card and no other. */
+export const CartLineCard = memo(function CartLineCard(props: CartLineCardProps) {
+  const { productId, isHighlighted } = props;
+  const navigation = useNavigation();
+  const { currency } = useCurrentSite();
+  const { applyEditsWithUndo } = useCartEditing();
+  const line = useCartLine(productId);
+  if (!line) {
+    return null;
+  }
+
+  const { product, allocations } = line;
+  const name = getProductName(product);
+  const problem = validateCartLine(line);
+
+  function removeLine() {
+    const edits = allocations.map(({ storageUnitId, quantity }) => ({
+      productId,
+      storageUnitId,
+      quantity: 0,
+      seenQuantity: quantity,
+    }));
+    return applyEditsWithUndo(edits, `Removed ${name}`);
+  }
+
+  return (
+    <Card aria-label={name} hasPadding={false} isSelected={isHighlighted && problem !== null}>
+      <View className="flex-row items-start gap-1 pb-1 pl-4 pr-1 pt-1">
+        <View className="flex-1 gap-0.5 pb-1 pt-3">
+          <Text variant="strong" numberOfLines={3}>
+            {name}
+          </Text>
+          {product && (
+            <Text variant="caption">
+              {product.partNumber} · {formatUnitPrice(product.unitPrice, currency)} each
+            </Text>
+          )}
+        </View>
+        <IconButton icon="trash-can-outline" label={`Remove ${name}`} onPress={removeLine} />
+      </View>
+      {allocations.map(allocation => (
+        // The list recycles cards; the key keeps typed text from moving to another product.
+        <CartAllocationRow
+          key={`${productId} ${allocation.storageUnitId}`}
+          line={line}
+          allocation={allocation}
+        />
+      ))}
+      <View className="px-4 pt-2">
+        {problem && (
+          <View className="pb-3">
+            <CartLineFix key={productId} line={line} problem={problem} onRemoveLine={removeLine} />
+          </View>
+        )}
+        {isAvailable(product) && <Divider />}
+      </View>
+      {isAvailable(product) && (
+        <View className="flex-row flex-wrap items-center justify-between pr-4">
+          <Button
+            label="Add unit"
+            aria-label={`Add a unit to ${name}`}
+            icon="plus"
+            variant="text"
+            size="medium"
+            onPress={() => navigation.navigate('Allocation', { productId })}
+          />
+          <View className="grow flex-row flex-wrap items-baseline justify-end gap-x-2 py-2 pl-4">
+            <Text variant="caption">Qty {formatQuantity(sumQuantities(allocations))}</Text>
+            <Text variant="number">
+              {formatMoney(calculateCartLineAmount(line, currency), currency)}
+            </Text>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+});

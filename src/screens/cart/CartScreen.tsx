@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  EmptyState,
+  ListSkeleton,
+  PagedList,
+  Screen,
+  ScrollContent,
+} from '../../components';
+import { formatCount } from '../../domain/formatQuantity';
+import {
+  useCartConflicts,
+  useCartProductIds,
+  useIsCartLoading,
+} from '../../features/cart/cartHooks';
+import { refreshSite } from '../../features/sync/refreshSite';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { CartLineCard } from './CartLineCard';
+import { CartSubmitBar } from './CartSubmitBar';
+import { CartSummary } from './CartSummary';
+
+function ConflictBanner() {
+  const navigation = useNavigation();
+  const conflictCount = useCartConflicts().length;
+  if (conflictCount === 0) {
+    return null;
+  }
+  return (
+    <View className="px-4 pt-3">
+      <Banner
+        tone="danger"
+        icon="call-split"
+        title={formatCount(conflictCount, 'conflict')}
+        message="A teammate changed what you also changed."
+        action={{ label: 'Resolve', onPress: () => navigation.navigate('ConflictResolver') }}
+      />
+    </View>
+  );
+}
+
+function EmptyCart({ onRefresh }: { onRefresh(): unknown }) {
+  const openTab = useOpenTab();
+  return (
+    <ScrollContent onRefresh={onRefresh}>
+      <EmptyState
+        icon="cart-outline"
+        title="The cart is empty"
+        message="Parts that you or your teammates add for this site appear here."
+        action={{ label: 'Browse the catalog', onPress: () => openTab('Catalog') }}
+      />
+    </ScrollContent>
+  );
+}
+
+function CartLines({ productIds, onRefresh }: { productIds: string[]; onRefresh(): unknown }) {
+  const isTablet = useIsTablet();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [highlightedId, setHighlightedId] = useState<string | null>(null);
+
+  function showLine(productId: string) {
+    setHighlightedId(productId);
+    void listRef.current?.scrollToIndex({ index: productIds.indexOf(productId), animated: true });
+  }
+
+  return (
+    <View className={`flex-1 ${isTablet ? 'flex-row' : ''}`}>
+      <View className="flex-1">
+        <PagedList
+          ref={listRef}
+          items={productIds}
+          getKey={productId => productId}
+          renderItem={productId => (
+            <CartLineCard productId={productId} isHighlighted={productId === highlightedId} />
+          )}
+          footer={isTablet ? undefined : <CartSummary />}
+          onRefresh={onRefresh}
+          hasInputs
+        />
+      </View>
+      <View className={isTablet ? 'w-[42%] max-w-[400px] border-l border-card-border' : ''}>
+        {isTablet && (
+          <ScrollContent>
+            <CartSummary />
+          </ScrollContent>
+        )}
+        <CartSubmitBar onShowLine={showLine} />
+      </View>
+    </View>
+  );
+}
+
+export function CartScreen() {
+  const dispatch = useAppDispatch();
+  const productIds = useCartProductIds();
+  const isLoading = useIsCartLoading();
+  const refreshCart = () => dispatch(refreshSite());
+
+  function renderContent() {
+    if (isLoading) {
+      return <ListSkeleton />;
+    }
+    return productIds.length === 0 ? (
+      <EmptyCart onRefresh={refreshCart} />
+    ) : (
+      <CartLines productIds={productIds} onRefresh={refreshCart} />
+    );
+  }
+
+  return (
+    <Screen title="Cart">
+      <ConflictBanner />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import { Card, SectionTitle } from '../../components';
+import { CostSummary } from '../../components/CostSummary';
+import { DeliveryDetails } from '../../components/DeliveryDetails';
+import { calculateCartCosts } from '../../domain/cartRules';
+import { useCartLines } from '../../features/cart/cartHooks';
+import { useCurrentSite } from '../../features/sites/useCurrentSite';
+
+export function CartSummary() {
+  const site = useCurrentSite();
+  const costs = calculateCartCosts(useCartLines(), site);
+  return (
+    <>
+      <SectionTitle title="Summary" />
+      <CostSummary costs={costs} currency={site.currency} />
+      <Card>
+        <DeliveryDetails poNumber={site.blanketPoNumber} shipToAddress={site.shipToAddress} />
+      </Card>
+    </>
+  );
+}

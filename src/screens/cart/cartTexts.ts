@@ -1,0 +1,23 @@
+import type { LineContent, CartLineProblem } from '../../domain/cartRules';
+import { formatQuantity } from '../../domain/formatQuantity';
+import type { Product, StorageUnit } from '../../services/generated';
+
+export function getProductName(product: Product | null | undefined): string {
+  return product?.name ?? 'Removed product';
+}
+
+export function getUnitCode(unit: StorageUnit | null | undefined): string {
+  return unit?.unitCode ?? 'Removed unit';
+}
+
+/** Why the line keeps the cart from being submitted. */
+export function formatSubmitBlocker({ product }: LineContent, problem: CartLineProblem): string {
+  switch (problem.code) {
+    case 'product_unavailable':
+      return `${product?.partNumber ?? 'A product'} is no longer available`;
+    case 'storage_unit_unavailable':
+      return `${product?.partNumber} is allocated to a removed unit`;
+    case 'below_moq':
+      return `${product?.partNumber} is below its MOQ of ${formatQuantity(problem.moq)}`;
+  }
+}

@@ -1,0 +1,133 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { ActionBar, Button } from '../../components';
+import { formatCount } from '../../domain/formatQuantity';
+import {
+  dismissFailedOrder,
+  returnOrderToCart,
+  withdrawOrder,
+} from '../../features/orders/orderThunks';
+import type { OrderView } from '../../features/orders/orderViews';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useToast } from '../../hooks/useToast';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { ExportPdfButton } from './ExportPdfButton';
+import { ReorderButton } from './ReorderButton';
+
+interface ActionProps {
+  order: OrderView;
+  onClose?(): void;
+}
+
+function ButtonBar({ children }: PropsWithChildren) {
+  return (
+    <ActionBar>
+      <View className="flex-row flex-wrap gap-2">{children}</View>
+    </ActionBar>
+  );
+}
+
+function QueuedOrderActions({ order, onClose }: ActionProps) {
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const confirm = useConfirmation();
+
+  const [withdraw] = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Withdraw this order?',
+      message: "It hasn't been sent. Its lines go back to the cart.",
+      confirmLabel: 'Withdraw',
+      cancelLabel: 'Keep it queued',
+    });
+    if (isConfirmed) {
+      await dispatch(withdrawOrder(order.clientRequestId));
+      onClose?.();
+      openTab('Cart');
+    }
+  });
+
+  return (
+    <ActionBar>
+      <Button label="Withdraw order" icon="undo-variant" variant="secondary" onPress={withdraw} />
+    </ActionBar>
+  );
+}
+
+function formatReturnOutcome(
+  restoredCount: number,
+  alreadyOrdered: { orderNumber: string | null }[],
+): string {
+  const restored = `Returned ${formatCount(restoredCount, 'item')} to the cart.`;
+  if (alreadyOrdered.length === 0) {
+    return restored;
+  }
+  const numbers = new Set(alreadyOrdered.map(({ orderNumber }) => orderNumber ?? 'another order'));
+  return `${restored} Left out ${alreadyOrdered.length} already ordered in ${[...numbers].join(', ')}.`;
+}
+
+function FailedOrderActions({ order, onClose }: ActionProps) {
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const confirm = useConfirmation();
+  const showToast = useToast();
+
+  const [returnToCart, isReturning] = useAsyncAction(async () => {
+    const { restoredCount, alreadyOrdered } = await dispatch(returnOrderToCart(order));
+    showToast({
+      tone: alreadyOrdered.length > 0 ? 'info' : 'success',
+      message: formatReturnOutcome(restoredCount, alreadyOrdered),
+    });
+    onClose?.();
+    openTab('Cart');
+  });
+
+  const [dismiss] = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Dismiss this order?',
+      message: "Its lines won't be returned to the cart.",
+      confirmLabel: 'Dismiss order',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(dismissFailedOrder(order.clientRequestId));
+      onClose?.();
+      openTab('Orders');
+    }
+  });
+
+  return (
+    <ButtonBar>
+      <Button label="Dismiss" variant="secondary" className="grow" onPress={dismiss} />
+      <Button
+        label="Return to cart"
+        icon="cart-arrow-down"
+        className="grow"
+        isLoading={isReturning}
+        onPress={returnToCart}
+      />
+    </ButtonBar>
+  );
+}
+
+interface OrderActionsProps extends ActionProps {
+  canWithdraw: boolean;
+  canReturnToCart: boolean;
+}
+
+export function OrderActions({ canWithdraw, canReturnToCart, ...props }: OrderActionsProps) {
+  const { status, number, lines } = props.order;
+  if (status === 'queued') {
+    return canWithdraw ? <QueuedOrderActions {...props} /> : null;
+  }
+  if (status === 'failed' || number === null) {
+    return canReturnToCart ? <FailedOrderActions {...props} /> : null;
+  }
+  return (
+    <ButtonBar>
+      <ReorderButton lines={lines} />
+      <ExportPdfButton order={{ ...props.order, status, number }} />
+    </ButtonBar>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Card, StatusChip, Text } from '../../components';
+import { formatDay } from '../../domain/formatDate';
+import { formatQuantity } from '../../domain/formatQuantity';
+import { formatMoney } from '../../domain/money';
+import { ORDER_STATUSES } from '../../domain/orderStatus';
+import type { OrderSummaryView } from '../../features/orders/orderViews';
+import { getFailureTitle, getOrderTitle } from './orderTexts';
+
+interface OrderRowProps {
+  order: OrderSummaryView;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
+  const title = getOrderTitle(order);
+  const status = ORDER_STATUSES[order.status];
+  const total = formatMoney(order.total, order.currency);
+  const origin = `${formatDay(order.createdAt)} · ${order.createdByName}`;
+  const failureTitle = order.status === 'failed' ? getFailureTitle(order) : null;
+  const label = [title, status.label, failureTitle, order.firstLineName, total, origin];
+  return (
+    <Card
+      aria-label={label.filter(Boolean).join(', ')}
+      isSelected={isSelected}
+      onPress={onPress}
+      className="gap-1.5"
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="strong" className="shrink">
+          {title}
+        </Text>
+        <StatusChip {...status} />
+      </View>
+      <View className="flex-row items-baseline gap-1.5">
+        <Text numberOfLines={1} className="shrink">
+          {order.firstLineName}
+        </Text>
+        {order.lineCount > 1 && (
+          <Text variant="caption" className="shrink-0">
+            +{formatQuantity(order.lineCount - 1)} more
+          </Text>
+        )}
+      </View>
+      {failureTitle && (
+        <Text variant="captionStrong" color="danger">
+          {failureTitle}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="caption" className="shrink">
+          {origin}
+        </Text>
+        <Text variant="number">{total}</Text>
+      </View>
+    </Card>
+  );
+}
