@@ -4,16 +4,19 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
 from stowline.auth.dependencies import Administrator
 from stowline.database import DatabaseSession
-from stowline.sites.service import get_organization_site, select_organization_site_ids
+from stowline.sites.models import Site
+from stowline.sites.service import get_organization_site
 
 
 async def list_organization_site_ids(session: AsyncSession, *, actor: Actor) -> list[UUID]:
-    return list(await session.scalars(select_organization_site_ids(actor)))
+    statement = select(Site.id).where(Site.organization_id == actor.organization_id)
+    return list(await session.scalars(statement))
 
 
 async def get_managed_site_ids(actor: Administrator, session: DatabaseSession) -> list[UUID]:
