@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { CARD_GAP } from '../theme/tokens';
 import { FormScrollView } from './FormScrollView';
 
 interface FormContentProps extends PropsWithChildren {
@@ -12,10 +11,7 @@ export function FormContent({ children, onRefresh }: FormContentProps) {
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FormScrollView
-      refreshControl={refreshControl}
-      contentContainerStyle={[contentStyle, { gap: CARD_GAP }]}
-    >
+    <FormScrollView refreshControl={refreshControl} contentContainerStyle={contentStyle}>
       {children}
     </FormScrollView>
   );

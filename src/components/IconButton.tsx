@@ -7,7 +7,7 @@ const VARIANTS = {
   plain: { surfaceClass: 'active:bg-neutral-tint', defaultColor: 'secondaryText' },
   tinted: { surfaceClass: 'bg-primary-tint active:opacity-70', defaultColor: 'primary' },
   filled: { surfaceClass: 'bg-primary-fill active:opacity-70', defaultColor: 'onFill' },
-  header: { surfaceClass: 'active:bg-header-chip', defaultColor: 'onFill' },
+  header: { surfaceClass: 'active:bg-header-chip active:opacity-70', defaultColor: 'onFill' },
 } as const;
 
 interface IconButtonProps {

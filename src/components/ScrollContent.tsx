@@ -1,15 +1,16 @@
-import type { PropsWithChildren, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { CARD_GAP } from '../theme/tokens';
 
 interface ScrollContentProps extends PropsWithChildren {
+  /** Shown above the children, from edge to edge. */
+  header?: ReactNode;
   onRefresh?(): unknown;
   ref?: Ref<ScrollView>;
 }
 
-export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps) {
+export function ScrollContent({ header, children, onRefresh, ref }: ScrollContentProps) {
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
@@ -17,9 +18,10 @@ export function ScrollContent({ children, onRefresh, ref }: ScrollContentProps) 
       ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[contentStyle, { gap: CARD_GAP }]}
+      contentContainerClassName="grow"
     >
-      {children}
+      {header}
+      <View style={contentStyle}>{children}</View>
     </ScrollView>
   );
 }

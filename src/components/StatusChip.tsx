@@ -15,7 +15,7 @@ export function StatusChip({ label, icon, tone }: StatusAppearance) {
     // The outer row keeps the chip at its own width inside a column.
     <View className="max-w-full flex-row">
       <View
-        className={`shrink flex-row items-center gap-1 rounded-full py-1 pl-2 pr-2.5 ${TINT_CLASSES[tone]}`}
+        className={`shrink flex-row items-center gap-1 rounded-2xl py-1 pl-2 pr-2.5 ${TINT_CLASSES[tone]}`}
       >
         <Icon name={icon} size={14} color={tone} />
         <Text variant="chip" color={tone} className="shrink">

@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import { GUTTER, MAXIMUM_CONTENT_WIDTH } from '../theme/tokens';
+import { CARD_GAP, GUTTER, MAXIMUM_CONTENT_WIDTH } from '../theme/tokens';
 import { useBottomInset } from './useBottomInset';
 
 /** The gutter and width of a screen's scrolling content. */
@@ -9,6 +9,7 @@ export function useContentStyle(): ViewStyle {
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAXIMUM_CONTENT_WIDTH,
+    gap: CARD_GAP,
     padding: GUTTER,
     paddingBottom: GUTTER + useBottomInset(),
   };

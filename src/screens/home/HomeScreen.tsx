@@ -12,8 +12,7 @@ export function HomeScreen() {
   const dispatch = useAppDispatch();
   return (
     <Screen title="Home" hasOfflineStrip={false}>
-      <ScrollContent onRefresh={() => dispatch(refreshSite())}>
-        <SiteStatus />
+      <ScrollContent header={<SiteStatus />} onRefresh={() => dispatch(refreshSite())}>
         <DeviceWarnings />
         <CatalogNotice />
         <AttentionList />

@@ -1,35 +1,33 @@
 import { ActivityIndicator, View } from 'react-native';
-import { Icon, IconButton, Text } from '../../components';
+import { IconButton, StatusChip, Text } from '../../components';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useTheme } from '../../theme/useTheme';
 
+/** Continues the header with the site's name and its sync status. */
 export function SiteStatus() {
   const { colors } = useTheme();
   const site = useCurrentSite();
   const status = useSyncStatus();
   const { syncNow, isSyncing } = useSyncNow();
   return (
-    <View className="flex-row items-center gap-3 pb-1">
-      <View className="flex-1 gap-1">
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {site.name}
-        </Text>
-        <View className="flex-row gap-1.5">
-          <Icon name={status.icon} size={18} color={status.tone} />
-          <Text variant="captionStrong" color={status.tone} className="flex-1">
-            {status.label}
+    <View className="rounded-b-sheet bg-primary-fill">
+      <View className="w-full max-w-content flex-row items-center gap-3 self-center px-5 pb-5 pt-1">
+        <View className="flex-1 gap-2">
+          <Text role="heading" variant="display" color="onFill" numberOfLines={3}>
+            {site.name}
           </Text>
+          <StatusChip {...status} />
+        </View>
+        <View className="h-12 w-12 items-center justify-center rounded-xl bg-header-chip">
+          {isSyncing ? (
+            <ActivityIndicator aria-label="Syncing" color={colors.onFill} />
+          ) : (
+            <IconButton icon="sync" label="Sync now" variant="header" onPress={syncNow} />
+          )}
         </View>
       </View>
-      {isSyncing ? (
-        <View className="h-12 w-12 items-center justify-center rounded-xl bg-primary-tint">
-          <ActivityIndicator aria-label="Syncing" color={colors.primary} />
-        </View>
-      ) : (
-        <IconButton icon="sync" label="Sync now" variant="tinted" onPress={syncNow} />
-      )}
     </View>
   );
 }
