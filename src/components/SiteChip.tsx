@@ -11,10 +11,11 @@ interface SiteChipProps {
 
 export function SiteChip({ hasName, onPress }: SiteChipProps) {
   const site = useCurrentSite();
+  const fullName = `${site.code} · ${site.name}`;
   return (
     <Pressable
       role="button"
-      aria-label={`Change site, ${site.name}`}
+      aria-label={`Change site, ${fullName}`}
       onPress={onPress}
       className={`min-h-12 justify-center active:opacity-70 ${hasName ? 'max-w-60' : 'max-w-28'}`}
     >
@@ -26,7 +27,7 @@ export function SiteChip({ hasName, onPress }: SiteChipProps) {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="shrink"
         >
-          {hasName ? `${site.code} · ${site.name}` : site.code}
+          {hasName ? fullName : site.code}
         </Text>
         <Icon name="chevron-down" size={18} color="onFill" />
       </View>

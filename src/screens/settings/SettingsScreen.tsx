@@ -50,7 +50,6 @@ function AccountCard() {
         icon="domain"
         title={site.name}
         subtitle={`${site.code} · ${site.city}`}
-        aria-label={`Change site, ${site.name}`}
         hasChevron
         onPress={() => navigation.navigate('SiteSelector')}
       />

@@ -36,7 +36,7 @@ export function ServerAddress() {
     <>
       <Pressable
         role="button"
-        aria-label={`Change server, ${serverName}`}
+        aria-label={`${serverName}, Change server`}
         onPress={openSheet}
         className="min-h-12 flex-row items-center justify-center gap-2 px-4 active:opacity-70"
       >
