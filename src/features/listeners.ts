@@ -2,6 +2,7 @@ import type { AppStartListening } from '../store';
 import { addCartListeners } from './cart/addCartListeners';
 import { addCatalogListeners } from './catalog/addCatalogListeners';
 import { addSavedQueryListeners } from './records/addSavedQueryListeners';
+import { addShipmentListeners } from './shipments/addShipmentListeners';
 import { addSiteListeners } from './sites/addSiteListeners';
 import { addLiveEventListeners } from './sync/addLiveEventListeners';
 
@@ -11,4 +12,5 @@ export function addListeners(startListening: AppStartListening): void {
   addCatalogListeners(startListening);
   addCartListeners(startListening);
   addLiveEventListeners(startListening);
+  addShipmentListeners(startListening);
 }

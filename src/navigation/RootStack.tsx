@@ -6,7 +6,9 @@ import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { ReceiveScreen } from '../screens/receive/ReceiveScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShipmentDetailScreen } from '../screens/shipments/ShipmentDetailScreen';
 import { SiteSelectorScreen } from '../screens/sites/SiteSelectorScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
@@ -32,6 +34,8 @@ export function RootStack() {
       <Stack.Screen name="Allocation" component={AllocationScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="ConflictResolver" component={ConflictResolverScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
+      <Stack.Screen name="Receive" component={ReceiveScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

@@ -4,6 +4,7 @@ import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { usePendingTarget } from './links/usePendingTarget';
+import { ShipmentsScreen } from '../screens/shipments/ShipmentsScreen';
 import type { TabParameters } from './routes';
 import { TabBar } from './TabBar';
 
@@ -21,6 +22,7 @@ export function Tabs() {
       <Tab.Screen name="Catalog" component={CatalogScreen} />
       <Tab.Screen name="Cart" component={CartScreen} />
       <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Shipments" component={ShipmentsScreen} />
     </Tab.Navigator>
   );
 }

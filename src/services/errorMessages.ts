@@ -65,6 +65,13 @@ const MESSAGES: Record<string, string | ((details: Failure['details']) => string
   file_not_found: 'This file is missing from the server. Tell your administrator.',
   invoice_not_found: 'This invoice is no longer available.',
   ticket_not_found: 'This ticket is no longer available.',
+
+  // Receiving
+  receipt_changed:
+    "This shipment's totals changed while you were counting. Add your count only if these are different pieces.",
+  note_required: 'A line is more than 10% over and needs a note.',
+  shipment_not_found: 'This shipment is no longer available.',
+  receipt_not_found: 'This receipt is no longer available.',
 };
 
 /** Puts any error, thrown or from a query, into the user's words. */

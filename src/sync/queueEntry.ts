@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import type { Failure } from '../services/AppError';
+import type { UnsentReceipt } from '../domain/receiving/receiptDraft';
+import { AppError, type Failure } from '../services/AppError';
 import type { CartChange } from '../services/generated';
 import type { OrderView } from './orderView';
 import type { Records } from './records';
@@ -8,6 +9,7 @@ import type { Records } from './records';
 export interface QueuePayloads {
   cartUpdate: { changes: CartChange[] };
   order: OrderView;
+  receipt: UnsentReceipt;
 }
 
 export type QueueKind = keyof QueuePayloads;
@@ -66,6 +68,15 @@ export function addQueueEntry(
     createdAt: new Date().toISOString(),
     failure: null,
   };
+}
+
+/** Removes an entry that was rejected or never sent. Any other may have reached the server. */
+export function removeQueueEntry({ queueEntries }: Records, id: string): void {
+  const entry = queueEntries[id];
+  if (entry && entry.attemptCount > 0 && entry.failure === null) {
+    throw new AppError('already_sent', `Entry ${id} has attemptCount ${entry.attemptCount}`);
+  }
+  delete queueEntries[id];
 }
 
 /** Lists the first entry of each sequence that is not waiting for a review. */

@@ -1,8 +1,8 @@
-import { AppError } from '../../services/AppError';
 import type { AppThunk } from '../../store';
 import {
   addQueueEntry,
   createEntryId,
+  removeQueueEntry,
   type NewQueueEntry,
   type QueueEntry,
 } from '../../sync/queueEntry';
@@ -38,13 +38,6 @@ export function retryQueueEntry(id: string, payload: QueueEntry['payload']) {
   });
 }
 
-/** Removes an entry that was rejected or never sent. Any other may have reached the server. */
 export function discardQueueEntry(id: string) {
-  return updateRecords(({ queueEntries }) => {
-    const entry = queueEntries[id];
-    if (entry && entry.attemptCount > 0 && entry.failure === null) {
-      throw new AppError('already_sent', `Entry ${id} has attemptCount ${entry.attemptCount}`);
-    }
-    delete queueEntries[id];
-  });
+  return updateRecords(records => removeQueueEntry(records, id));
 }

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionBar, Banner, Button } from '../../components';
+import { useServices } from '../../context/ServicesContext';
+import { isLineOpen, isNoteMissing } from '../../domain/receiving/lineRules';
+import { getLineCount, hasCountedPieces, listCounts } from '../../domain/receiving/receiptDraft';
+import { applyDraftToLines } from '../../domain/receiving/shipmentRules';
+import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
+import { submitReceipt } from '../../features/shipments/receiptThunks';
+import { useReceiptDraft } from '../../features/shipments/useReceiptDraft';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useToast } from '../../hooks/useToast';
+import type { Shipment, ShipmentLine } from '../../services/generated';
+import { formatProgress } from '../shipments/formatProgress';
+
+interface SubmitReceiptBarProps {
+  shipment: Shipment;
+  onOpenLine(line: ShipmentLine): void;
+}
+
+export function SubmitReceiptBar({ shipment, onOpenLine }: SubmitReceiptBarProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const isOffline = useAppSelector(selectIsOffline);
+  const draft = useReceiptDraft(shipment.id);
+
+  const countedLines = applyDraftToLines(shipment.lines, draft);
+  const lineMissingNote = shipment.lines.find(line =>
+    isNoteMissing(line, getLineCount(draft, line)),
+  );
+  const canSubmit = listCounts(draft).some(hasCountedPieces) && !lineMissingNote;
+  const isComplete = !countedLines.some(isLineOpen);
+
+  const [submit, isSubmitting] = useAsyncAction(async () => {
+    await dispatch(submitReceipt(shipment.id));
+    haptics.play('success');
+    showToast({
+      message: isOffline ? "Receipt saved. It will be sent when you're online." : 'Receipt saved',
+    });
+    navigation.goBack();
+  });
+
+  const notice = lineMissingNote && (
+    <Banner
+      tone="warning"
+      message={`${lineMissingNote.partNumber} is more than 10% over.`}
+      action={{ label: 'Add a note', onPress: () => onOpenLine(lineMissingNote) }}
+    />
+  );
+
+  return (
+    <ActionBar label="Counted" value={formatProgress(countedLines)} notice={notice}>
+      <Button
+        label="Submit receipt"
+        icon={isComplete ? 'check' : undefined}
+        variant={isComplete ? 'success' : 'primary'}
+        isDisabled={!canSubmit}
+        isLoading={isSubmitting}
+        onPress={submit}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,28 @@
+import { DetailSkeleton, QueryView, ScrollContent, SectionTitle } from '../../components';
+import { useShipment } from '../../features/shipments/useShipment';
+import { ReceiptHistory } from './ReceiptHistory';
+import { ReceiptReviewCard } from './ReceiptReviewCard';
+import { ReceiveBar } from './ReceiveBar';
+import { ShipmentLines } from './ShipmentLines';
+import { SHIPMENT_NOT_FOUND } from './shipmentNotFound';
+import { ShipmentSummary } from './ShipmentSummary';
+
+export function ShipmentDetail({ shipmentId }: { shipmentId: string }) {
+  const { query, queuedEntries, entryToReview } = useShipment(shipmentId);
+  return (
+    <QueryView query={query} skeleton={<DetailSkeleton />} notFound={SHIPMENT_NOT_FOUND}>
+      {shipment => (
+        <>
+          <ScrollContent onRefresh={query.refetch}>
+            {entryToReview && <ReceiptReviewCard shipment={shipment} entry={entryToReview} />}
+            <ShipmentSummary shipment={shipment} hasUnsentReceipt={queuedEntries.length > 0} />
+            <SectionTitle title="Contents" />
+            <ShipmentLines lines={shipment.lines} />
+            <ReceiptHistory shipment={shipment} queuedEntries={queuedEntries} />
+          </ScrollContent>
+          {!entryToReview && <ReceiveBar shipment={shipment} />}
+        </>
+      )}
+    </QueryView>
+  );
+}
