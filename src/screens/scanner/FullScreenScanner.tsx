@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components';
+import { CodeEntry } from '../../components/scanning/CodeEntry';
+import { CAMERA_COLORS } from '../../components/scanning/scanAppearance';
+import { ScanChoiceSheet } from '../../components/scanning/ScanChoiceSheet';
+import type { ScanHandler } from '../../hooks/scanning/scanResult';
+import { useCamera } from '../../hooks/scanning/useCamera';
+import { useScanner } from '../../hooks/scanning/useScanner';
+import { LastScans } from './LastScans';
+import { Viewfinder } from './Viewfinder';
+
+interface FullScreenScannerProps {
+  title: string;
+  prompt: string;
+  onScan: ScanHandler;
+  /** The scanner stays open after a match, and has a Done button. */
+  isContinuous?: boolean;
+}
+
+export function FullScreenScanner({ title, prompt, onScan, isContinuous }: FullScreenScannerProps) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const scanner = useScanner(onScan);
+  const camera = useCamera();
+  const [isTyping, setIsTyping] = useState(false);
+  const isEntryShown = isTyping || camera.problem !== undefined;
+  const isLandscape = width > height;
+  const closeScanner = () => navigation.goBack();
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, isLandscape && styles.row]}
+    >
+      <Viewfinder
+        title={title}
+        prompt={prompt}
+        camera={camera}
+        scanner={scanner}
+        onClose={closeScanner}
+      />
+      <View
+        className={`bg-background ${isLandscape ? 'w-[360px]' : 'max-h-[60%] rounded-t-sheet'}`}
+        style={{
+          paddingTop: isLandscape ? insets.top : 0,
+          paddingRight: insets.right,
+          paddingBottom: insets.bottom,
+        }}
+      >
+        <View className="w-full max-w-content shrink grow gap-3 self-center px-5 pb-4 pt-5">
+          <LastScans scanner={scanner} />
+          {isEntryShown && <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />}
+          {(!isEntryShown || isContinuous) && (
+            <View className="flex-row gap-3">
+              {!isEntryShown && (
+                <Button
+                  label="Type a code"
+                  icon="keyboard-outline"
+                  variant="secondary"
+                  className="flex-auto"
+                  onPress={() => setIsTyping(true)}
+                />
+              )}
+              {isContinuous && <Button label="Done" className="flex-auto" onPress={closeScanner} />}
+            </View>
+          )}
+        </View>
+      </View>
+      <ScanChoiceSheet scanner={scanner} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, backgroundColor: CAMERA_COLORS.background },
+  row: { flexDirection: 'row' },
+});

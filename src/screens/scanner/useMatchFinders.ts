@@ -1,0 +1,73 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { getProductIcon } from '../../components/getProductIcon';
+import type { ParsedBarcode } from '../../domain/barcode/parseBarcode';
+import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
+import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
+import { useSuppliers } from '../../features/catalog/catalogHooks';
+import {
+  findProductsByCode,
+  findStorageUnitByBarcode,
+} from '../../features/catalog/catalogLookups';
+import { findShipmentsByBarcode } from '../../features/shipments/findShipmentsByBarcode';
+import type { ScanChoice } from '../../hooks/scanning/scanResult';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import type { RootStackParameters } from '../../navigation/routes';
+
+/** Finds the current site's records for a code, each as a choice that opens it. */
+export function useMatchFinders() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { data: suppliers } = useSuppliers();
+
+  function replaceScanner<Name extends keyof RootStackParameters>(
+    name: Name,
+    parameters: RootStackParameters[Name],
+  ) {
+    navigation.dispatch(StackActions.replace(name, parameters));
+  }
+
+  async function findUnits({ text }: ParsedBarcode): Promise<ScanChoice[]> {
+    const unit = await dispatch(findStorageUnitByBarcode([text]));
+    if (unit === null) {
+      return [];
+    }
+    const { label, icon } = STORAGE_UNIT_KINDS[unit.kind];
+    return [
+      {
+        key: unit.id,
+        title: `${label} ${unit.unitCode}`,
+        subtitle: formatUnitArea(unit),
+        icon,
+        onSelect: () => replaceScanner('UnitDetail', { storageUnitId: unit.id }),
+      },
+    ];
+  }
+
+  async function findProducts(barcode: ParsedBarcode): Promise<ScanChoice[]> {
+    const products = await dispatch(findProductsByCode(barcode));
+    return products.map(product => {
+      // One part can be on offer from several suppliers.
+      const supplier = suppliers?.find(({ id }) => id === product.supplierId);
+      return {
+        key: product.id,
+        title: product.name,
+        subtitle: `${product.partNumber} · ${supplier?.name ?? product.manufacturer}`,
+        icon: getProductIcon(product.name),
+        onSelect: () => replaceScanner('ProductDetail', { productId: product.id }),
+      };
+    });
+  }
+
+  async function findShipments(barcode: ParsedBarcode): Promise<ScanChoice[]> {
+    const shipments = await dispatch(findShipmentsByBarcode(barcode));
+    return shipments.map(shipment => ({
+      key: shipment.id,
+      title: `Shipment ${shipment.number}`,
+      subtitle: `${shipment.carrier} · ${SHIPMENT_STATUSES[shipment.status].label}`,
+      icon: 'truck-outline',
+      onSelect: () => replaceScanner('ShipmentDetail', { shipmentId: shipment.id }),
+    }));
+  }
+
+  return { findUnits, findProducts, findShipments };
+}
