@@ -7,6 +7,8 @@ import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ReceiveScreen } from '../screens/receive/ReceiveScreen';
+import { SCANNER_OPTIONS } from '../screens/scanner/scannerOptions';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShipmentDetailScreen } from '../screens/shipments/ShipmentDetailScreen';
 import { SiteSelectorScreen } from '../screens/sites/SiteSelectorScreen';
@@ -37,6 +39,7 @@ export function RootStack() {
       <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
       <Stack.Screen name="Receive" component={ReceiveScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} options={SCANNER_OPTIONS} />
     </Stack.Navigator>
   );
 }
