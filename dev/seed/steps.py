@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.import_rows import import_rows
 from dev.seed.catalog import create_product_rows, create_unit_rows
 from dev.seed.context import SeedContext
+from dev.seed.invoices import seed_invoices
 from dev.seed.orders import seed_orders
 from dev.seed.organizations import (
     ADMINISTRATOR,
@@ -22,6 +23,7 @@ from dev.seed.organizations import (
     SampleOrganization,
 )
 from dev.seed.shipments import seed_shipments
+from dev.seed.tickets import seed_tickets
 from stowline.auth.actor import Actor, select_active_actors
 from stowline.imports.kinds.registry import ImportKind
 from stowline.organizations.schemas import NewOrganization
@@ -34,6 +36,8 @@ from stowline.users.models import User
 SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_shipments,
     seed_orders,
+    seed_invoices,
+    seed_tickets,
 ]
 
 MAIN_SITE_UNIT_COUNT = 72

@@ -1,0 +1,17 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import update
+
+from dev.seed.context import SeedContext
+from dev.seed.shipments import UNREAD_NOTIFICATION_AGE
+from stowline.notifications.models import Notification
+
+
+async def backdate_notifications(context: SeedContext, *, target_id: UUID, time: datetime) -> None:
+    """Move the target's notifications that are newer than `time` back to it."""
+    await context.session.execute(
+        update(Notification)
+        .where(Notification.target_id == target_id, Notification.created_at > time)
+        .values(created_at=time, read=datetime.now(UTC) - time > UNREAD_NOTIFICATION_AGE)
+    )
