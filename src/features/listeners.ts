@@ -1,6 +1,7 @@
 import type { AppStartListening } from '../store';
 import { addCartListeners } from './cart/addCartListeners';
 import { addCatalogListeners } from './catalog/addCatalogListeners';
+import { addOrderListeners } from './orders/savedOrders';
 import { addSavedQueryListeners } from './records/addSavedQueryListeners';
 import { addShipmentListeners } from './shipments/addShipmentListeners';
 import { addSiteListeners } from './sites/addSiteListeners';
@@ -11,6 +12,7 @@ export function addListeners(startListening: AppStartListening): void {
   addSavedQueryListeners(startListening);
   addCatalogListeners(startListening);
   addCartListeners(startListening);
+  addOrderListeners(startListening);
   addLiveEventListeners(startListening);
   addShipmentListeners(startListening);
 }

@@ -10,6 +10,10 @@ export interface OrderListFilter {
   search: string;
 }
 
+export function getUnfilteredList(siteId: string): OrderListFilter {
+  return { siteId, statuses: [], search: '' };
+}
+
 export const ordersApi = api.injectEndpoints({
   endpoints: build => ({
     listOrders: build.infiniteQuery<PageOrderSummary, OrderListFilter, string | null>({

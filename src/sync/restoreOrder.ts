@@ -11,16 +11,25 @@ export interface OrderedAllocation extends AllocationReference {
   orderNumber: string | null;
 }
 
-export interface ReturnedOrder {
+export interface RestoredOrder {
   restoredCount: number;
+  /** Not restored: they keep the quantity that the user entered after submitting the order. */
+  editedSince: AllocationReference[];
+}
+
+export interface ReturnedOrder extends RestoredOrder {
   alreadyOrdered: OrderedAllocation[];
 }
 
 /**
  * Replaces the order's entry with changes on their original base versions, so that a teammate's
- * change since then becomes a conflict. A quantity that the user entered after the order is kept.
+ * change since then becomes a conflict.
  */
-function restoreAllocations(records: Records, order: OrderView, allocations: CartChange[]) {
+function restoreAllocations(
+  records: Records,
+  order: OrderView,
+  allocations: CartChange[],
+): RestoredOrder {
   const { siteId, clientRequestId } = order;
   const position = records.queueEntries[clientRequestId]?.position ?? 0;
   delete records.queueEntries[clientRequestId];
@@ -28,19 +37,24 @@ function restoreAllocations(records: Records, order: OrderView, allocations: Car
   const laterChanges = getQueuedChanges(
     listCartEntries(records.queueEntries, siteId).filter(entry => entry.position > position),
   );
-  const changes = allocations.filter(allocation => {
+
+  function isEditedSince(allocation: CartChange): boolean {
     const key = getAllocationKey(siteId, allocation);
-    return !(key in records.cartConflicts) && !laterChanges.get(key)?.quantity;
-  });
+    return key in records.cartConflicts || Boolean(laterChanges.get(key)?.quantity);
+  }
+
+  const changes = allocations.filter(allocation => !isEditedSince(allocation));
+  const editedSince = allocations.filter(isEditedSince);
   queueCartChanges(records, siteId, changes);
+  return { restoredCount: changes.length, editedSince };
 }
 
-export function withdrawQueuedOrder(records: Records, clientRequestId: string): void {
+export function withdrawQueuedOrder(records: Records, clientRequestId: string): RestoredOrder {
   const entry = records.queueEntries[clientRequestId];
   if (entry?.kind !== 'order' || entry.attemptCount > 0) {
     throw new AppError('already_sent', `Order ${clientRequestId} is not an unsent queue entry`);
   }
-  restoreAllocations(records, entry.payload, listOrderAllocations(entry.payload));
+  return restoreAllocations(records, entry.payload, listOrderAllocations(entry.payload));
 }
 
 /** Restores a failed order's allocations, except those that another order has taken since. */
@@ -67,7 +81,6 @@ export function returnFailedOrder(records: Records, order: OrderView): ReturnedO
     }
   }
 
-  restoreAllocations(records, order, restored);
   records.returnedOrders[clientRequestId] = true;
-  return { restoredCount: restored.length, alreadyOrdered };
+  return { ...restoreAllocations(records, order, restored), alreadyOrdered };
 }

@@ -8,6 +8,8 @@ const WRONG_CLOCK_OFFSET_MS = 5 * 60_000;
 interface ConnectivityState {
   /** Whether the server answered the latest request. Null until there has been one. */
   isReachable: boolean | null;
+  /** True while the saved data may lack changes that no live event will announce again. */
+  isRefreshDue: boolean;
   isInForeground: boolean;
   /** The server's time minus the device's. */
   clockOffsetMs: number;
@@ -15,6 +17,7 @@ interface ConnectivityState {
 
 const initialState: ConnectivityState = {
   isReachable: null,
+  isRefreshDue: false,
   isInForeground: true,
   clockOffsetMs: 0,
 };
@@ -25,6 +28,10 @@ const connectivitySlice = createSlice({
   reducers: {
     reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isReachable = payload;
+      state.isRefreshDue ||= !payload;
+    },
+    refreshEnded(state, { payload }: PayloadAction<{ isComplete: boolean }>) {
+      state.isRefreshDue = !payload.isComplete;
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isInForeground = payload;
@@ -36,11 +43,12 @@ const connectivitySlice = createSlice({
 });
 
 export const connectivityReducer = connectivitySlice.reducer;
-export const { reachabilityChanged, foregroundChanged, clockOffsetMeasured } =
+export const { reachabilityChanged, refreshEnded, foregroundChanged, clockOffsetMeasured } =
   connectivitySlice.actions;
 
 export const selectIsOnline = (state: RootState) => state.connectivity.isReachable === true;
 export const selectIsOffline = (state: RootState) => state.connectivity.isReachable === false;
+export const selectIsRefreshDue = (state: RootState) => state.connectivity.isRefreshDue;
 export const selectIsInForeground = (state: RootState) => state.connectivity.isInForeground;
 export const selectClockOffset = (state: RootState) => state.connectivity.clockOffsetMs;
 export const selectIsClockWrong = (state: RootState) =>

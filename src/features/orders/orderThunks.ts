@@ -4,6 +4,7 @@ import { queueOrder } from '../../sync/queueOrder';
 import {
   returnFailedOrder,
   withdrawQueuedOrder,
+  type RestoredOrder,
   type ReturnedOrder,
 } from '../../sync/restoreOrder';
 import type { CartLine } from '../cart/cartSelectors';
@@ -31,7 +32,7 @@ export function submitOrder(lines: readonly CartLine[]): AppThunk<Promise<string
 }
 
 /** Puts the lines of an order that was never sent back into the cart. */
-export function withdrawOrder(clientRequestId: string): AppThunk<Promise<void>> {
+export function withdrawOrder(clientRequestId: string): AppThunk<Promise<RestoredOrder>> {
   return updateRecords(records => withdrawQueuedOrder(records, clientRequestId));
 }
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { DisplayedOrderStatus } from '../../domain/orderStatus';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { ordersApi } from '../../services/ordersApi';
+import { getUnfilteredList, ordersApi } from '../../services/ordersApi';
 import { selectSavedQuery } from '../records/recordsSelectors';
 import { useCurrentSite } from '../sites/useCurrentSite';
 import { selectLocalOrders } from './orderSelectors';
@@ -35,7 +35,7 @@ export function useOrders({ statuses = ALL_STATUSES, search = '' }: OrderFilter 
   });
   const fetchedList = isLocalOnly ? undefined : query.currentData;
   const savedList = useAppSelector(state =>
-    selectSavedQuery(state, ordersApi.endpoints.listOrders, { siteId, statuses: [], search: '' }),
+    selectSavedQuery(state, ordersApi.endpoints.listOrders, getUnfilteredList(siteId)),
   );
   const localOrders = useAppSelector(selectLocalOrders);
 

@@ -10,13 +10,13 @@ interface Scope {
 }
 
 /** Changes the records of the user and site that are current now, and resolves once on disk. */
-export function updateRecords(
-  update: (records: Records, scope: Scope) => void,
-): AppThunk<Promise<void>> {
+export function updateRecords<Result>(
+  update: (records: Records, scope: Scope) => Result,
+): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const { recordStore } = dispatch(getAccount());
     const userId = requireUser(getState()).id;
     const siteId = requireCurrentSite(getState()).id;
-    await recordStore.update(records => update(records, { siteId, userId }));
+    return recordStore.update(records => update(records, { siteId, userId }));
   };
 }

@@ -31,7 +31,11 @@ export function useDraft<Draft>(name: string, schema: ZodType<Draft>) {
 
   const clearDraft = useCallback(
     () =>
-      dispatch(updateRecords(({ drafts }, { siteId }) => delete drafts[getDraftKey(siteId, name)])),
+      dispatch(
+        updateRecords(({ drafts }, { siteId }) => {
+          delete drafts[getDraftKey(siteId, name)];
+        }),
+      ),
     [dispatch, name],
   );
 

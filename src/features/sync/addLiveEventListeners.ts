@@ -3,6 +3,7 @@ import type { LiveEvent } from '../../services/generated';
 import type { AppStartListening, AppThunk } from '../../store';
 import { refreshCart } from '../cart/cartThunks';
 import { syncCatalog } from '../catalog/syncCatalog';
+import { refreshEnded } from '../connectivity/connectivitySlice';
 import { selectRecords } from '../records/recordsSlice';
 import { refreshSites } from '../sites/sitesThunks';
 import { refreshSite } from './refreshSite';
@@ -44,8 +45,9 @@ export function addLiveEventListeners(startListening: AppStartListening): void {
       if (tags) {
         dispatch(api.util.invalidateTags(tags));
       }
-      // If the request fails, the refresh after the next reconnect fetches the change.
-      await Promise.allSettled([dispatch(refreshSavedData(event))]);
+      await dispatch(refreshSavedData(event)).catch(() =>
+        dispatch(refreshEnded({ isComplete: false })),
+      );
     },
   });
 }

@@ -1,8 +1,8 @@
 import { api, TAG_TYPES } from '../../services/api';
-import { ordersApi } from '../../services/ordersApi';
 import type { AppThunk } from '../../store';
 import { refreshCart } from '../cart/cartThunks';
 import { syncCatalog } from '../catalog/syncCatalog';
+import { refreshEnded } from '../connectivity/connectivitySlice';
 import { retryQueue } from '../queue/drainQueue';
 import { selectUser } from '../session/sessionSlice';
 import { refreshUser } from '../session/sessionThunks';
@@ -10,16 +10,11 @@ import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { refreshSites } from '../sites/sitesThunks';
 import { siteRefreshStarted } from './syncActions';
 
-function refreshSiteData(siteId: string): AppThunk<Promise<unknown>[]> {
+function refreshSiteData(siteId: string): AppThunk<Promise<void>[]> {
   return dispatch => {
     dispatch(api.util.invalidateTags([...TAG_TYPES]));
     dispatch(siteRefreshStarted({ siteId }));
-    // The list is fetched without a screen, so that it is saved before the signal is lost.
-    const listOrders = ordersApi.endpoints.listOrders.initiate(
-      { siteId, statuses: [], search: '' },
-      { subscribe: false },
-    );
-    return [dispatch(refreshCart()), dispatch(syncCatalog()), dispatch(listOrders)];
+    return [dispatch(refreshCart()), dispatch(syncCatalog())];
   };
 }
 
@@ -30,11 +25,12 @@ export function refreshSite(): AppThunk<Promise<void>> {
       return;
     }
     const siteId = selectCurrentSiteId(getState());
-    await Promise.allSettled([
+    const results = await Promise.allSettled([
       ...(siteId === null ? [] : dispatch(refreshSiteData(siteId))),
       dispatch(retryQueue()),
       dispatch(refreshSites()),
       dispatch(refreshUser()),
     ]);
+    dispatch(refreshEnded({ isComplete: results.every(({ status }) => status === 'fulfilled') }));
   };
 }

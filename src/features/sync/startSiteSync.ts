@@ -4,7 +4,12 @@ import { getBackoffDelay } from '../../services/getBackoffDelay';
 import { openLiveConnection, type LiveConnection } from '../../services/openLiveConnection';
 import type { AppStore, AppThunk, RootState } from '../../store';
 import { checkConnection } from '../connectivity/checkConnection';
-import { reachabilityChanged, selectIsOffline } from '../connectivity/connectivitySlice';
+import {
+  reachabilityChanged,
+  selectIsOffline,
+  selectIsRefreshDue,
+} from '../connectivity/connectivitySlice';
+import { keepOrdersSaved } from '../orders/savedOrders';
 import { retryQueue } from '../queue/drainQueue';
 import { selectHasSendableEntries } from '../queue/queueSelectors';
 import { selectSession } from '../session/sessionSlice';
@@ -58,7 +63,7 @@ function repeatWithBackoff(task: () => Promise<void>): Unsubscribe {
 }
 
 const selectNeedsRetry = (state: RootState) =>
-  selectIsOffline(state) || selectHasSendableEntries(state);
+  selectIsOffline(state) || selectIsRefreshDue(state) || selectHasSendableEntries(state);
 
 /** Runs while a signed-in user has the app in the foreground, on one site. */
 export function startSiteSync(store: AppStore, networkStatus: NetworkStatus): Unsubscribe {
@@ -70,13 +75,11 @@ export function startSiteSync(store: AppStore, networkStatus: NetworkStatus): Un
   }
 
   async function retry() {
-    if (!selectIsOffline(store.getState())) {
-      await store.dispatch(retryQueue());
-      return;
+    if (selectIsOffline(store.getState())) {
+      await store.dispatch(checkConnection());
     }
-    await store.dispatch(checkConnection());
     if (!selectIsOffline(store.getState())) {
-      await reconnect();
+      await (selectIsRefreshDue(store.getState()) ? reconnect() : store.dispatch(retryQueue()));
     }
   }
 
@@ -92,8 +95,10 @@ export function startSiteSync(store: AppStore, networkStatus: NetworkStatus): Un
     }
   });
   void store.dispatch(refreshSite());
+  const stopSavingOrders = store.dispatch(keepOrdersSaved());
 
   return () => {
+    stopSavingOrders();
     stopListening();
     stopRetrying();
     connection?.close();
