@@ -1,0 +1,77 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openCart, submitCart } from '../../../dev/testing/cartScenarios';
+import { createOrder } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const pendingOrder = createOrder({ number: 'IAD1-1001' });
+const shippedOrder = createOrder({ number: 'IAD1-1002', status: 'shipped' });
+
+async function openOrders(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ orders: [pendingOrder, shippedOrder], ...options });
+  await app.openTab('Orders');
+  return app;
+}
+
+it('says that a site has no orders yet', async () => {
+  await openOrders({ orders: [] });
+
+  expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});
+
+it('loads the list again after an error', async () => {
+  const { server, user } = await openOrders({
+    arrange: context => context.server.setError('listOrders', 500, 'internal_error'),
+  });
+  const retryButton = await screen.findByText('Try again');
+  server.setResponse('listOrders', { items: [pendingOrder], nextCursor: null });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('IAD1-1001')).toBeOnTheScreen();
+});
+
+it('asks the server for the chosen status', async () => {
+  const { server, user } = await openOrders();
+
+  await user.press(await screen.findByRole('radio', { name: 'Shipped' }));
+
+  await waitFor(() =>
+    expect(server.getRequests('listOrders').at(-1)?.query.getAll('status')).toEqual(['shipped']),
+  );
+});
+
+it('searches the saved list offline', async () => {
+  const { device } = await openOrders();
+  await screen.findByText('IAD1-1001');
+  device.setOnline(false);
+
+  fireEvent.changeText(screen.getByLabelText('Search orders'), '1002');
+
+  await waitFor(() => expect(screen.queryByText('IAD1-1001')).not.toBeOnTheScreen());
+  expect(screen.getByText('IAD1-1002')).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  await openOrders({
+    arrange: ({ server }) =>
+      server.setHandler('listOrders', ({ query }) =>
+        query.has('cursor')
+          ? { items: [shippedOrder], nextCursor: null }
+          : { items: [pendingOrder], nextCursor: 'page-2' },
+      ),
+  });
+
+  expect(await screen.findByText('IAD1-1002')).toBeOnTheScreen();
+});
+
+it('puts the lines of a withdrawn order back into the cart', async () => {
+  const app = await openCart();
+  app.device.setOnline(false);
+  await submitCart(app);
+  await app.user.press(await screen.findByLabelText(/^New order, Queued/));
+
+  await app.user.press(await screen.findByText('Withdraw order'));
+  await app.user.press(await screen.findByText('Withdraw'));
+
+  expect(await screen.findByLabelText('Quantity of Optic in B-01')).toHaveDisplayValue('10');
+});
