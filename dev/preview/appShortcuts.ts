@@ -1,6 +1,6 @@
 import { syncCatalog } from '../../src/features/catalog/syncCatalog';
 import { signIn } from '../../src/features/session/sessionThunks';
-import { switchSite } from '../../src/features/sites/sitesThunks';
+import { refreshSites, switchSite } from '../../src/features/sites/sitesThunks';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { Services } from '../../src/platform/services';
 import type { SignInResult } from '../../src/services/generated';
@@ -14,7 +14,8 @@ export function createAppShortcuts(services: Services) {
       const { dispatch } = await getSharedStore(services);
       await dispatch(signIn(session));
       if (siteId) {
-        await dispatch(switchSite(siteId));
+        await dispatch(refreshSites());
+        dispatch(switchSite(siteId));
         await dispatch(syncCatalog());
       }
     },
