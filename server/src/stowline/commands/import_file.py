@@ -31,6 +31,7 @@ def print_problem(problem: RowProblem) -> None:
 
 
 def print_report(report: ImportReport, *, kind: ImportKind) -> None:
+    typer.echo(f"Read the file as {report.source_description}.")
     for heading, name in report.renamed_headings.items():
         typer.echo(f'Read "{heading}" as {name}.')
     if report.other_headings:

@@ -4,7 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
-from enum import Enum, auto
+from enum import StrEnum, auto
 
 from stowline.imports.errors import UnreadableFileError
 from stowline.imports.files.sheet import Cell
@@ -16,7 +16,7 @@ from stowline.schemas import MAXIMUM_SHORT_TEXT_LENGTH
 HEADING_PUNCTUATION = re.compile(r"[\s_\-./#()\[\]:*%'\N{EN DASH}\N{RIGHT SINGLE QUOTATION MARK}]")
 
 
-class CellType(Enum):
+class CellType(StrEnum):
     TEXT = auto()
     MULTILINE_TEXT = auto()
     # A keyword, in any letter case.

@@ -62,16 +62,18 @@ def list_readings(digits: str) -> dict[DecimalSeparator, Decimal]:
     for separator, pattern in DIGIT_PATTERNS.items():
         if match := pattern.fullmatch(digits):
             whole = re.sub(r"\D", "", match["whole"]) or "0"
-            readings[separator] = Decimal(
-                f"{whole}.{match['fraction'] or ''}{match['exponent'] or ''}"
-            )
+            fraction, exponent = match["fraction"] or "", match["exponent"] or ""
+            readings[separator] = Decimal(f"{whole}.{fraction}{exponent}")
     return readings
 
 
-def infer_decimal_separator(text: str) -> DecimalSeparator | None:
-    """Return the separator that `text` proves, as 12,50 does and 1,234 does not."""
+def infer_decimal_separator(text: str, *, is_count: bool) -> DecimalSeparator | None:
+    """Return the separator that `text` proves, as 12,50 does and 1,000 does not."""
     match = match_number(text)
     readings = list_readings(match["digits"]) if match else {}
+    if is_count and len(readings) > 1:
+        # A count of 1,500 cannot be one and a half.
+        readings = {key: value for key, value in readings.items() if value == int(value)}
     return next(iter(readings)) if len(readings) == 1 else None
 
 
@@ -81,7 +83,7 @@ def parse_number(
     markers: list[str],
     resolve_separator: Callable[[str], DecimalSeparator | None],
 ) -> Decimal:
-    """`resolve_separator` is called only for digits that have two values, such as 1,234."""
+    """`resolve_separator` is called only for digits that have two values, such as 1,000."""
     match = match_number(text)
     readings = list_readings(match["digits"]) if match else {}
     if not match or not readings:

@@ -21,6 +21,7 @@ class ImportReport:
     wrong_count: int
     removed_count: int
     is_applied: bool
+    source_description: str
     # The file's headings that differ from the columns they were read as.
     renamed_headings: dict[str, str]
     # The headings that match no column. Those of a products file become specs.

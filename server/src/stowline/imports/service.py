@@ -147,6 +147,7 @@ async def compare_and_apply(
         # A wrong row is not staged, so its record would be counted as missing from the file.
         removed_count=0 if wrong else await importer.count_removals(),
         is_applied=not wrong and not is_dry_run,
+        source_description=parser.table.sheet.description,
         renamed_headings=list_renamed_headings(parser),
         other_headings=list(parser.mapping.other_headings.values()),
     )

@@ -20,9 +20,12 @@ TEXT_FORMAT_ADVICE = "Format the column as Text and enter the value again."
 
 def clean_text(text: str) -> str:
     """Make text that looks the same compare as equal, on one line."""
-    text = " ".join(INVISIBLE_CHARACTERS.sub("", text).split())
-    formula = TEXT_FORMULA.fullmatch(text)
-    return unicodedata.normalize("NFC", formula[1] if formula else text)
+    text = " ".join(text.split())
+    if not (text.isascii() and text.isprintable()):
+        text = unicodedata.normalize("NFC", " ".join(INVISIBLE_CHARACTERS.sub("", text).split()))
+    if text.startswith("=") and (formula := TEXT_FORMULA.fullmatch(text)):
+        return formula[1]
+    return text
 
 
 def format_cell(cell: Cell) -> str:
@@ -38,15 +41,23 @@ def format_cell(cell: Cell) -> str:
 
 
 def parse_text(cell: Cell) -> str:
-    if not isinstance(cell, str | Decimal):
+    if isinstance(cell, str):
+        text = clean_text(cell)
+        is_rounded = "E+" in text and ROUNDED_NUMBER.fullmatch(text) is not None
+    elif isinstance(cell, Decimal):
+        text = format_cell(cell)
+        is_rounded = cell >= SMALLEST_ROUNDED_NUMBER
+    else:
         raise CellError(f"The spreadsheet turned this into a date or time. {TEXT_FORMAT_ADVICE}")
-    text = format_cell(cell)
-    is_too_long_for_number = isinstance(cell, Decimal) and cell >= SMALLEST_ROUNDED_NUMBER
-    if is_too_long_for_number or ROUNDED_NUMBER.fullmatch(text):
+    if is_rounded:
         raise CellError(f"The spreadsheet rounded this and lost digits. {TEXT_FORMAT_ADVICE}")
     if text in FORMULA_ERRORS:
         raise CellError("The cell holds a formula's error. Fix the formula or clear the cell.")
     return text
+
+
+def parse_choice(cell: Cell) -> str:
+    return parse_text(cell).lower()
 
 
 def parse_multiline_text(cell: Cell) -> str:

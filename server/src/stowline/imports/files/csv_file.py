@@ -10,7 +10,7 @@ from stowline.imports.errors import UnreadableFileError
 from stowline.imports.files.sheet import Cell
 
 DELIMITERS = (",", ";", "\t", "|")
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ENCODING_NAMES = {"utf_8": "UTF-8", "utf_16": "UTF-16", "cp1252": "Windows-1252"}
 BLOCK_BYTE_COUNT = 256 * 1024
 BYTE_ORDER_MARK = "\ufeff"
 ENCODING_ADVICE = "Save it as “CSV UTF-8” or as an Excel workbook (.xlsx)."
@@ -21,6 +21,10 @@ class CsvSheet:
     path: Path
     encoding: str
     delimiter: str
+
+    @property
+    def description(self) -> str:
+        return f"CSV in {ENCODING_NAMES[self.encoding]}"
 
     def read_rows(self) -> Generator[list[Cell], None, None]:
         row_count = 0
@@ -54,7 +58,8 @@ def read_encoding_sample(path: Path) -> bytes:
     """Return the first block that is not plain ASCII, so that memory use stays constant."""
     with path.open("rb") as file:
         blocks = iter(partial(file.read, BLOCK_BYTE_COUNT), b"")
-        sample = bytearray(next((block for block in blocks if not block.isascii()), b""))
+        unusual_blocks = (block for block in blocks if not block.isascii() or b"\0" in block)
+        sample = bytearray(next(unusual_blocks, b""))
         # Two bytes at a time, so that the sample ends on a whole character in UTF-16 too.
         while not sample[-1:].isascii() and (extension := file.read(2)):
             sample += extension
@@ -63,8 +68,13 @@ def read_encoding_sample(path: Path) -> bytes:
 
 def list_csv_sheets(path: Path) -> list[CsvSheet]:
     """Return one reading for each delimiter. The header row decides which one is right."""
-    match = from_bytes(read_encoding_sample(path), cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
+    # The library's own ranking goes by how much a text resembles prose, which a parts list does
+    # not: it can take a UTF-8 euro sign for three Windows-1252 letters. The list's order decides.
+    encodings = list(ENCODING_NAMES)
+    matches = from_bytes(read_encoding_sample(path), cp_isolation=encodings, threshold=1)
+    match = min(matches, key=lambda match: encodings.index(match.encoding), default=None)
+    # UTF-16 without a byte order mark, like most binary files, passes for text full of NULs.
+    if match is None or "\0" in str(match):
         raise UnreadableFileError(
             f"The file is not text in UTF-8, UTF-16 or Windows-1252. {ENCODING_ADVICE}"
         )

@@ -21,6 +21,10 @@ class Sheet(Protocol):
     def delimiter(self) -> str | None:
         """None for a worksheet, whose cells cannot shift into other columns."""
 
+    @property
+    def description(self) -> str:
+        """Completes "Read as …" in a report."""
+
     def read_rows(self) -> Generator[list[Cell], None, None]:
         """Yield every row from the first, blank ones included, so that row numbers are true."""
 
@@ -32,4 +36,4 @@ class Sheet(Protocol):
 
 
 def is_blank_row(cells: list[Cell]) -> bool:
-    return all(isinstance(cell, str) and not cell.strip() for cell in cells)
+    return not any(str(cell).strip() for cell in cells)

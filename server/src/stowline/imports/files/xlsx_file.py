@@ -62,6 +62,10 @@ class XlsxSheet:
     declared_row_count: int
     delimiter: None = None
 
+    @property
+    def description(self) -> str:
+        return f"the worksheet “{self.worksheet.title}”"
+
     def read_rows(self) -> Generator[list[Cell], None, None]:
         with refuse_damaged_workbook():
             for row in self.worksheet.iter_rows():

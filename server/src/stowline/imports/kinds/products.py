@@ -1,8 +1,8 @@
-import json
 import re
 from typing import Annotated, Any
 
 from pydantic import AfterValidator, BaseModel, Field, ValidationInfo
+from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -166,10 +166,10 @@ class ProductImporter(CatalogImporter[ProductRow]):
 
     def create_staged_row(self, row: ProductRow) -> dict[str, object]:
         import_key = row.supplier_sku or row.manufacturer.lower() + KEY_SEPARATOR + row.part_number
-        return row.model_dump(exclude={"currency"}) | {
+        return row.model_dump(exclude={"currency", "specs"}) | {
             "row_key": row.supplier.lower() + KEY_SEPARATOR + import_key,
             "import_key": import_key,
-            "specs": json.dumps(row.specs, ensure_ascii=False),
+            "specs": to_json(row.specs).decode(),
         }
 
     async def resolve_suppliers(self) -> None:

@@ -9,6 +9,7 @@ from stowline.imports.kinds.base import Importer
 from stowline.imports.report import RowProblem
 from stowline.imports.staging import add_problems, define_staging_table
 from stowline.sites.administration import (
+    SiteDetails,
     SiteFields,
     can_change_currency,
     create_site,
@@ -61,8 +62,7 @@ STAGING = define_staging_table(
 
 
 def has_same_details(site: Site, fields: SiteFields) -> bool:
-    details = fields.model_dump(exclude={"blanket_po_remaining"})
-    return all(getattr(site, name) == value for name, value in details.items())
+    return all(getattr(site, name) == getattr(fields, name) for name in SiteDetails.model_fields)
 
 
 def has_new_balance(site: Site, fields: SiteFields) -> bool:
@@ -125,5 +125,5 @@ class SiteImporter(Importer[SiteFields]):
                 balance = fields.blanket_po_remaining
                 await set_balance(session, site=site, balance=balance, user_id=user_id)
             if not has_same_details(site, fields):
-                update_site_details(session, site=site, fields=fields)
+                await update_site_details(session, site=site, details=fields)
             site.imported_blanket_po_remaining = fields.blanket_po_remaining

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import BaseModel, BeforeValidator
@@ -11,7 +12,6 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    insert,
     literal,
     select,
     update,
@@ -22,7 +22,10 @@ from stowline.imports.columns import CellType, Column
 from stowline.imports.kinds.catalog import CatalogImporter
 from stowline.imports.staging import add_selected_problems, define_staging_table, select_problems
 from stowline.schemas import Quantity, ShortText
-from stowline.stock.models import StockMovement, StockMovementKind
+from stowline.stock.models import StockMovementKind
+from stowline.stock.movements import NewMovement, record_stock_movements
+
+MOVEMENT_BATCH_SIZE = 5_000
 
 COLUMNS = [
     Column("building", CellType.TEXT, "Building A", ("bldg",)),
@@ -185,23 +188,24 @@ class StorageUnitImporter(CatalogImporter[StorageUnitRow]):
     async def adjust_stock_levels(self) -> None:
         """Importing the same level again must not undo the receipts and counts made since."""
         has_new_level = self.is_staged_unit() & (StorageUnit.imported_on_hand != STAGING.c.on_hand)
-        movement_values = {
-            "storage_unit_id": StorageUnit.id.expression,
-            "kind": literal(StockMovementKind.IMPORT.value),
-            "quantity": STAGING.c.on_hand,
-            "applied_change": STAGING.c.on_hand - StorageUnit.on_hand,
-            "occurred_at": func.statement_timestamp(),
-            "created_by": literal(self.scope.user_id, Uuid),
-        }
-        movements = select(*movement_values.values()).where(has_new_level)
-        await self.session.execute(
-            insert(StockMovement).from_select(
-                list(movement_values), movements, include_defaults=False
-            )
+        new_levels = await self.session.stream(
+            select(StorageUnit.id, STAGING.c.on_hand).where(has_new_level)
         )
+        async for levels in new_levels.partitions(MOVEMENT_BATCH_SIZE):
+            movements = [
+                NewMovement(
+                    storage_unit_id=unit_id,
+                    kind=StockMovementKind.IMPORT,
+                    quantity=level,
+                    occurred_at=datetime.now(UTC),
+                    created_by=self.scope.user_id,
+                )
+                for unit_id, level in levels
+            ]
+            await record_stock_movements(self.session, site_id=self.site_id, movements=movements)
         await self.session.execute(
             update(StorageUnit)
             .where(has_new_level)
-            .values(on_hand=STAGING.c.on_hand, imported_on_hand=STAGING.c.on_hand)
+            .values(imported_on_hand=STAGING.c.on_hand)
             .execution_options(synchronize_session=False)
         )
