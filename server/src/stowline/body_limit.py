@@ -8,13 +8,19 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from stowline.media.schemas import MAXIMUM_IMAGE_COUNT
+
 MEBIBYTE = 1024 * 1024
 DEFAULT_BODY_LIMIT = MEBIBYTE
 # For an image or an invoice PDF.
 MAXIMUM_FILE_BYTE_COUNT = 10 * MEBIBYTE
+MAXIMUM_IMPORT_BYTE_COUNT = 100 * MEBIBYTE
 
 # By path prefix. Each is the route's file limit plus DEFAULT_BODY_LIMIT for the rest of the form.
 UPLOAD_BODY_LIMITS: dict[str, int] = {
+    "/console/imports": MAXIMUM_IMPORT_BYTE_COUNT + DEFAULT_BODY_LIMIT,
+    "/console/invoices": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
+    "/console/tickets": MAXIMUM_IMAGE_COUNT * MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
     "/media": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
     "/workspace/invoices": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,
     "/workspace/media": MAXIMUM_FILE_BYTE_COUNT + DEFAULT_BODY_LIMIT,

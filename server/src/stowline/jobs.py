@@ -11,8 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.cleanup import delete_expired_sign_in_records
 from stowline.database import SessionFactory
+from stowline.imports.uploads import delete_abandoned_uploads
 from stowline.media.service import delete_unattached_media
 from stowline.settings import Settings
+from stowline.supplier_mail.outbox import deliver_supplier_messages
 
 
 @dataclass(frozen=True)
@@ -31,6 +33,16 @@ def list_jobs(settings: Settings) -> list[Job]:
             "delete-unattached-media",
             timedelta(hours=1),
             partial(delete_unattached_media, media_directory=settings.media_directory),
+        ),
+        Job(
+            "delete-abandoned-import-uploads",
+            timedelta(hours=1),
+            partial(delete_abandoned_uploads, media_directory=settings.media_directory),
+        ),
+        Job(
+            "deliver-supplier-messages",
+            timedelta(seconds=5),
+            partial(deliver_supplier_messages, settings=settings),
         ),
     ]
 

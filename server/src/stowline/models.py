@@ -12,6 +12,7 @@ from stowline.organizations import models as organizations
 from stowline.shipments import models as shipments
 from stowline.sites import models as sites
 from stowline.stock import models as stock
+from stowline.supplier_mail import models as supplier_mail
 from stowline.tickets import models as tickets
 from stowline.users import models as users
 
@@ -28,6 +29,7 @@ __all__ = [
     "shipments",
     "sites",
     "stock",
+    "supplier_mail",
     "tickets",
     "users",
 ]

@@ -3,6 +3,7 @@
 from stowline.auth.router import router as auth_router
 from stowline.cart.router import router as cart_router
 from stowline.catalog.router import router as catalog_router
+from stowline.exports.workspace_router import router as workspace_exports_router
 from stowline.health import router as health_router
 from stowline.invoices.router import router as invoices_router
 from stowline.invoices.workspace_router import router as workspace_invoices_router
@@ -42,4 +43,5 @@ API_ROUTERS = [
     workspace_invoices_router,
     workspace_tickets_router,
     workspace_media_router,
+    workspace_exports_router,
 ]

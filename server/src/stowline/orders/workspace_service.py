@@ -16,6 +16,7 @@ from stowline.orders.status import change_order_status
 from stowline.orders.workspace_schemas import OrderApproval
 from stowline.sites.blanket_po import record_blanket_po_entry
 from stowline.sites.models import BlanketPoEntryKind, Site
+from stowline.supplier_mail.messages import queue_cancellation_messages, queue_order_messages
 
 
 async def lock_organization_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> Order:
@@ -53,7 +54,9 @@ async def approve_order(
         created_by=actor.id,
         order_id=order.id,
     )
-    return await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
+    detail = await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
+    await queue_order_messages(session, actor=actor, order=detail)
+    return detail
 
 
 async def cancel_order(
@@ -74,7 +77,9 @@ async def cancel_order(
             order_id=order.id,
         )
     await set_open_lines(session, order=order, line_ids=[])
-    return await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
+    detail = await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
+    await queue_cancellation_messages(session, actor=actor, order=detail)
+    return detail
 
 
 async def close_order_remainder(

@@ -11,15 +11,15 @@ from sqlalchemy import Row, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.errors import ConflictError
-from stowline.organizations.service import lock_organization
 from stowline.live.events import SiteChangedEvent
 from stowline.live.publish import publish_event
 from stowline.orders.models import Order
+from stowline.organizations.service import lock_organization
 from stowline.schemas import LongText, MoneyInput, ShortText
 from stowline.sites.blanket_po import record_blanket_po_entry
 from stowline.sites.models import BlanketPoEntry, BlanketPoEntryKind, Site
-from stowline.users.models import User
 from stowline.sites.service import add_site
+from stowline.users.models import User
 
 MAXIMUM_SITE_CODE_LENGTH = 40
 # These separate the codes in the users import's site_codes column.
@@ -87,7 +87,9 @@ async def create_site(
     session: AsyncSession, *, organization_id: UUID, fields: SiteFields, user_id: UUID | None
 ) -> Site:
     await lock_organization(session, organization_id=organization_id)
-    await require_free_code(session, organization_id=organization_id, code=fields.code, site_id=None)
+    await require_free_code(
+        session, organization_id=organization_id, code=fields.code, site_id=None
+    )
     site = Site(
         organization_id=organization_id,
         blanket_po_remaining=Decimal(0),

@@ -61,7 +61,9 @@ async def queue_messages(
             kind=kind,
             reply_to=actor.email,
             subject=f"{prefix}Order {order.number} from {organization.name}",
-            body=create_body(order, kind=kind, supplier_id=supplier_id, buyer_name=organization.name),
+            body=create_body(
+                order, kind=kind, supplier_id=supplier_id, buyer_name=organization.name
+            ),
         )
         for supplier_id in supplier_ids
     )
@@ -75,7 +77,11 @@ async def queue_order_messages(session: AsyncSession, *, actor: Actor, order: Or
         )
     )
     await queue_messages(
-        session, actor=actor, order=order, kind=SupplierMessageKind.ORDER, supplier_ids=supplier_ids.all()
+        session,
+        actor=actor,
+        order=order,
+        kind=SupplierMessageKind.ORDER,
+        supplier_ids=supplier_ids.all(),
     )
 
 

@@ -13,9 +13,10 @@ from openpyxl import load_workbook
 from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.worksheet.worksheet import Worksheet
 
+from stowline.body_limit import MEBIBYTE
 from stowline.imports.errors import UnreadableFileError
 from stowline.imports.files.sheet import Cell, Percentage
-from stowline.imports.limits import MAXIMUM_EXPANDED_BYTE_COUNT, MEGABYTE
+from stowline.imports.limits import MAXIMUM_EXPANDED_BYTE_COUNT
 
 # openpyxl has no error class of its own for a damaged workbook.
 WORKBOOK_ERRORS = (BadZipFile, ParseError, zlib.error, LookupError, OSError, TypeError, ValueError)
@@ -89,7 +90,7 @@ def check_expanded_size(path: Path) -> None:
     with ZipFile(path) as archive:
         if sum(entry.file_size for entry in archive.infolist()) > MAXIMUM_EXPANDED_BYTE_COUNT:
             raise UnreadableFileError(
-                f"The workbook expands to more than {MAXIMUM_EXPANDED_BYTE_COUNT // MEGABYTE:,} MB."
+                f"The workbook expands to more than {MAXIMUM_EXPANDED_BYTE_COUNT // MEBIBYTE:,} MB."
                 " Split it into several files."
             )
 
