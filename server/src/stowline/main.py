@@ -12,6 +12,7 @@ from starlette.middleware.sessions import SessionMiddleware
 import stowline.models  # noqa: F401  Registers every table before the first query.
 from stowline.api import create_api
 from stowline.body_limit import BodyLimitMiddleware
+from stowline.console.app import mount_console
 from stowline.database import create_engine, create_session_factory
 from stowline.jobs import create_scheduler
 from stowline.live.hub import LiveHub
@@ -67,4 +68,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         # The app measures its clock's offset from this header.
         expose_headers=["Date"],
     )
+    mount_console(app)
     return app

@@ -12,6 +12,8 @@ from stowline.settings import Settings
 # The only frame that a client sends holds its token.
 MAXIMUM_WEBSOCKET_FRAME_BYTE_COUNT = 4_096
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# On a busy host, Uvicorn's own 5 s would restart a worker forever while it is still importing.
+WORKER_START_TIMEOUT_SECONDS = 60
 # Longer than the 60 s for which proxies usually keep an idle connection, so the proxy closes first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
@@ -51,6 +53,7 @@ def serve(
         log_config=LOG_CONFIGURATION,
         server_header=False,
         ws_max_size=MAXIMUM_WEBSOCKET_FRAME_BYTE_COUNT,
+        timeout_worker_healthcheck=WORKER_START_TIMEOUT_SECONDS,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )

@@ -21,7 +21,7 @@ from stowline.organizations.models import Organization
 from stowline.settings import AppSettings, Settings
 from stowline.sites.administration import list_organization_sites
 from stowline.sites.models import Site
-from stowline.sites.service import select_organization_site_ids
+from stowline.sites.scope import list_organization_site_ids
 from stowline.tickets.models import Ticket, TicketStatus
 from stowline.users.models import Role
 
@@ -35,6 +35,9 @@ class Context:
     settings: Settings
     actor: Actor
 
+    async def list_site_ids(self) -> list[UUID]:
+        return await list_organization_site_ids(self.session, actor=self.actor)
+
     async def get_sites(self) -> dict[UUID, Site]:
         """Return the organization's sites by identifier, in the order of their codes."""
         organization_id = self.actor.organization_id
@@ -44,7 +47,7 @@ class Context:
     async def render(
         self, template_name: str, *, form: Form | None = None, **values: object
     ) -> HTMLResponse:
-        site_ids = select_organization_site_ids(self.actor)
+        site_ids = await self.list_site_ids()
         pending_orders = select(func.count()).where(
             Order.site_id.in_(site_ids), Order.status == OrderStatus.PENDING
         )

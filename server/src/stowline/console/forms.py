@@ -62,7 +62,9 @@ class Form:
     ) -> ModelT | None:
         texts = {name: self.get_text(prefix + name).strip() for name in model.model_fields}
         try:
-            return model.model_validate({name: text for name, text in texts.items() if text} | dict(values))
+            return model.model_validate(
+                {name: text for name, text in texts.items() if text} | dict(values)
+            )
         except ValidationError as error:
             for path, message in get_field_errors(error).items():
                 self.errors.setdefault(prefix + to_snake(path.partition(".")[0]), message)
@@ -82,7 +84,9 @@ class Form:
         """
         parsed = self.validate(model, prefix="", values=values)
         if parsed is None or self.errors:
-            self.errors |= {name: text for name, text in (messages or {}).items() if name in self.errors}
+            self.errors |= {
+                name: text for name, text in (messages or {}).items() if name in self.errors
+            }
             raise InvalidFormError
         return parsed
 
@@ -105,7 +109,9 @@ class Form:
 async def read_form(request: Request, settings: AppSettings) -> AsyncIterator[Form]:
     async with request.form(max_fields=MAXIMUM_FIELD_COUNT, max_files=MAXIMUM_FILE_COUNT) as data:
         form = Form(data)
-        verify_csrf_token(form.get_text("csrf_token"), cookie=get_cookie(request), settings=settings)
+        verify_csrf_token(
+            form.get_text("csrf_token"), cookie=get_cookie(request), settings=settings
+        )
         yield form
 
 

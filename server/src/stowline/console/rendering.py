@@ -14,10 +14,10 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from stowline.catalog.models import Supplier
-from stowline.sites.models import Site
 from stowline.console.forms import Form
 from stowline.console.security import CONSOLE_PATH
 from stowline.console.wording import LABELS, STATUSES, Notice, Status
+from stowline.sites.models import Site
 
 LOCALE = "en_US"
 

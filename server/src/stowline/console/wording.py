@@ -91,15 +91,27 @@ WHOLE_FORM = ""
 # The field and the message for each error code that a form can cause. A message may name a detail.
 FORM_ERRORS = {
     "account_not_found": ("email", "No account has this address. Ask your administrator."),
-    "account_locked": (WHOLE_FORM, "Too many wrong codes. Try again tomorrow, or ask an administrator to unlock your account."),
-    "code_recently_sent": (WHOLE_FORM, "A code was just sent. Enter it, or ask for another in {retryAfterSeconds} seconds."),
+    "account_locked": (
+        WHOLE_FORM,
+        "Too many wrong codes. Try again tomorrow, or ask an administrator to unlock your account.",
+    ),
+    "code_recently_sent": (
+        WHOLE_FORM,
+        "A code was just sent. Enter it, or ask for another in {retryAfterSeconds} seconds.",
+    ),
     "rate_limited": (WHOLE_FORM, "Too many attempts. Try again in {retryAfterSeconds} seconds."),
     "mail_unavailable": (WHOLE_FORM, "The code could not be sent. Try again in a moment."),
     "wrong_code": ("code", "That code is not right. Attempts left: {remainingAttemptCount}."),
     "code_expired": ("code", "That code has expired. Ask for a new one."),
     "too_many_attempts": ("code", "Too many attempts with this code. Ask for a new one."),
-    "role_required": (WHOLE_FORM, "The console is for administrators and helpdesk agents. Use the Stowline app."),
-    "invalid_transition": (WHOLE_FORM, "The status changed since this page was loaded, so nothing was done."),
+    "role_required": (
+        WHOLE_FORM,
+        "The console is for administrators and helpdesk agents. Use the Stowline app.",
+    ),
+    "invalid_transition": (
+        WHOLE_FORM,
+        "The status changed since this page was loaded, so nothing was done.",
+    ),
     "no_remainder": (WHOLE_FORM, "This order has nothing left to ship."),
     "exceeds_remainder": ("lines", "A quantity is more than what is left to ship."),
     "invoice_number_in_use": ("number", "This supplier already has an invoice with this number."),
@@ -107,7 +119,10 @@ FORM_ERRORS = {
     "file_too_large": ("file", "Choose a file of at most 10 MB."),
     "media_storage_unavailable": ("file", "The server could not store the file. Try again later."),
     "email_taken": ("email", "This address already has an account."),
-    "last_administrator": (WHOLE_FORM, "This is the only active administrator. Make someone else one first."),
+    "last_administrator": (
+        WHOLE_FORM,
+        "This is the only active administrator. Make someone else one first.",
+    ),
     "site_code_taken": ("code", "Another site has this code."),
     "currency_in_use": ("currency", "The site has orders, so its currency cannot change."),
 }

@@ -11,7 +11,9 @@ from stowline.console.wording import Notice
 router = APIRouter(prefix="/api-keys")
 
 
-async def render_keys(context: Context, *, form: Form | None = None, new_key: str | None = None) -> Response:
+async def render_keys(
+    context: Context, *, form: Form | None = None, new_key: str | None = None
+) -> Response:
     keys = await api_keys.list_api_keys(context.session, actor=context.actor)
     return await context.render("api_keys.html", form=form, keys=keys, new_key=new_key)
 

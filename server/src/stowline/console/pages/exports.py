@@ -36,7 +36,9 @@ async def download_export(context: AdministratorContext, form: PostedForm) -> Re
             return create_export_response(
                 get_session_factory(context.request),
                 kind=fields.kind,
-                site_ids=await get_filtered_site_ids(context.actor, context.session, fields.site_id),
+                site_ids=await get_filtered_site_ids(
+                    context.actor, context.session, fields.site_id
+                ),
                 first_day=fields.first_day,
                 last_day=fields.last_day,
             )

@@ -1,13 +1,12 @@
 """An upload is always previewed first. The preview's form then imports the same stored file."""
 
 import asyncio
-from typing import Annotated
 from uuid import UUID, uuid4
 
 import aiofiles.os
 from fastapi import APIRouter, Response
 from fastapi.responses import FileResponse
-from pydantic import BaseModel, Field
+from pydantic import BaseModel
 
 from stowline.console.context import AdministratorContext, Context
 from stowline.console.forms import Form, PostedForm
@@ -43,7 +42,9 @@ def parse_options(form: Form, kind: ImportKind) -> ImportOptions:
     return form.parse(model, messages={"site_code": "Choose a site."})
 
 
-async def render_upload_form(context: Context, kind: ImportKind, form: Form | None = None) -> Response:
+async def render_upload_form(
+    context: Context, kind: ImportKind, form: Form | None = None
+) -> Response:
     return await context.render(
         "imports/upload.html",
         form=form,
@@ -55,7 +56,13 @@ async def render_upload_form(context: Context, kind: ImportKind, form: Form | No
 
 
 async def run_import(
-    context: Context, form: Form, *, kind: ImportKind, upload: Upload, file_name: str, is_dry_run: bool
+    context: Context,
+    form: Form,
+    *,
+    kind: ImportKind,
+    upload: Upload,
+    file_name: str,
+    is_dry_run: bool,
 ) -> Response:
     options = parse_options(form, kind)
     request = ImportRequest(
@@ -79,7 +86,12 @@ async def run_import(
     if outcome.report.is_applied:
         await asyncio.to_thread(upload.delete)
     return await context.render(
-        "imports/report.html", form=form, kind=kind, upload=upload, file_name=file_name, outcome=outcome
+        "imports/report.html",
+        form=form,
+        kind=kind,
+        upload=upload,
+        file_name=file_name,
+        outcome=outcome,
     )
 
 
@@ -99,7 +111,9 @@ async def download_template(_context: AdministratorContext, kind: ImportKind) ->
 
 
 @router.post("/{kind}")
-async def preview_import(context: AdministratorContext, form: PostedForm, kind: ImportKind) -> Response:
+async def preview_import(
+    context: AdministratorContext, form: PostedForm, kind: ImportKind
+) -> Response:
     async with form.collect_errors(context.session):
         files = form.get_files("file")
         if not files:
@@ -108,7 +122,9 @@ async def preview_import(context: AdministratorContext, form: PostedForm, kind: 
         upload = get_upload(context, uuid4())
         await asyncio.to_thread(upload.write, files[0].file)
         file_name = files[0].filename or ""
-        return await run_import(context, form, kind=kind, upload=upload, file_name=file_name, is_dry_run=True)
+        return await run_import(
+            context, form, kind=kind, upload=upload, file_name=file_name, is_dry_run=True
+        )
     return await render_upload_form(context, kind, form)
 
 
@@ -121,7 +137,9 @@ async def confirm_import(
         if not await aiofiles.os.path.isfile(upload.path):
             form.errors["file"] = "That file was already imported or has expired. Choose it again."
         file_name = form.get_text("file_name")
-        return await run_import(context, form, kind=kind, upload=upload, file_name=file_name, is_dry_run=False)
+        return await run_import(
+            context, form, kind=kind, upload=upload, file_name=file_name, is_dry_run=False
+        )
     return await render_upload_form(context, kind, form)
 
 

@@ -11,7 +11,6 @@ from stowline.invoices import queries, service
 from stowline.invoices.models import InvoiceStatus
 from stowline.pagination import PageParameters
 from stowline.schemas import SearchText
-from stowline.sites.service import select_organization_site_ids
 
 VIEWS: dict[str, View[InvoiceStatus]] = {
     "open": View("Open", [InvoiceStatus.OPEN], "No open invoices"),
@@ -29,7 +28,7 @@ async def list_invoices(
     chosen_view = choose_view(VIEWS, view)
     invoices = await queries.list_invoices(
         context.session,
-        site_ids=select_organization_site_ids(context.actor),
+        site_ids=await context.list_site_ids(),
         statuses=chosen_view.statuses,
         search=search,
         page=page,
@@ -42,7 +41,7 @@ async def list_invoices(
 @router.get("/{invoice_id}")
 async def show_invoice(context: AdministratorContext, invoice_id: UUID) -> Response:
     invoice = await queries.get_invoice_detail(
-        context.session, invoice_id=invoice_id, site_ids=select_organization_site_ids(context.actor)
+        context.session, invoice_id=invoice_id, site_ids=await context.list_site_ids()
     )
     return await context.render("invoices/detail.html", invoice=invoice)
 
@@ -52,7 +51,7 @@ async def download_invoice(context: AdministratorContext, invoice_id: UUID) -> R
     return await service.create_pdf_response(
         context.session,
         invoice_id=invoice_id,
-        site_ids=select_organization_site_ids(context.actor),
+        site_ids=await context.list_site_ids(),
         media_directory=context.settings.media_directory,
     )
 

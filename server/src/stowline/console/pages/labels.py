@@ -13,7 +13,12 @@ from stowline.sites.service import get_organization_site
 
 # A row for each site, each of its buildings and each of their modules, in that nesting.
 COUNT_UNITS = (
-    select(StorageUnit.site_id, StorageUnit.building, StorageUnit.module, func.count().label("unit_count"))
+    select(
+        StorageUnit.site_id,
+        StorageUnit.building,
+        StorageUnit.module,
+        func.count().label("unit_count"),
+    )
     .where(~StorageUnit.is_deleted)
     .group_by(StorageUnit.site_id, func.rollup(StorageUnit.building, StorageUnit.module))
     .order_by(StorageUnit.building.nulls_first(), StorageUnit.module.nulls_first())
@@ -40,5 +45,9 @@ async def download_labels(
     module: ShortText | None = None,
 ) -> Response:
     site = await get_organization_site(context.session, actor=context.actor, site_id=site_id)
-    pdf = await render_site_labels(context.session, site=site, building=building, module=module, paper=paper)
-    return PdfResponse(pdf, headers={"Content-Disposition": 'attachment; filename="bin-labels.pdf"'})
+    pdf = await render_site_labels(
+        context.session, site=site, building=building, module=module, paper=paper
+    )
+    return PdfResponse(
+        pdf, headers={"Content-Disposition": 'attachment; filename="bin-labels.pdf"'}
+    )

@@ -42,13 +42,19 @@ def list_order_values(order: Order, *, supplier_id: UUID) -> Iterator[tuple[str,
 
 
 def is_billed_line(form: Form, prefix: str) -> bool:
-    has_values = any(form.get_text(prefix + name) for name in ("description", "quantity", "unit_price"))
+    has_values = any(
+        form.get_text(prefix + name) for name in ("description", "quantity", "unit_price")
+    )
     return has_values and form.get_text(f"{prefix}quantity") != "0"
 
 
 def parse_invoice(form: Form) -> InvoiceInput:
-    line_prefixes = [prefix for prefix in form.list_row_prefixes("lines") if is_billed_line(form, prefix)]
-    charge_prefixes = [prefix for prefix in form.list_row_prefixes("charges") if form.get_text(f"{prefix}amount")]
+    line_prefixes = [
+        prefix for prefix in form.list_row_prefixes("lines") if is_billed_line(form, prefix)
+    ]
+    charge_prefixes = [
+        prefix for prefix in form.list_row_prefixes("charges") if form.get_text(f"{prefix}amount")
+    ]
     return form.parse(
         InvoiceInput,
         messages=FIELD_MESSAGES,
@@ -98,4 +104,6 @@ async def post_invoice(
             media_directory=context.settings.media_directory,
         )
         return redirect_to(f"/invoices/{invoice_id}", Notice.INVOICE_POSTED)
-    return await render_form(context, form, await get_order(context, order_id) if order_id else None)
+    return await render_form(
+        context, form, await get_order(context, order_id) if order_id else None
+    )

@@ -16,7 +16,6 @@ from stowline.orders.schemas import Order, OrderLine
 from stowline.orders.workspace_schemas import OrderApproval, OrderClosure
 from stowline.pagination import PageParameters
 from stowline.schemas import SearchText
-from stowline.sites.scope import list_organization_site_ids
 from stowline.sites.service import get_organization_site
 from stowline.supplier_mail.messages import list_order_messages
 from stowline.supplier_mail.models import SupplierMessage
@@ -42,7 +41,7 @@ class SupplierSection:
 
 
 async def get_order(context: Context, order_id: UUID) -> Order:
-    site_ids = await list_organization_site_ids(context.session, actor=context.actor)
+    site_ids = await context.list_site_ids()
     return await queries.get_order_detail(context.session, order_id=order_id, site_ids=site_ids)
 
 
@@ -79,7 +78,9 @@ async def render_order(context: Context, order_id: UUID, form: Form | None = Non
         "orders/detail.html",
         form=form,
         order=order,
-        site=await get_organization_site(context.session, actor=context.actor, site_id=order.site_id),
+        site=await get_organization_site(
+            context.session, actor=context.actor, site_id=order.site_id
+        ),
         sections=sections,
         can_approve=transitions.APPROVE.is_allowed_from(order.status),
         can_cancel=transitions.CANCEL.is_allowed_from(order.status),
@@ -96,7 +97,11 @@ async def list_orders(
     sites = await context.get_sites()
     chosen_view = choose_view(VIEWS, view)
     orders = await queries.list_orders(
-        context.session, site_ids=list(sites), statuses=chosen_view.statuses, search=search, page=page
+        context.session,
+        site_ids=list(sites),
+        statuses=chosen_view.statuses,
+        search=search,
+        page=page,
     )
     return await context.render(
         "orders/list.html", orders=orders, sites=sites, views=VIEWS, view=chosen_view, search=search
@@ -109,7 +114,9 @@ async def show_order(context: AdministratorContext, order_id: UUID) -> Response:
 
 
 @router.post("/{order_id}/approve")
-async def approve_order(context: AdministratorContext, form: PostedForm, order_id: UUID) -> Response:
+async def approve_order(
+    context: AdministratorContext, form: PostedForm, order_id: UUID
+) -> Response:
     async with form.collect_errors(context.session):
         approval = form.parse(OrderApproval)
         await workspace_service.approve_order(
@@ -131,7 +138,9 @@ async def cancel_order(context: AdministratorContext, form: PostedForm, order_id
 
 
 @router.post("/{order_id}/close")
-async def close_remainder(context: AdministratorContext, form: PostedForm, order_id: UUID) -> Response:
+async def close_remainder(
+    context: AdministratorContext, form: PostedForm, order_id: UUID
+) -> Response:
     async with form.collect_errors(context.session):
         reason = form.parse(OrderClosure).reason
         await workspace_service.close_order_remainder(

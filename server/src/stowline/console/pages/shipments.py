@@ -34,14 +34,25 @@ async def list_shipments(
     sites = await context.get_sites()
     chosen_view = choose_view(VIEWS, view)
     shipments = await queries.list_shipments(
-        context.session, site_ids=list(sites), statuses=chosen_view.statuses, search=search, page=page
+        context.session,
+        site_ids=list(sites),
+        statuses=chosen_view.statuses,
+        search=search,
+        page=page,
     )
     return await context.render(
-        "shipments/list.html", shipments=shipments, sites=sites, views=VIEWS, view=chosen_view, search=search
+        "shipments/list.html",
+        shipments=shipments,
+        sites=sites,
+        views=VIEWS,
+        view=chosen_view,
+        search=search,
     )
 
 
-async def render_shipment(context: Context, shipment_id: UUID, form: Form | None = None) -> Response:
+async def render_shipment(
+    context: Context, shipment_id: UUID, form: Form | None = None
+) -> Response:
     sites = await context.get_sites()
     shipment = await queries.get_shipment_detail(
         context.session, shipment_id=shipment_id, site_ids=list(sites)
@@ -62,7 +73,9 @@ async def show_shipment(context: AdministratorContext, shipment_id: UUID) -> Res
 
 
 @router.post("/shipments/{shipment_id}/arrive")
-async def mark_arrived(context: AdministratorContext, form: PostedForm, shipment_id: UUID) -> Response:
+async def mark_arrived(
+    context: AdministratorContext, form: PostedForm, shipment_id: UUID
+) -> Response:
     async with form.collect_errors(context.session):
         await workspace_service.mark_shipment_arrived(
             context.session, actor=context.actor, shipment_id=shipment_id

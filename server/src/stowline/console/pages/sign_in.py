@@ -23,7 +23,9 @@ PAGE_PATH = re.compile(r"(/[a-z0-9-]+)+")
 router = APIRouter()
 
 
-def render_sign_in(request: Request, template_name: str, form: Form, settings: Settings) -> Response:
+def render_sign_in(
+    request: Request, template_name: str, form: Form, settings: Settings
+) -> Response:
     cookie = get_cookie(request) or secrets.token_urlsafe()
     csrf_token = create_csrf_token(cookie, settings=settings)
     response = render_page(request, template_name, form=form, csrf_token=csrf_token)
@@ -66,7 +68,9 @@ async def verify_code(
             session, email=fields.email, code=fields.code, settings=settings
         )
         token = await create_session_token(session, user_id=user.id, settings=settings)
-        require_role(await authenticate_token(session, token=token, settings=settings), *CONSOLE_ROLES)
+        require_role(
+            await authenticate_token(session, token=token, settings=settings), *CONSOLE_ROLES
+        )
         next_path = form.get_text("next")
         response = redirect_to(next_path if PAGE_PATH.fullmatch(next_path) else "/")
         set_cookie(response, token, settings=settings)

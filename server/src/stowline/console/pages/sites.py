@@ -40,7 +40,9 @@ async def create_site(context: AdministratorContext, form: PostedForm) -> Respon
 
 async def render_site(context: Context, site_id: UUID, form: Form | None = None) -> Response:
     site = await get_organization_site(context.session, actor=context.actor, site_id=site_id)
-    history = await administration.list_balance_history(context.session, site=site, limit=HISTORY_ENTRY_COUNT)
+    history = await administration.list_balance_history(
+        context.session, site=site, limit=HISTORY_ENTRY_COUNT
+    )
     return await context.render("sites/form.html", form=form, site=site, history=history)
 
 
@@ -64,6 +66,8 @@ async def set_balance(context: AdministratorContext, form: PostedForm, site_id: 
     site = await get_organization_site(context.session, actor=context.actor, site_id=site_id)
     async with form.collect_errors(context.session):
         balance = form.parse(BlanketPoBalance).blanket_po_remaining
-        await administration.set_balance(context.session, site=site, balance=balance, user_id=context.actor.id)
+        await administration.set_balance(
+            context.session, site=site, balance=balance, user_id=context.actor.id
+        )
         return redirect_to(f"/sites/{site_id}", Notice.BALANCE_SET)
     return await render_site(context, site_id, form)

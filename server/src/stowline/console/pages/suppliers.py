@@ -22,8 +22,12 @@ async def list_suppliers(
     return await context.render("suppliers/list.html", suppliers=page, search=search)
 
 
-async def render_supplier(context: Context, supplier_id: UUID, form: Form | None = None) -> Response:
-    supplier = await suppliers.get_supplier(context.session, actor=context.actor, supplier_id=supplier_id)
+async def render_supplier(
+    context: Context, supplier_id: UUID, form: Form | None = None
+) -> Response:
+    supplier = await suppliers.get_supplier(
+        context.session, actor=context.actor, supplier_id=supplier_id
+    )
     return await context.render("suppliers/form.html", form=form, supplier=supplier)
 
 
@@ -33,9 +37,13 @@ async def show_supplier(context: AdministratorContext, supplier_id: UUID) -> Res
 
 
 @router.post("/{supplier_id}")
-async def update_supplier(context: AdministratorContext, form: PostedForm, supplier_id: UUID) -> Response:
+async def update_supplier(
+    context: AdministratorContext, form: PostedForm, supplier_id: UUID
+) -> Response:
     async with form.collect_errors(context.session):
         fields = form.parse(suppliers.SupplierFields)
-        await suppliers.update_supplier(context.session, actor=context.actor, supplier_id=supplier_id, fields=fields)
+        await suppliers.update_supplier(
+            context.session, actor=context.actor, supplier_id=supplier_id, fields=fields
+        )
         return redirect_to("/suppliers", Notice.SUPPLIER_SAVED)
     return await render_supplier(context, supplier_id, form)

@@ -11,7 +11,6 @@ from stowline.media.schemas import MAXIMUM_IMAGE_COUNT
 from stowline.media.service import store_image
 from stowline.pagination import PageParameters
 from stowline.schemas import SearchText
-from stowline.sites.service import select_organization_site_ids
 from stowline.tickets import queries, service
 from stowline.tickets.models import TicketStatus
 from stowline.tickets.schemas import TicketMessageInput
@@ -34,7 +33,7 @@ async def list_tickets(
     tickets = await queries.list_tickets(
         context.session,
         actor=context.actor,
-        site_ids=select_organization_site_ids(context.actor),
+        site_ids=await context.list_site_ids(),
         statuses=chosen_view.statuses,
         search=search,
         page=page,
@@ -49,7 +48,7 @@ async def render_ticket(context: Context, ticket_id: UUID, form: Form | None = N
         context.session,
         actor=context.actor,
         ticket_id=ticket_id,
-        site_ids=select_organization_site_ids(context.actor),
+        site_ids=await context.list_site_ids(),
     )
     return await context.render(
         "tickets/detail.html", form=form, ticket=ticket, client_request_id=uuid4()
@@ -68,7 +67,9 @@ async def store_photos(context: Context, form: Form) -> list[str]:
         return []
     media_directory = context.settings.media_directory
     return [
-        await store_image(context.session, actor=context.actor, file=file, media_directory=media_directory)
+        await store_image(
+            context.session, actor=context.actor, file=file, media_directory=media_directory
+        )
         for file in files
     ]
 

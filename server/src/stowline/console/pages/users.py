@@ -40,7 +40,9 @@ async def render_user(context: Context, user_id: UUID | None, form: Form) -> Res
         user = await get_organization_user(context.session, actor=context.actor, user_id=user_id)
         is_locked = bool(await list_locked_user_ids(context.session, user_ids=[user_id]))
     sites = await context.get_sites()
-    return await context.render("users/form.html", form=form, user=user, is_locked=is_locked, sites=sites)
+    return await context.render(
+        "users/form.html", form=form, user=user, is_locked=is_locked, sites=sites
+    )
 
 
 async def create_stored_form(context: Context, user_id: UUID) -> Form:
@@ -55,7 +57,9 @@ async def create_stored_form(context: Context, user_id: UUID) -> Form:
 async def save_user(context: Context, form: Form, user_id: UUID | None) -> Response:
     async with form.collect_errors(context.session):
         fields = form.parse(UserFields, site_ids=form.get_texts("site_ids"))
-        await administration.save_user(context.session, actor=context.actor, user_id=user_id, fields=fields)
+        await administration.save_user(
+            context.session, actor=context.actor, user_id=user_id, fields=fields
+        )
         return redirect_to("/users", Notice.USER_SAVED)
     return await render_user(context, user_id, form)
 
@@ -81,17 +85,25 @@ async def update_user(context: AdministratorContext, form: PostedForm, user_id: 
 
 
 @router.post("/{user_id}/deactivate")
-async def deactivate_user(context: AdministratorContext, form: PostedForm, user_id: UUID) -> Response:
+async def deactivate_user(
+    context: AdministratorContext, form: PostedForm, user_id: UUID
+) -> Response:
     async with form.collect_errors(context.session):
-        await administration.set_user_active(context.session, actor=context.actor, user_id=user_id, is_active=False)
+        await administration.set_user_active(
+            context.session, actor=context.actor, user_id=user_id, is_active=False
+        )
         return redirect_to(f"/users/{user_id}", Notice.USER_DEACTIVATED)
     stored_form = await create_stored_form(context, user_id)
     return await render_user(context, user_id, Form(stored_form.data, form.errors))
 
 
 @router.post("/{user_id}/activate")
-async def activate_user(context: AdministratorContext, _form: PostedForm, user_id: UUID) -> Response:
-    await administration.set_user_active(context.session, actor=context.actor, user_id=user_id, is_active=True)
+async def activate_user(
+    context: AdministratorContext, _form: PostedForm, user_id: UUID
+) -> Response:
+    await administration.set_user_active(
+        context.session, actor=context.actor, user_id=user_id, is_active=True
+    )
     return redirect_to(f"/users/{user_id}", Notice.USER_ACTIVATED)
 
 
