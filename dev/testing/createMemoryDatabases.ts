@@ -10,7 +10,7 @@ function runStatement(connection: Sqlite.Database, { sql, parameters = [] }: Sql
   return [];
 }
 
-function createDatabase(connection: Sqlite.Database): Database {
+export function createDatabase(connection: Sqlite.Database): Database {
   const runTransaction = connection.transaction((statements: SqlStatement[]) => {
     statements.forEach(statement => runStatement(connection, statement));
   });

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Divider, IconButton, Text } from '../../components';
+import { Button, Card, Divider, IconButton, IconSquare, Text } from '../../components';
+import { getProductIcon } from '../../components/getProductIcon';
 import {
   calculateCartLineAmount,
   isAvailable,
@@ -50,6 +51,9 @@ export const CartLineCard = memo(function CartLineCard(props: CartLineCardProps)
   return (
     <Card aria-label={name} hasPadding={false} isSelected={isHighlighted && problem !== null}>
       <View className="flex-row items-start gap-1 pb-1 pl-4 pr-1 pt-1">
+        <View className="pr-2 pt-3">
+          <IconSquare icon={getProductIcon(name)} />
+        </View>
         <View className="flex-1 gap-0.5 pb-1 pt-3">
           <Text variant="strong" numberOfLines={3}>
             {name}

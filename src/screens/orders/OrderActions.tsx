@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ActionBar, Button } from '../../components';
-import { formatCount } from '../../domain/formatQuantity';
 import {
   dismissFailedOrder,
   returnOrderToCart,
@@ -14,6 +13,7 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { ExportPdfButton } from './ExportPdfButton';
+import { createReturnToast } from './orderTexts';
 import { ReorderButton } from './ReorderButton';
 
 interface ActionProps {
@@ -33,6 +33,7 @@ function QueuedOrderActions({ order, onClose }: ActionProps) {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const confirm = useConfirmation();
+  const showToast = useToast();
 
   const [withdraw] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -42,7 +43,7 @@ function QueuedOrderActions({ order, onClose }: ActionProps) {
       cancelLabel: 'Keep it queued',
     });
     if (isConfirmed) {
-      await dispatch(withdrawOrder(order.clientRequestId));
+      showToast(createReturnToast(await dispatch(withdrawOrder(order.clientRequestId))));
       onClose?.();
       openTab('Cart');
     }
@@ -55,18 +56,6 @@ function QueuedOrderActions({ order, onClose }: ActionProps) {
   );
 }
 
-function formatReturnOutcome(
-  restoredCount: number,
-  alreadyOrdered: { orderNumber: string | null }[],
-): string {
-  const restored = `Returned ${formatCount(restoredCount, 'item')} to the cart.`;
-  if (alreadyOrdered.length === 0) {
-    return restored;
-  }
-  const numbers = new Set(alreadyOrdered.map(({ orderNumber }) => orderNumber ?? 'another order'));
-  return `${restored} Left out ${alreadyOrdered.length} already ordered in ${[...numbers].join(', ')}.`;
-}
-
 function FailedOrderActions({ order, onClose }: ActionProps) {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
@@ -74,11 +63,7 @@ function FailedOrderActions({ order, onClose }: ActionProps) {
   const showToast = useToast();
 
   const [returnToCart, isReturning] = useAsyncAction(async () => {
-    const { restoredCount, alreadyOrdered } = await dispatch(returnOrderToCart(order));
-    showToast({
-      tone: alreadyOrdered.length > 0 ? 'info' : 'success',
-      message: formatReturnOutcome(restoredCount, alreadyOrdered),
-    });
+    showToast(createReturnToast(await dispatch(returnOrderToCart(order))));
     onClose?.();
     openTab('Cart');
   });

@@ -176,4 +176,20 @@ describe('a failed order', () => {
 
     expect(await screen.findByLabelText('Quantity of Optic in B-01')).toHaveDisplayValue('10');
   });
+
+  it('does not return a line that a teammate has ordered', async () => {
+    const ordered = {
+      quantity: 0,
+      version: 2,
+      orderId: createOrder().id,
+      orderNumber: 'IAD1-1000',
+    };
+    const cartAllocations = [createCartAllocation(optic, bin, ordered)];
+    const { user } = await openOrder(priceRise, { cartAllocations });
+
+    await user.press(screen.getByText('Return to cart'));
+
+    expect(await screen.findByText(/Left out 1 already ordered in IAD1-1000/)).toBeOnTheScreen();
+    expect(screen.getByText('The cart is empty')).toBeOnTheScreen();
+  });
 });
