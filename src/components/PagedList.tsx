@@ -3,11 +3,12 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { GUTTER } from '../theme/tokens';
+import { CARD_GAP } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { FormScrollView } from './FormScrollView';
 
-const ROW_CLASS = 'w-full max-w-content gap-3 self-center px-4 pb-3';
+const COLUMN_CLASS = 'w-full max-w-content gap-3 self-center px-4';
+const ROW_CLASS = `${COLUMN_CLASS} pb-3`;
 
 // A new first row must come into view, instead of the list holding its position below it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -53,7 +54,13 @@ export function PagedList<Item>({
       getItemType={getItemType}
       renderItem={({ item, index }) => <View className={ROW_CLASS}>{renderItem(item, index)}</View>}
       renderScrollComponent={hasInputs ? FormScrollView : undefined}
-      ListHeaderComponent={header ? <View className={ROW_CLASS}>{header}</View> : null}
+      ListHeaderComponent={
+        <View className={COLUMN_CLASS}>
+          {header}
+          {/* Adds the gap below the header only when the header renders something. */}
+          <View />
+        </View>
+      }
       ListEmptyComponent={empty}
       ListFooterComponent={
         <View className={ROW_CLASS}>
@@ -67,7 +74,7 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={hasInputs ? 'none' : 'on-drag'}
-      contentContainerStyle={{ paddingTop: GUTTER, paddingBottom: bottomInset }}
+      contentContainerStyle={{ paddingTop: CARD_GAP, paddingBottom: bottomInset }}
     />
   );
 }

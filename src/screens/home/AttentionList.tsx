@@ -12,7 +12,7 @@ export function AttentionList() {
       <SectionTitle title="Needs attention" />
       <Card hasPadding={false}>
         {items.map(({ icon, tone, title, subtitle, onPress }, index) => (
-          <Fragment key={subtitle}>
+          <Fragment key={icon}>
             {index > 0 && <Divider />}
             <ListRow
               variant="plain"

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../components';
 import { useCartLineCount } from '../../features/cart/cartHooks';
 import { useProductCount } from '../../features/catalog/catalogHooks';
+import { useInboundSummary } from '../../features/shipments/useInboundSummary';
 import { useSiteSummary } from '../../features/sites/useSiteSummary';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { HomeTile } from './HomeTile';
@@ -12,6 +13,7 @@ export function HomeTiles() {
   const openTab = useOpenTab();
   const { data: summary } = useSiteSummary();
   const { data: productCount } = useProductCount();
+  const { inboundCount } = useInboundSummary();
   const cartLineCount = useCartLineCount();
   return (
     <>
@@ -45,7 +47,7 @@ export function HomeTiles() {
           label="Shipments"
           icon="truck-outline"
           tone="warning"
-          count={undefined}
+          count={inboundCount}
           caption="to receive"
           onPress={() => openTab('Shipments')}
         />
@@ -60,7 +62,7 @@ export function HomeTiles() {
         <HomeTile
           label="Support"
           icon="lifebuoy"
-          tone="danger"
+          tone="primary"
           count={summary?.openTicketCount}
           caption="open"
           onPress={() => navigation.navigate('Support')}

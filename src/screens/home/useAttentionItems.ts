@@ -3,6 +3,7 @@ import type { IconName } from '../../components';
 import { formatCount } from '../../domain/formatQuantity';
 import { useCartConflicts } from '../../features/cart/cartHooks';
 import { selectFailedOrders } from '../../features/orders/orderSelectors';
+import { useInboundSummary } from '../../features/shipments/useInboundSummary';
 import { useSiteSummary } from '../../features/sites/useSiteSummary';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -17,13 +18,55 @@ interface AttentionItem {
   onPress(): void;
 }
 
-/** What the user should act on now, most urgent first. */
+function useReceivingItems(): AttentionItem[] {
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { dueToday, overdueCount, shipmentIdsToReview } = useInboundSummary();
+
+  function openShipments([shipmentId, ...otherIds]: string[]) {
+    if (shipmentId !== undefined && otherIds.length === 0) {
+      navigation.navigate('ShipmentDetail', { shipmentId });
+    } else {
+      openTab('Shipments');
+    }
+  }
+
+  return [
+    {
+      count: shipmentIdsToReview.length,
+      icon: 'clipboard-alert-outline',
+      tone: 'danger',
+      title: `${formatCount(shipmentIdsToReview.length, 'receipt')} to review`,
+      subtitle: 'Not counted until you confirm',
+      onPress: () => openShipments(shipmentIdsToReview),
+    },
+    {
+      count: overdueCount,
+      icon: 'truck-alert-outline',
+      tone: 'warning',
+      title: `${formatCount(overdueCount, 'shipment')} overdue`,
+      subtitle: 'Check with the carrier',
+      onPress: () => openTab('Shipments'),
+    },
+    {
+      count: dueToday.length,
+      icon: 'truck-fast-outline',
+      tone: 'info',
+      title: `${formatCount(dueToday.length, 'shipment')} arriving today`,
+      subtitle: [...new Set(dueToday.map(shipment => shipment.carrier))].join(', '),
+      onPress: () => openShipments(dueToday.map(shipment => shipment.id)),
+    },
+  ];
+}
+
+/** What the user should act on now. */
 export function useAttentionItems(): AttentionItem[] {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { data: summary } = useSiteSummary();
   const conflictCount = useCartConflicts().length;
   const failedOrderCount = useAppSelector(state => selectFailedOrders(state).length);
+  const receivingItems = useReceivingItems();
   const replyCount = summary?.unreadTicketCount ?? 0;
 
   const items: AttentionItem[] = [
@@ -43,6 +86,7 @@ export function useAttentionItems(): AttentionItem[] {
       subtitle: "Keep your quantity or your teammate's",
       onPress: () => navigation.navigate('ConflictResolver'),
     },
+    ...receivingItems,
     {
       count: replyCount,
       icon: 'message-reply-text-outline',

@@ -66,7 +66,7 @@ export function CodeForm({ codeRequest, onBack }: CodeFormProps) {
           Check your email
         </Text>
         <Text color="secondaryText">
-          Enter the code we sent to <Text variant="strong">{codeRequest.email}</Text>. It works for
+          Enter the code we sent to <Text variant="strong">{codeRequest.email}</Text>. It expires in
           10 minutes.
         </Text>
       </View>

@@ -1,29 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Card, Text } from '../../components';
+import { Banner, Card } from '../../components';
 import { FormScrollView } from '../../components/FormScrollView';
-import { StowlineMark } from '../../components/StowlineMark';
 import { selectIsSessionExpired } from '../../features/session/sessionSlice';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { Brand } from './Brand';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { ServerAddress } from './ServerAddress';
 import { useCodeRequest } from './useCodeRequest';
-
-function Brand() {
-  return (
-    <View className="min-h-56 grow-[2] items-center justify-center gap-1 rounded-b-sheet bg-primary-fill px-6 pb-16 pt-6">
-      <StowlineMark size={72} />
-      <Text role="heading" variant="display" color="onFill">
-        Stowline
-      </Text>
-      <Text color="onFill" className="text-center">
-        Restock, order and receive parts
-      </Text>
-    </View>
-  );
-}
 
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
@@ -42,7 +28,7 @@ export function SignInScreen() {
       <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <Brand />
         <View
-          className="-mt-12 w-full max-w-md grow-[3] justify-between gap-3 self-center px-4"
+          className="-mt-12 w-full max-w-md grow justify-between gap-3 self-center px-4"
           style={{ paddingBottom: insets.bottom + 8 }}
         >
           <Card hasPadding={false} className="gap-4 p-5">

@@ -1,0 +1,73 @@
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+import { Text } from '../../components';
+import { StowlineMark } from '../../components/StowlineMark';
+import { useTheme } from '../../theme/useTheme';
+
+const WINDOW_HEIGHT_FRACTION = 0.36;
+const SHELF = { width: 264, height: 64, boardHeight: 4 };
+const BOXES = [
+  { x: 6, width: 40, height: 34 },
+  { x: 50, width: 26, height: 22 },
+  { x: 104, width: 48, height: 42 },
+  { x: 156, width: 30, height: 28 },
+  { x: 212, width: 36, height: 20 },
+];
+
+/** Stocked shelves, repeated behind the name. */
+function ShelfPattern() {
+  const { colors } = useTheme();
+  const boardY = SHELF.height - SHELF.boardHeight;
+  return (
+    <View aria-hidden className="absolute inset-0 opacity-40">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <Pattern
+            id="shelf"
+            patternUnits="userSpaceOnUse"
+            width={SHELF.width}
+            height={SHELF.height}
+          >
+            <Rect
+              y={boardY}
+              width={SHELF.width}
+              height={SHELF.boardHeight}
+              fill={colors.headerChip}
+            />
+            {BOXES.map(box => (
+              <Rect
+                key={box.x}
+                {...box}
+                y={boardY - box.height - 2}
+                rx={5}
+                fill={colors.headerChip}
+              />
+            ))}
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#shelf)" />
+      </Svg>
+    </View>
+  );
+}
+
+export function Brand() {
+  const { height } = useWindowDimensions();
+  return (
+    <View
+      className="justify-center bg-primary-fill"
+      style={{ minHeight: height * WINDOW_HEIGHT_FRACTION }}
+    >
+      <ShelfPattern />
+      <View className="items-center gap-1 px-6 pb-16 pt-4">
+        <StowlineMark size={72} />
+        <Text role="heading" variant="display" color="onFill">
+          Stowline
+        </Text>
+        <Text color="onFill" className="text-center">
+          Restock, order and receive parts
+        </Text>
+      </View>
+    </View>
+  );
+}
