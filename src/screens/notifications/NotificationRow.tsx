@@ -1,31 +1,43 @@
 import { Pressable, View } from 'react-native';
 import { Card, IconSquare, Text } from '../../components';
 import { formatTime } from '../../domain/formatDate';
+import { selectCurrentSiteId, selectSites } from '../../features/sites/sitesSlice';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useOpenTarget } from '../../navigation/links/TargetContext';
 import type { Notification } from '../../services/generated';
+import { useMarkNotificationReadMutation } from '../../services/notificationsApi';
 import { NOTIFICATION_APPEARANCES } from './notificationAppearance';
 
-interface NotificationRowProps {
-  notification: Notification;
-  /** Given when the notification belongs to a site other than the current one. */
-  siteName?: string;
-  onOpen(): void;
-  onMarkRead(): void;
+function useOtherSiteName(siteId: string): string | undefined {
+  return useAppSelector(state =>
+    siteId === selectCurrentSiteId(state)
+      ? undefined
+      : selectSites(state).find(site => site.id === siteId)?.name,
+  );
 }
 
-export function NotificationRow({
-  notification,
-  siteName,
-  onOpen,
-  onMarkRead,
-}: NotificationRowProps) {
-  const { title, body, read, type, createdAt } = notification;
-  const origin = [formatTime(createdAt), siteName].filter(Boolean).join(' · ');
+export function NotificationRow({ notification }: { notification: Notification }) {
+  const { id, siteId, title, body, read, type, createdAt } = notification;
+  const openTarget = useOpenTarget();
+  const [requestMarkRead] = useMarkNotificationReadMutation();
+  const [markRead] = useAsyncAction(() => requestMarkRead(id).unwrap());
+  const origin = [formatTime(createdAt), useOtherSiteName(siteId)].filter(Boolean).join(' · ');
+
+  function openNotification() {
+    if (!read) {
+      // The target opens even if this fails; the notification then stays unread.
+      requestMarkRead(id);
+    }
+    openTarget(notification);
+  }
+
   return (
     <Card hasPadding={false}>
       <Pressable
         role="button"
         aria-label={`${read ? '' : 'Unread: '}${title}, ${body}, ${origin}`}
-        onPress={() => onOpen()}
+        onPress={openNotification}
         className="flex-row gap-3 py-3.5 pl-4 pr-11 active:bg-raised"
       >
         <IconSquare {...NOTIFICATION_APPEARANCES[type]} />
@@ -43,7 +55,7 @@ export function NotificationRow({
         <Pressable
           role="button"
           aria-label={`Mark as read: ${title}`}
-          onPress={() => onMarkRead()}
+          onPress={() => markRead()}
           className="absolute right-0 top-0 h-12 w-12 items-center justify-center active:opacity-70"
         >
           <View className="h-6 w-6 items-center justify-center rounded-full bg-primary-tint">

@@ -16,12 +16,7 @@ export function TicketRow({ ticket, isSelected, onPress }: TicketRowProps) {
   const author = ticket.lastMessageAuthorRole === 'helpdesk' ? 'Helpdesk: ' : '';
   const preview = `${author}${ticket.lastMessagePreview.replace(/\s+/g, ' ') || 'Photo'}`;
   return (
-    <Card
-      aria-label={`${subject}, ${status.label}${hasUnreadReply ? ', unread reply' : ''}`}
-      isSelected={isSelected}
-      onPress={onPress}
-      className="flex-row gap-3"
-    >
+    <Card isSelected={isSelected} onPress={onPress} className="flex-row gap-3">
       <IconSquare
         icon={TICKET_CATEGORIES[ticket.category].icon}
         tone={ticket.status === 'closed' ? 'neutral' : 'primary'}
@@ -31,7 +26,13 @@ export function TicketRow({ ticket, isSelected, onPress }: TicketRowProps) {
           <Text variant="strong" numberOfLines={2} className="flex-1">
             {subject}
           </Text>
-          {hasUnreadReply && <View className="mt-1 h-3 w-3 rounded-full bg-primary" />}
+          {hasUnreadReply && (
+            <View className="self-start rounded-full bg-primary-fill px-2 py-0.5">
+              <Text variant="chip" color="onFill">
+                New reply
+              </Text>
+            </View>
+          )}
         </View>
         <Text variant={hasUnreadReply ? 'captionStrong' : 'caption'} numberOfLines={2}>
           {preview}

@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { SITE_ID, USER_ID } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { createFeed, createNotification } from '../../../dev/testing/supportFactories';
+import { navigationRef } from '../navigationRef';
+
+const RECORD_ID = randomUUID();
+const SITE_LINK = `stowline://sites/${SITE_ID}`;
+
+function waitForRoute(route: { name: string; params?: object }) {
+  return waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(route));
+}
+
+it.each([
+  ['cart', { name: 'Cart' }],
+  [`orders/${RECORD_ID}`, { name: 'OrderDetail', params: { orderId: RECORD_ID } }],
+  [`shipments/${RECORD_ID}`, { name: 'ShipmentDetail', params: { shipmentId: RECORD_ID } }],
+  [`invoices/${RECORD_ID}`, { name: 'InvoiceDetail', params: { invoiceId: RECORD_ID } }],
+  [`tickets/${RECORD_ID}`, { name: 'Ticket', params: { ticketId: RECORD_ID } }],
+])('opens the link to %s above another screen', async (path, route) => {
+  const app = await renderApp();
+  await app.navigate('Settings');
+
+  app.device.openLink(`${SITE_LINK}/${path}`);
+
+  await waitForRoute(route);
+});
+
+it('opens the link that started the app', async () => {
+  await renderApp({
+    arrange: ({ device }) =>
+      device.services.incomingLinks.getLaunchUrl.mockResolvedValue(`${SITE_LINK}/cart`),
+  });
+
+  await waitForRoute({ name: 'Cart' });
+});
+
+it('refuses a link to a site that the user may not use', async () => {
+  const { device } = await renderApp();
+
+  device.openLink(`stowline://sites/${randomUUID()}/cart`);
+
+  expect(await screen.findByText(/a site you don't have access to/)).toBeOnTheScreen();
+});
+
+it('explains an incomplete link', async () => {
+  const { device } = await renderApp();
+
+  device.openLink(`${SITE_LINK}/orders/12`);
+
+  expect(await screen.findByText(/That link can't be opened/)).toBeOnTheScreen();
+});
+
+it('shows a live notification as a banner that opens its target', async () => {
+  const notification = createNotification();
+  const { server, user } = await renderApp();
+  server.setResponse('listNotifications', createFeed([notification]));
+  await waitFor(() => expect(server.socketCount).toBe(1));
+
+  server.emit({ type: 'notification.created', userId: USER_ID, notificationId: notification.id });
+  await user.press(await screen.findByRole('button', { name: 'Open' }));
+
+  await waitForRoute({ name: 'InvoiceDetail', params: { invoiceId: notification.targetId } });
+});

@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { Button, Text } from '../../components';
+import { formatQuantity } from '../../domain/formatQuantity';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMarkAllNotificationsReadMutation } from '../../services/notificationsApi';
+
+export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
+  const [requestMarkAllRead] = useMarkAllNotificationsReadMutation();
+  const [markAllRead, isMarking] = useAsyncAction(() => requestMarkAllRead().unwrap());
+  return (
+    <View className="border-b border-card-border bg-card">
+      <View className="min-h-14 w-full max-w-content flex-row flex-wrap items-center justify-between self-center pl-4">
+        <Text variant="strong" aria-live="polite">
+          {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
+        </Text>
+        {unreadCount > 0 && (
+          <Button
+            label="Mark all as read"
+            icon="check-all"
+            variant="text"
+            size="medium"
+            isLoading={isMarking}
+            onPress={markAllRead}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
