@@ -1,5 +1,7 @@
 import { Banner } from '../../components';
 
+const DRAFT_KEPT = 'Your draft is kept on this device.';
+
 interface DeliveryNoticeProps {
   isOffline: boolean;
   hasFailed: boolean;
@@ -14,25 +16,28 @@ export function DeliveryNotice({
   errorMessage,
   onRetry,
 }: DeliveryNoticeProps) {
+  if (hasFailed) {
+    return (
+      <Banner
+        tone="danger"
+        title="Not sent"
+        message={isOffline || !errorMessage ? `Available when online. ${DRAFT_KEPT}` : errorMessage}
+        action={onRetry && { label: 'Retry', onPress: onRetry }}
+      />
+    );
+  }
+  if (errorMessage !== undefined) {
+    return <Banner tone="danger" title="Draft not saved" message={errorMessage} />;
+  }
   if (isOffline) {
     return (
       <Banner
         tone="neutral"
         icon="cloud-off-outline"
         title="Available when online"
-        message="Your draft is kept on this device."
+        message={DRAFT_KEPT}
       />
     );
   }
-  if (errorMessage === undefined) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="danger"
-      title={hasFailed ? 'Not sent' : 'Draft not saved'}
-      message={errorMessage}
-      action={hasFailed && onRetry ? { label: 'Retry', onPress: onRetry } : undefined}
-    />
-  );
+  return null;
 }

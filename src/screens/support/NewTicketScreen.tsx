@@ -106,7 +106,8 @@ export function NewTicketScreen({ route }: StackScreenProps<'NewTicket'>) {
           label={hasFailed ? 'Retry' : 'Send ticket'}
           icon={hasFailed ? 'refresh' : 'send'}
           isLoading={isSending}
-          isDisabled={isOffline && !isSending}
+          // A failed attempt can itself set `isOffline`, so Retry stays available.
+          isDisabled={isOffline && upload === undefined}
           onPress={submitTicket}
         />
       </ActionBar>
