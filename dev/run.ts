@@ -1,6 +1,7 @@
 // `npm run dev`: starts the server, Metro, the browser preview and the stand-ins they need.
 
 import { execFile } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { type Samples, SIGN_ON_PATH } from './preview/settings';
@@ -9,20 +10,23 @@ import { createCleanupStack } from './stack/createCleanupStack';
 import { loadEnvironmentFile } from './stack/loadEnvironmentFile';
 import { startMailInbox } from './stack/mailInbox';
 import { PROJECT_DIRECTORY, PYTHON_PATH } from './stack/paths';
-import { findFreePort, getLocalUrl } from './stack/ports';
+import { findFreePort, getLocalUrl, isPortFree } from './stack/ports';
 import { createLinePrinter, printSummary } from './stack/print';
 import { type Environment, type RunningProcess, startProcess } from './stack/processes';
 import { createServerEnvironment, startServer } from './stack/server';
+
+const STOP_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
 
 const cleanup = createCleanupStack();
 
 async function choosePort(variableName: string, defaultPort: number): Promise<number> {
   const port = Number(process.env[variableName] || defaultPort);
-  return findFreePort(port).catch(async () => {
-    const freePort = await findFreePort();
-    console.log(`Port ${port} is in use, so ${variableName} is ${freePort} for this run.`);
-    return freePort;
-  });
+  if (await isPortFree(port)) {
+    return port;
+  }
+  const freePort = await findFreePort();
+  console.log(`Port ${port} is in use, so ${variableName} is ${freePort} for this run.`);
+  return freePort;
 }
 
 /** A variable from .env or the shell replaces the development value of the same name. */
@@ -110,15 +114,12 @@ async function startStack(): Promise<RunningProcess[]> {
 async function runUntilInterrupted(): Promise<void> {
   checkPrerequisites();
   loadEnvironmentFile();
-  const interruption = new Promise(resolve =>
-    ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, resolve)),
-  );
-  const processes = await startStack();
-  const unexpectedExits = processes.map(async ({ name, exit }) => {
-    await exit;
+  const interruption = Promise.race(STOP_SIGNALS.map(signal => once(process, signal)));
+  const failure = startStack().then(async processes => {
+    const name = await Promise.race(processes.map(child => child.exit.then(() => child.name)));
     throw new Error(`The ${name} stopped.`);
   });
-  await Promise.race([interruption, ...unexpectedExits]);
+  await Promise.race([interruption, failure]);
 }
 
 runUntilInterrupted()

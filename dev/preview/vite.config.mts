@@ -32,6 +32,8 @@ export default defineConfig(({ mode }) => {
     oxc: { jsx },
     css: { postcss: { plugins: [tailwindcss(resolvePath('../../tailwind.config.js'))] } },
     optimizeDeps: {
+      // The dependency scan misses this import, and finding it later reloads the page.
+      include: ['nativewind/jsx-dev-runtime'],
       exclude: ['@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
@@ -50,6 +52,7 @@ export default defineConfig(({ mode }) => {
         checks: { moduleLevelDirective: false, bundlerTimings: false },
       },
     },
+    server: { warmup: { clientFiles: ['./main.ts', './startApp.tsx'] } },
     worker: { format: 'es' },
   };
 });

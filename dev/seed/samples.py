@@ -40,7 +40,7 @@ async def list_unit_barcodes(session: AsyncSession, site: Site, limit: int) -> l
     return [
         create_barcode(
             f"{unit.kind.capitalize()} {unit.barcode}",
-            f"{product_name} · target {unit.restock_target} · {site.name}",
+            f"{product_name} · target {unit.restock_target}",
             unit.barcode,
         )
         for unit, product_name in await session.execute(statement)

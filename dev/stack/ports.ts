@@ -1,8 +1,13 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { type AddressInfo, createServer, type Server } from 'node:net';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
+
+// Browsers refuse some ports below this one.
+const FIRST_CANDIDATE_PORT = 10_100;
+const FIRST_EPHEMERAL_PORT = 32_768;
 
 export function getLocalUrl(port: number): string {
   return `http://${LOOPBACK_ADDRESS}:${port}`;
@@ -20,10 +25,19 @@ export async function closeHttpServer(server: HttpServer): Promise<void> {
   await once(server, 'close');
 }
 
-/** Resolves with `port`, or any free port if it is omitted. Rejects if `port` is in use. */
-export async function findFreePort(port = 0): Promise<number> {
+export async function isPortFree(port: number): Promise<boolean> {
   const server = createServer();
-  const freePort = await listenOnLoopback(server, port);
+  try {
+    await listenOnLoopback(server, port);
+  } catch {
+    return false;
+  }
   await once(server.close(), 'close');
-  return freePort;
+  return true;
+}
+
+/** Finds a port for a server that starts later, so it avoids those that the system hands out. */
+export async function findFreePort(): Promise<number> {
+  const port = randomInt(FIRST_CANDIDATE_PORT, FIRST_EPHEMERAL_PORT);
+  return (await isPortFree(port)) ? port : findFreePort();
 }

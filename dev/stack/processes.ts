@@ -42,7 +42,10 @@ export async function startProcess(options: ProcessOptions): Promise<RunningProc
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   await once(child, 'spawn');
-  const exit = once(child, 'exit');
+  // Vite ends this process on SIGTERM, without waiting for `stop`.
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
+  const exit = once(child, 'exit').finally(() => process.off('exit', killChild));
   [child.stdout, child.stderr].forEach(input =>
     createInterface({ input }).on('line', onOutputLine),
   );

@@ -1,6 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import Provider, { type Configuration, type InteractionResults } from 'oidc-provider';
+import { createMemoryAdapter } from './createMemoryAdapter';
 import { closeHttpServer, getLocalUrl, listenOnLoopback } from './ports';
 import type { Environment } from './processes';
 import { renderAccountChooser, renderErrorPage, type SignOnAccount } from './signOnPages';
@@ -26,6 +27,7 @@ interface SignOnProviderOptions {
 function createConfiguration(serverUrl: string, clientSecret: string): Configuration {
   const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
   return {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: CLIENT_ID,

@@ -40,7 +40,11 @@ export function Stage() {
         ))}
       </div>
       <div ref={areaRef} className="stage-area">
-        <div className="device" data-size={sizeName} style={{ padding: BEZEL_WIDTH, scale }}>
+        <div
+          className="device"
+          data-size={sizeName}
+          style={{ padding: BEZEL_WIDTH, transform: `translate(-50%, -50%) scale(${scale})` }}
+        >
           <iframe
             name="app"
             title="Stowline"

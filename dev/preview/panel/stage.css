@@ -47,7 +47,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   border-radius: calc(var(--screen-radius) + 12px);
   background: #05070d;
   box-shadow:
