@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createProduct, createSite } from '../../../dev/testing/factories';
+import { renderApp } from '../../../dev/testing/renderApp';
+import type { SiteSummary } from '../../services/generated';
+
+const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+
+function renderWithSummary(counts: Partial<SiteSummary>) {
+  const summary = {
+    openOrderCount: 0,
+    openInvoiceCount: 0,
+    openTicketCount: 0,
+    unreadTicketCount: 0,
+    ...counts,
+  };
+  return renderApp({ arrange: ({ server }) => server.setResponse('getSiteSummary', summary) });
+}
+
+it('says when the catalog was synced', async () => {
+  await renderApp();
+  expect(await screen.findByText(/^Catalog synced \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+it('says when the device is offline', async () => {
+  const { device } = await renderApp();
+  await act(async () => device.setOnline(false));
+  expect(await screen.findByText('Offline – using saved data')).toBeOnTheScreen();
+});
+
+it('counts the open orders on their tile', async () => {
+  await renderWithSummary({ openOrderCount: 3 });
+  expect(await screen.findByRole('button', { name: 'Orders, 3 in progress' })).toBeOnTheScreen();
+});
+
+it('counts a product that Sync now downloads', async () => {
+  const { records } = await renderApp();
+  records.products.push(createProduct());
+  fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));
+  expect(await screen.findByRole('button', { name: 'Catalog, 1 product' })).toBeOnTheScreen();
+});
+
+it('lists unread helpdesk replies as needing attention', async () => {
+  await renderWithSummary({ unreadTicketCount: 2 });
+  expect(await screen.findByRole('button', { name: '2 new replies' })).toBeOnTheScreen();
+});
+
+it('warns when the blanket PO is running low', async () => {
+  await renderApp({ sites: [createSite({ blanketPoRemaining: '900.00' })] });
+  expect(screen.getByText('Running low')).toBeOnTheScreen();
+});
+
+it('warns when the catalog is more than 7 days old', async () => {
+  const app = await renderApp();
+  await act(async () => app.device.setOnline(false));
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + EIGHT_DAYS_MS);
+  await app.restart();
+  expect(await screen.findByText('Catalog is out of date')).toBeOnTheScreen();
+  clock.mockRestore();
+});
