@@ -7,11 +7,14 @@ import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ReceiveScreen } from '../screens/receive/ReceiveScreen';
+import { RestockScreen } from '../screens/restock/RestockScreen';
 import { SCANNER_OPTIONS } from '../screens/scanner/scannerOptions';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShipmentDetailScreen } from '../screens/shipments/ShipmentDetailScreen';
 import { SiteSelectorScreen } from '../screens/sites/SiteSelectorScreen';
+import { LowStockScreen } from '../screens/stock/LowStockScreen';
+import { UnitDetailScreen } from '../screens/stock/UnitDetailScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { TicketScreen } from '../screens/support/TicketScreen';
@@ -38,6 +41,9 @@ export function RootStack() {
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
       <Stack.Screen name="Receive" component={ReceiveScreen} />
+      <Stack.Screen name="Restock" component={RestockScreen} />
+      <Stack.Screen name="LowStock" component={LowStockScreen} />
+      <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Scanner" component={ScannerScreen} options={SCANNER_OPTIONS} />
     </Stack.Navigator>

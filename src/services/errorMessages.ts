@@ -28,6 +28,8 @@ const MESSAGES: Record<string, string | ((details: Failure['details']) => string
   internal_error: SERVER_PROBLEM_MESSAGE,
   rate_limited: 'Too many requests. Wait a minute and try again.',
   invalid_request: "The server couldn't accept this. Check what you entered.",
+  no_storage_units: 'There are no storage units here to label.',
+  too_many_labels: 'That is too many labels for one PDF. Choose a building or a module.',
   storage_full: "Couldn't save: this device's storage is full. Free up some space and try again.",
   invalid_server_url: 'Enter an address like https://stowline.example.com.',
   insecure_server_url: 'The address must start with https://.',

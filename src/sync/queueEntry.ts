@@ -10,6 +10,8 @@ export interface QueuePayloads {
   cartUpdate: { changes: CartChange[] };
   order: OrderView;
   receipt: UnsentReceipt;
+  stockCount: { storageUnitId: string; quantity: number };
+  productAssignment: { storageUnitId: string; productId: string };
 }
 
 export type QueueKind = keyof QueuePayloads;

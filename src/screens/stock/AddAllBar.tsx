@@ -1,0 +1,31 @@
+import { ActionBar, Button } from '../../components';
+import { formatCount, formatQuantity } from '../../domain/formatQuantity';
+import { isAddable, loadRestockPlans } from '../../features/stock/stockThunks';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useToast } from '../../hooks/useToast';
+import type { StorageUnit } from '../../services/generated';
+import { useCartEditing } from '../cart/useCartEditing';
+
+export function AddAllBar({ units }: { units: StorageUnit[] }) {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { applyEditsWithUndo } = useCartEditing();
+
+  const [addAll, isAdding] = useAsyncAction(async () => {
+    const plans = await dispatch(loadRestockPlans(units));
+    const edits = plans.filter(isAddable).map(plan => plan.edit);
+    if (edits.length === 0) {
+      const message = 'Nothing to add. These units are on order, in the cart or have no part.';
+      showToast({ tone: 'info', message });
+      return;
+    }
+    await applyEditsWithUndo(edits, `Added stock for ${formatCount(edits.length, 'unit')}`);
+  });
+
+  return (
+    <ActionBar label="Below target" value={formatQuantity(units.length)}>
+      <Button label="Add all to cart" icon="cart-plus" isLoading={isAdding} onPress={addAll} />
+    </ActionBar>
+  );
+}

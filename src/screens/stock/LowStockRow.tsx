@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { ListRow, Meter, StatusChip, Text } from '../../components';
+import { formatQuantity } from '../../domain/formatQuantity';
+import { useRestockPlan } from '../../features/stock/useRestockPlan';
+import type { StorageUnit } from '../../services/generated';
+import { OnOrderChip } from './OnOrderChip';
+
+interface LowStockRowProps {
+  unit: StorageUnit;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function LowStockRow({ unit, isSelected, onPress }: LowStockRowProps) {
+  const plan = useRestockPlan(unit);
+  const cartQuantity = plan?.edit.seenQuantity ?? 0;
+  const isEmpty = unit.onHand <= 0;
+  return (
+    <ListRow
+      title={plan === null ? 'No part assigned' : plan?.product.name}
+      subtitle={[unit.unitCode, plan?.product.partNumber].filter(Boolean).join(' · ')}
+      isSelected={isSelected}
+      onPress={onPress}
+      trailing={
+        <View className="min-w-20 gap-1">
+          <Text variant="number" color={isEmpty ? 'danger' : 'text'} className="text-right">
+            {formatQuantity(unit.onHand)}
+            <Text variant="caption"> / {formatQuantity(unit.restockTarget)}</Text>
+          </Text>
+          <Meter
+            label={`Stock in ${unit.unitCode}`}
+            value={unit.onHand}
+            maximum={unit.restockTarget}
+            tone="warning"
+          />
+        </View>
+      }
+    >
+      {plan && plan.onOrderQuantity + cartQuantity > 0 && (
+        <View className="flex-row flex-wrap gap-1.5 pt-1">
+          <OnOrderChip plan={plan} />
+          {cartQuantity > 0 && (
+            <StatusChip
+              label={`${formatQuantity(cartQuantity)} in cart`}
+              icon="cart-check"
+              tone="success"
+            />
+          )}
+        </View>
+      )}
+    </ListRow>
+  );
+}
