@@ -1,0 +1,93 @@
+import type { Device } from '../harness/Device';
+import { scene } from '../harness/scene';
+import { expect } from '../harness/test';
+
+const LONG_NAME = 'OM4 LC-LC duplex patch cable, bend-insensitive, low smoke zero halogen, 15 m';
+
+async function scanUnit(device: Device, unit: { barcode: string; unitCode: string }) {
+  await device.scan(unit.barcode);
+  await expect(device.page.getByRole('button', { name: `Undo ${unit.unitCode}` })).toBeVisible();
+}
+
+scene('restock-empty', async ({ openDevice, createWarehouse }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.navigate('Restock');
+  await expect(device.page.getByText('Walk the aisle')).toBeVisible();
+  return device;
+});
+
+scene('restock-content', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('Restock');
+  for (const barcode of ['ASH-1-0004', 'ASH-1-0003', 'ASH-1-0002', 'ASH-1-0001']) {
+    await scanUnit(device, seed.getUnit(barcode));
+  }
+  return device;
+});
+
+scene('restock-offline-problems', async ({ openDevice, createWarehouse }) => {
+  const { buyer, units } = await createWarehouse({
+    products: [{ partNumber: 'OM4', name: LONG_NAME, moq: 100, unitPrice: '12480.50' }],
+    units: [{}, { partNumber: 'OM4', module: 'Cold aisle containment, north row' }],
+  });
+  const device = await openDevice({ user: buyer });
+  await device.setOffline(true);
+  await device.navigate('Restock');
+  for (const unit of units) {
+    await scanUnit(device, unit);
+  }
+  return device;
+});
+
+scene('restock-count', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('Restock');
+  await scanUnit(device, seed.getUnit('ASH-1-0001'));
+  await device.page.getByRole('button', { name: /^Count/ }).click();
+  await expect(device.page.getByRole('button', { name: 'Save count' })).toBeVisible();
+  return device;
+});
+
+scene('low-stock-content', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('LowStock');
+  await expect(device.page.getByText(/\d on order/).first()).toBeAttached();
+  return device;
+});
+
+scene('low-stock-empty', async ({ openDevice, createWarehouse }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.navigate('LowStock');
+  await expect(device.page.getByText('Nothing is running low')).toBeVisible();
+  return device;
+});
+
+scene('unit-content', async ({ openDevice, seed }) => {
+  const unit = seed.units.find(item => Object.keys(item.onOrderQuantities).length > 0);
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('UnitDetail', { storageUnitId: unit?.id });
+  await expect(device.page.getByText('Open orders')).toBeVisible();
+  return device;
+});
+
+scene('unit-offline', async ({ openDevice, createWarehouse }) => {
+  const { buyer, getUnit } = await createWarehouse({ units: [{}] });
+  const device = await openDevice({ user: buyer });
+  await device.setOffline(true);
+  await device.navigate('UnitDetail', { storageUnitId: getUnit('BIN-1').id });
+  await expect(device.page.getByText('Available when online')).toBeVisible();
+  return device;
+});
+
+for (const [name, button, sheetText] of [
+  ['unit-product-picker', 'Change', 'Search to find other parts.'],
+  ['unit-labels', 'Bin labels', 'All modules'],
+] as const) {
+  scene(name, async ({ openDevice, seed }) => {
+    const device = await openDevice({ user: seed.buyer });
+    await device.navigate('UnitDetail', { storageUnitId: seed.getUnit('ASH-1-0001').id });
+    await device.page.getByRole('button', { name: button, exact: true }).click();
+    await expect(device.page.getByText(sheetText)).toBeAttached();
+    return device;
+  });
+}
