@@ -7,12 +7,12 @@ import { promisify } from 'node:util';
 import { type Samples, SIGN_ON_PATH } from './preview/settings';
 import { checkPrerequisites } from './stack/checkPrerequisites';
 import { createCleanupStack } from './stack/createCleanupStack';
-import { loadEnvironmentFile } from './stack/loadEnvironmentFile';
 import { startMailInbox } from './stack/mailInbox';
 import { PROJECT_DIRECTORY, PYTHON_PATH } from './stack/paths';
 import { findFreePort, getLocalUrl, isPortFree } from './stack/ports';
 import { createLinePrinter, printSummary } from './stack/print';
 import { type Environment, type RunningProcess, startProcess } from './stack/processes';
+import { readEnvironment } from './stack/readEnvironment';
 import { createServerEnvironment, startServer } from './stack/server';
 
 const STOP_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
@@ -113,7 +113,7 @@ async function startStack(): Promise<RunningProcess[]> {
 
 async function runUntilInterrupted(): Promise<void> {
   checkPrerequisites();
-  loadEnvironmentFile();
+  Object.assign(process.env, readEnvironment());
   const interruption = Promise.race(STOP_SIGNALS.map(signal => once(process, signal)));
   const failure = startStack().then(async processes => {
     const name = await Promise.race(processes.map(child => child.exit.then(() => child.name)));

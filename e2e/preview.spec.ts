@@ -1,4 +1,20 @@
+import { toBuffer } from 'bwip-js/node';
 import { expect, test } from './harness/test';
+
+/** Gives the page a webcam whose picture is the PNG image `png`. */
+function showToWebcam(page, png) {
+  return page.evaluate(async base64 => {
+    const image = new Image();
+    image.src = `data:image/png;base64,${base64}`;
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: image.width,
+      height: image.height,
+    });
+    setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 100);
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+  }, png.toString('base64'));
+}
 
 test('keeps the saved catalog across a restart in airplane mode', async ({
   createWarehouse,
@@ -23,4 +39,22 @@ test('starts in a second tab only after the first one closes', async ({ openDevi
   await page.close();
 
   await expect(secondTab.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+test('decodes a barcode that the webcam sees', async ({ createWarehouse, openDevice }) => {
+  const warehouse = await createWarehouse({
+    products: [{ name: '10G transceiver', partNumber: 'SFP-10G-SR' }],
+  });
+  const device = await openDevice({ user: warehouse.buyer });
+  const label = await toBuffer({
+    bcid: 'code128',
+    text: 'SFP-10G-SR',
+    padding: 20,
+    backgroundcolor: 'FFFFFF',
+  });
+  await showToWebcam(device.page, label);
+
+  await device.page.getByRole('button', { name: 'Open scanner' }).click();
+
+  await expect(device.page.getByRole('heading', { name: '10G transceiver' })).toBeVisible();
 });

@@ -4,3 +4,5 @@ export const DEVICE_SIZES = {
   phone: { width: 390, height: 844, systemBars: 'phone' },
   tablet: { width: 1180, height: 820, systemBars: 'compact' },
 };
+
+export type DeviceSizeName = keyof typeof DEVICE_SIZES;

@@ -49,7 +49,7 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         moduleTypes,
-        checks: { moduleLevelDirective: false, bundlerTimings: false },
+        checks: { moduleLevelDirective: false, pluginTimings: false },
       },
     },
     server: { warmup: { clientFiles: ['./main.ts', './startApp.tsx'] } },

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { readEnvironment } from './readEnvironment';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const MACOS_PATHS = [
@@ -13,7 +14,7 @@ export function findChromium(): string {
     directories.map(directory => path.join(directory, name)),
   );
   const chromiumPath =
-    process.env.CHROMIUM_PATH || [...commandPaths, ...MACOS_PATHS].find(existsSync);
+    readEnvironment().CHROMIUM_PATH || [...commandPaths, ...MACOS_PATHS].find(existsSync);
   if (!chromiumPath) {
     throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
   }

@@ -5,12 +5,13 @@ export interface SignOnAccount {
 }
 
 const STYLE = `
-  :root { color-scheme: light dark; font: 15px/1.4 system-ui, sans-serif; }
-  main { max-width: 360px; margin: 32px auto; padding: 0 16px; }
-  h1 { margin-bottom: 4px; font-size: 22px; }
-  form { display: grid; gap: 10px; margin-top: 20px; }
+  :root { color-scheme: light dark; font: 14px/1.4 system-ui, sans-serif; }
+  main { position: relative; max-width: 380px; margin: 20px auto; padding: 0 16px; }
+  .cancel { position: absolute; top: -6px; right: 16px; margin: 0; }
+  h1 { margin-bottom: 4px; font-size: 20px; }
+  form { display: grid; gap: 8px; margin-top: 16px; }
   label { display: grid; gap: 6px; }
-  button, input { padding: 12px 14px; border: 1px solid #8894a8; border-radius: 10px;
+  button, input { padding: 8px 14px; border: 1px solid #8894a8; border-radius: 10px;
     background: none; color: inherit; font: inherit; }
   button { cursor: pointer; }
   button:has(small) { text-align: left; font-weight: 600; overflow-wrap: anywhere; }
@@ -42,13 +43,13 @@ function renderAccountButton({ email, description }: SignOnAccount): string {
 export function renderAccountChooser(accounts: SignOnAccount[]): string {
   return renderPage(
     'Choose an account',
-    `<p>This development provider stands in for your organization's. It asks for no password.</p>
+    `<form class="cancel"><button name="cancel">Cancel</button></form>
+    <p>This development provider stands in for your organization's. It asks for no password.</p>
     <form>${accounts.map(renderAccountButton).join('')}</form>
     <form>
       <label>Another email <input name="email" type="email" required></label>
       <button>Continue</button>
-    </form>
-    <form><button name="cancel">Cancel</button></form>`,
+    </form>`,
   );
 }
 

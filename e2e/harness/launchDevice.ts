@@ -1,7 +1,6 @@
 import type { Browser } from '@playwright/test';
 import type { TestUser } from '../../dev/fixtures/warehouse';
-import { DEVICE_SIZES } from '../../dev/preview/deviceSizes';
-import type { DeviceSizeName } from './config';
+import { DEVICE_SIZES, type DeviceSizeName } from '../../dev/preview/deviceSizes';
 import { Device } from './Device';
 import type { StackAddresses } from './globalSetup';
 import { watchConsole } from './watchConsole';

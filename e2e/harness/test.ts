@@ -5,8 +5,8 @@ import {
   type Warehouse,
   type WarehouseDefinition,
 } from '../../dev/fixtures/warehouse';
+import type { DeviceSizeName } from '../../dev/preview/deviceSizes';
 import { fetchMessages, getSignInCode } from '../../dev/stack/inboxClient';
-import type { DeviceSizeName } from './config';
 import type { Device } from './Device';
 import type { StackAddresses } from './globalSetup';
 import { type DeviceOptions, launchDevice } from './launchDevice';

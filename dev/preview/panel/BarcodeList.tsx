@@ -29,7 +29,11 @@ export function BarcodeList({ barcodes, onAction, onStatus }: BarcodeListProps) 
     <section>
       <h2>Sample barcodes</h2>
       {barcodes.map(barcode => (
-        <button key={barcode.value} className="panel-row" onClick={() => scanBarcode(barcode)}>
+        <button
+          key={barcode.label + barcode.description}
+          className="panel-row"
+          onClick={() => scanBarcode(barcode)}
+        >
           <QrCode value={barcode.value} />
           <span>
             <strong>{barcode.label}</strong>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import markUrl from '../../../assets/mark.svg';
 import type { Samples } from '../settings';
-import { enterText, type SignInField } from './appWindow';
+import { enterText, type SignInField } from './appDocument';
 import { BarcodeList } from './BarcodeList';
 import { DeviceControls } from './DeviceControls';
 import { Inbox } from './Inbox';

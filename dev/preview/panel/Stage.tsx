@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { DEVICE_SIZES } from '../deviceSizes';
+import { DEVICE_SIZES, type DeviceSizeName } from '../deviceSizes';
+import { getAppDocument } from './appDocument';
 import './stage.css';
 
 const SIZE_LABELS = { small: 'Small phone', phone: 'Phone', tablet: 'Tablet' };
@@ -21,20 +22,26 @@ function useElementSize() {
 
 /** The app runs in an iframe, so that it takes the device's size for its window's. */
 export function Stage() {
-  const [sizeName, setSizeName] = useState<(typeof SIZE_NAMES)[number]>('phone');
+  const [sizeName, setSizeName] = useState<DeviceSizeName>('phone');
   const [areaRef, area] = useElementSize();
-  const { width, height, systemBars } = DEVICE_SIZES[sizeName];
+  const { width, height } = DEVICE_SIZES[sizeName];
   const scale = Math.min(
     1,
     area.width / (width + 2 * BEZEL_WIDTH),
     area.height / (height + 2 * BEZEL_WIDTH),
   );
 
+  function changeSize(name: DeviceSizeName): void {
+    setSizeName(name);
+    // Changing the iframe's address instead would restart the app.
+    getAppDocument().documentElement.dataset.systemBars = DEVICE_SIZES[name].systemBars;
+  }
+
   return (
     <main className="stage">
       <div className="size-picker" role="group" aria-label="Device size">
         {SIZE_NAMES.map(name => (
-          <button key={name} aria-pressed={name === sizeName} onClick={() => setSizeName(name)}>
+          <button key={name} aria-pressed={name === sizeName} onClick={() => changeSize(name)}>
             {SIZE_LABELS[name]}
           </button>
         ))}
@@ -48,7 +55,7 @@ export function Stage() {
           <iframe
             name="app"
             title="Stowline"
-            src={`/?view=app&systemBars=${systemBars}`}
+            src={`/?view=app&systemBars=${DEVICE_SIZES.phone.systemBars}`}
             width={width}
             height={height}
           />

@@ -26,7 +26,7 @@ function waitForRedirect(popup: Window): Promise<string | null> {
 export const systemBrowser: SystemBrowser = {
   signOnRedirectUrl: window.location.origin + SIGN_ON_PATH,
   async openSignOn(url) {
-    const popup = window.open(url, 'sign-on', 'popup,width=440,height=680');
+    const popup = window.open(url, 'sign-on', 'popup,width=440,height=720');
     if (!popup) {
       throw new Error('The browser blocked the sign-on popup');
     }

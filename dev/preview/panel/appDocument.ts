@@ -5,13 +5,13 @@ const FIELD_SELECTORS = {
 
 export type SignInField = keyof typeof FIELD_SELECTORS;
 
-export function getAppWindow(): Window {
-  return document.querySelector<HTMLIFrameElement>('iframe[name=app]')?.contentWindow ?? window;
+export function getAppDocument(): Document {
+  return document.querySelector<HTMLIFrameElement>('iframe[name=app]')?.contentDocument ?? document;
 }
 
 /** Types `text` into a field of the sign-in screen, or copies it if that field is not showing. */
 export function enterText(fieldName: SignInField, text: string): 'typed' | 'copied' {
-  const appDocument = getAppWindow().document;
+  const appDocument = getAppDocument();
   const field = appDocument.querySelector<HTMLInputElement>(FIELD_SELECTORS[fieldName]);
   if (!field) {
     void navigator.clipboard.writeText(text);
