@@ -52,11 +52,11 @@ body {
 }
 
 /* A phone draws no focus ring around a text field and no scroll bar beside its content. */
-#root :is(input, textarea) {
+body > :not(#tools, dialog) :is(input, textarea) {
   outline: none;
 }
 
-#root * {
+body > :not(#tools) * {
   scrollbar-width: none;
 }
 

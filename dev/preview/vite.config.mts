@@ -19,6 +19,7 @@ export default defineConfig(({ mode }) => {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   const jsx = { runtime: 'automatic', importSource: 'nativewind' } as const;
   const moduleTypes = { '.js': 'jsx' } as const;
+  const checks = { bundlerTimings: false, moduleLevelDirective: false };
   const workletsPlugin = createWorkletsPlugin(resolvePath('../../node_modules/.cache/worklets'));
   return {
     root: resolvePath('.'),
@@ -49,10 +50,10 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         moduleTypes,
-        checks: { moduleLevelDirective: false, pluginTimings: false },
+        checks,
       },
     },
     server: { warmup: { clientFiles: ['./main.ts', './startApp.tsx'] } },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions: { checks } },
   };
 });

@@ -106,7 +106,7 @@ export class Device {
     await this.page.route(this.matchApiPath(path), route =>
       route.fulfill({
         status: 500,
-        json: { code: 'internal_error', message: 'The test refused this request', details: null },
+        json: { code: 'internal_error', message: 'The test refused this request', details: {} },
       }),
     );
   }
