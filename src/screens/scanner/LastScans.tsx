@@ -11,7 +11,6 @@ export function LastScans({ scanner }: { scanner: Scanner }) {
       </Text>
       {/* The basis holds about three rows, so that the camera keeps its size as scans arrive. */}
       <ScrollView
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         className="shrink grow basis-32"
         contentContainerClassName="gap-1"
