@@ -11,7 +11,11 @@ import { getSharedStore } from './store';
 describe('runHeadlessSync', () => {
   it('sends the queue that an earlier launch left', async () => {
     const { store, server, device } = await createTestStore();
-    const edit = { productId: createProduct().id, storageUnitId: createStorageUnit().id, quantity: 2 };
+    const edit = {
+      productId: createProduct().id,
+      storageUnitId: createStorageUnit().id,
+      quantity: 2,
+    };
     await store.dispatch(editCart([edit]));
 
     await runHeadlessSync(device.services);

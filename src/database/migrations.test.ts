@@ -23,7 +23,9 @@ describe('migrateDatabase', () => {
 
     await migrateDatabase(database, [...CATALOG_MIGRATIONS, [ADD_COLUMN, FILL_COLUMN]]);
 
-    expect(await database.query({ sql: 'SELECT minimum FROM products' })).toEqual([{ minimum: 12 }]);
+    expect(await database.query({ sql: 'SELECT minimum FROM products' })).toEqual([
+      { minimum: 12 },
+    ]);
   });
 
   it('rolls back a version that fails, so that it can run again', async () => {
@@ -35,6 +37,8 @@ describe('migrateDatabase', () => {
 
     await migrateDatabase(database, [...CATALOG_MIGRATIONS, [ADD_COLUMN, FILL_COLUMN]]);
 
-    expect(await database.query({ sql: 'SELECT minimum FROM products' })).toEqual([{ minimum: 12 }]);
+    expect(await database.query({ sql: 'SELECT minimum FROM products' })).toEqual([
+      { minimum: 12 },
+    ]);
   });
 });

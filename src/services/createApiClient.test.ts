@@ -65,9 +65,9 @@ describe('request', () => {
   it("does not take a captive portal's page for an empty response", async () => {
     const { client } = setUp(new Response(PORTAL_PAGE));
 
-    await expect(client.request({ path: '/health', schema: zSignOutResponse })).rejects.toMatchObject(
-      { code: 'unexpected_response' },
-    );
+    await expect(
+      client.request({ path: '/health', schema: zSignOutResponse }),
+    ).rejects.toMatchObject({ code: 'unexpected_response' });
   });
 
   it("treats a captive portal's 401 as no connection, and keeps the session", async () => {

@@ -54,7 +54,7 @@ export function queueCartChanges(records: Records, siteId: string, newChanges: N
   for (const change of newChanges) {
     const { productId, storageUnitId, quantity } = change;
     const key = getAllocationKey(siteId, change);
-    const stored = getServerAllocation(records.cartAllocations, siteId, change);
+    const stored = getServerAllocation(records, siteId, change);
     // A queued change hides the server's value from the user, so later ones inherit its base.
     const previousChange = changes.get(key) ?? earlierChanges.get(key);
     const baseVersion = previousChange?.baseVersion ?? change.baseVersion ?? stored.version;
@@ -80,7 +80,7 @@ export function applyCartEdits(
 
   for (const edit of edits) {
     const key = getAllocationKey(siteId, edit);
-    const stored = getServerAllocation(records.cartAllocations, siteId, edit);
+    const stored = getServerAllocation(records, siteId, edit);
     const isChangedByTeammate =
       !queuedChanges.has(key) &&
       stored.updatedBy !== null &&

@@ -12,7 +12,13 @@ async function setUp(firstError?: AppError, policy: Partial<QueuePolicy> = {}) {
   await recordStore.update(records => {
     for (const id of ['a1', 'a2', 'b1']) {
       const payload = { changes: [] };
-      addQueueEntry(records, { id, kind: 'cartUpdate', siteId: 's', sequenceKey: id.charAt(0), payload });
+      addQueueEntry(records, {
+        id,
+        kind: 'cartUpdate',
+        siteId: 's',
+        sequenceKey: id.charAt(0),
+        payload,
+      });
     }
   });
   const sentIds: string[] = [];

@@ -43,7 +43,7 @@ function setBaseVersions(records: Records, order: OrderView): OrderView {
       const reference = { productId: line.productId, storageUnitId: allocation.storageUnitId };
       const baseVersion =
         queuedChanges.get(getAllocationKey(siteId, reference))?.baseVersion ??
-        getServerAllocation(records.cartAllocations, siteId, reference).version;
+        getServerAllocation(records, siteId, reference).version;
       return { ...allocation, baseVersion };
     }),
   }));

@@ -13,8 +13,10 @@ export interface ConflictingEdit {
 export interface Records {
   /** By `id`. */
   queueEntries: Record<string, QueueEntry>;
-  /** The server's carts, tombstones included, by `getAllocationKey`. */
+  /** The allocations of the server's carts that have a quantity, by `getAllocationKey`. */
   cartAllocations: Record<string, CartAllocation>;
+  /** Those that were removed or ordered, by shard and then by `getAllocationKey`. */
+  cartTombstones: Record<string, Record<string, CartAllocation>>;
   /** By site. */
   cartRevisions: Record<string, number>;
   /** By `getAllocationKey`. */
@@ -34,6 +36,7 @@ export function createEmptyRecords(): Records {
   return {
     queueEntries: {},
     cartAllocations: {},
+    cartTombstones: {},
     cartRevisions: {},
     cartConflicts: {},
     returnedOrders: {},

@@ -71,7 +71,7 @@ export function returnFailedOrder(records: Records, order: OrderView): ReturnedO
 
   for (const allocation of listOrderAllocations(order)) {
     const { productId, storageUnitId, baseVersion } = allocation;
-    const stored = getServerAllocation(records.cartAllocations, siteId, allocation);
+    const stored = getServerAllocation(records, siteId, allocation);
     if (stored.orderId !== null && stored.version !== baseVersion) {
       alreadyOrdered.push({ productId, storageUnitId, orderNumber: stored.orderNumber });
     } else if (queuedOrderChanges.has(getAllocationKey(siteId, allocation))) {

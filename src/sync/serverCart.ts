@@ -13,14 +13,24 @@ export function listSiteValues<Value>(table: Record<string, Value>, siteId: stri
     .map(([, value]) => value);
 }
 
+/**
+ * A site gathers a tombstone for every allocation that it has ever ordered. They are stored in 256
+ * shards, so that a launch reads few keys and an edit copies and writes few tombstones.
+ */
+function getShardKey(siteId: string, { storageUnitId }: AllocationReference): string {
+  return `${siteId}/${storageUnitId.slice(0, 2)}`;
+}
+
 /** An allocation that the server never wrote counts as a tombstone with version 0. */
 export function getServerAllocation(
-  allocations: Records['cartAllocations'],
+  { cartAllocations, cartTombstones }: Pick<Records, 'cartAllocations' | 'cartTombstones'>,
   siteId: string,
   reference: AllocationReference,
 ): CartAllocation {
+  const key = getAllocationKey(siteId, reference);
   return (
-    allocations[getAllocationKey(siteId, reference)] ?? {
+    cartAllocations[key] ??
+    cartTombstones[getShardKey(siteId, reference)]?.[key] ?? {
       productId: reference.productId,
       storageUnitId: reference.storageUnitId,
       quantity: 0,
@@ -34,12 +44,24 @@ export function getServerAllocation(
   );
 }
 
+function putAllocation(records: Records, siteId: string, allocation: CartAllocation) {
+  const key = getAllocationKey(siteId, allocation);
+  if (allocation.quantity > 0) {
+    records.cartAllocations[key] = allocation;
+    return;
+  }
+  const shardKey = getShardKey(siteId, allocation);
+  records.cartTombstones[shardKey] ??= {};
+  records.cartTombstones[shardKey][key] = allocation;
+  delete records.cartAllocations[key];
+}
+
 /** Responses can arrive out of order, so an allocation only ever replaces an older version. */
 export function mergeAllocations(records: Records, siteId: string, allocations: CartAllocation[]) {
   for (const allocation of allocations) {
-    const saved = getServerAllocation(records.cartAllocations, siteId, allocation);
+    const saved = getServerAllocation(records, siteId, allocation);
     if (allocation.version > saved.version) {
-      records.cartAllocations[getAllocationKey(siteId, allocation)] = allocation;
+      putAllocation(records, siteId, allocation);
     }
   }
 }

@@ -113,7 +113,9 @@ export class SimulatedBuyer {
   private releaseAllocations(order: OrderView, references: AllocationReference[]): void {
     for (const { productId, storageUnitId, quantity } of listOrderAllocations(order)) {
       if (
-        references.some(item => item.productId === productId && item.storageUnitId === storageUnitId)
+        references.some(
+          item => item.productId === productId && item.storageUnitId === storageUnitId,
+        )
       ) {
         this.ledger.release(quantity);
       }

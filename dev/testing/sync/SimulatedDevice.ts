@@ -18,8 +18,6 @@ import { api } from '../../../src/services/api';
 import type { SignInResult } from '../../../src/services/generated';
 import { createStore, type AppStore } from '../../../src/store';
 import type { AllocationReference } from '../../../src/sync/serverCart';
-import { createTestDevice } from '../createTestDevice';
-import { TestServer } from '../TestServer';
 import { waitUntil } from '../waitUntil';
 import { FaultyNetwork } from './FaultyNetwork';
 
@@ -83,17 +81,9 @@ export class SimulatedDevice {
     private app: Awaited<ReturnType<typeof launchApp>>,
   ) {}
 
-  /** Resolves with `user` signed in on their main site, and its catalog and cart saved. */
-  static async open(serverUrl: string, user: DeviceUser, overrides: Partial<Services> = {}) {
-    const services = {
-      ...createTestDevice(new TestServer()).services,
-      configuration: { version: '1.0.0', defaultServerUrl: serverUrl, isHttpAllowed: true },
-      ...overrides,
-    };
+  static async launch(services: Services) {
     const hardware = { services, isStorageFull: false };
-    const device = new SimulatedDevice(hardware, await launchApp(hardware, true));
-    await device.signIn(user);
-    return device;
+    return new SimulatedDevice(hardware, await launchApp(hardware, true));
   }
 
   get dispatch(): AppStore['dispatch'] {
@@ -120,6 +110,7 @@ export class SimulatedDevice {
     return [...selectCartItems(this.state).values()].flat();
   }
 
+  /** Resolves once the user's main site is chosen, and its catalog and cart are saved. */
   async signIn({ session, mainSiteId }: DeviceUser): Promise<void> {
     await this.dispatch(signIn(session));
     await this.dispatch(refreshSites());

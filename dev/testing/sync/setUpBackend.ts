@@ -2,6 +2,8 @@ import type { Services } from '../../../src/platform/services';
 import type { Cart, Order, PageOrderSummary } from '../../../src/services/generated';
 import { startTestBackend, type TestBackend } from '../../fixtures/startTestBackend';
 import { createWarehouse, importCatalog, type WarehouseDefinition } from '../../fixtures/warehouse';
+import { createTestDevice } from '../createTestDevice';
+import { TestServer } from '../TestServer';
 import { SimulatedDevice, type DeviceUser } from './SimulatedDevice';
 
 const DEFAULT_CATALOG = { products: [{}, {}], units: [{}, {}] };
@@ -22,8 +24,14 @@ export function setUpBackend() {
   afterAll(() => backend.stop());
 
   async function openDevice(user: DeviceUser, overrides?: Partial<Services>) {
-    const device = await SimulatedDevice.open(backend.serverUrl, user, overrides);
+    const services = {
+      ...createTestDevice(new TestServer()).services,
+      configuration: { version: '1.0.0', defaultServerUrl: backend.serverUrl, isHttpAllowed: true },
+      ...overrides,
+    };
+    const device = await SimulatedDevice.launch(services);
     devices.push(device);
+    await device.signIn(user);
     return device;
   }
 

@@ -22,13 +22,17 @@ async function renderCartHook<Result>(useHook: () => Result) {
     storageUnits: [unit],
     cartAllocations: [drive, cable].map(product => createCartAllocation(product, unit)),
   });
-  await waitFor(() => expect(store.getState().catalog[unit.siteId]?.products[cable.id]).toBeTruthy());
+  await waitFor(() =>
+    expect(store.getState().catalog[unit.siteId]?.products[cable.id]).toBeTruthy(),
+  );
   const hook = jest.fn(useHook);
   const { result } = renderHook(hook, { wrapper: createStoreWrapper(store) });
 
   const changeCableQuantity = () =>
     act(async () => {
-      await store.dispatch(editCart([{ productId: cable.id, storageUnitId: unit.id, quantity: 77 }]));
+      await store.dispatch(
+        editCart([{ productId: cable.id, storageUnitId: unit.id, quantity: 77 }]),
+      );
       await store.dispatch(drainQueue());
     });
 

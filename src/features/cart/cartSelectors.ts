@@ -32,6 +32,7 @@ export interface CartConflict extends ConflictingEdit {
 
 const selectSiteId = (state: RootState) => selectCurrentSiteId(state) ?? '';
 export const selectServerAllocations = (state: RootState) => selectRecords(state).cartAllocations;
+const selectTombstones = (state: RootState) => selectRecords(state).cartTombstones;
 const selectConflictingEdits = (state: RootState) => selectRecords(state).cartConflicts;
 
 /** The allocations that the user sees in the current site's cart, by product. */
@@ -121,10 +122,10 @@ export function selectCartQuantity(state: RootState, productId: string, storageU
 }
 
 export const selectCartConflicts = createSelector(
-  [selectConflictingEdits, selectServerAllocations, selectSiteId],
-  (edits, allocations, siteId): CartConflict[] =>
+  [selectConflictingEdits, selectServerAllocations, selectTombstones, selectSiteId],
+  (edits, cartAllocations, cartTombstones, siteId): CartConflict[] =>
     listSiteValues(edits, siteId).map(edit => ({
       ...edit,
-      theirs: getServerAllocation(allocations, siteId, edit),
+      theirs: getServerAllocation({ cartAllocations, cartTombstones }, siteId, edit),
     })),
 );

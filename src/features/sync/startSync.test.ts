@@ -45,7 +45,9 @@ async function setUp() {
   await runPendingWork();
 
   function changeServerQuantity(quantity: number) {
-    context.records.cartAllocations = [createCartAllocation(product, unit, { quantity, version: 2 })];
+    context.records.cartAllocations = [
+      createCartAllocation(product, unit, { quantity, version: 2 }),
+    ];
   }
 
   const getQuantity = () => selectCartQuantity(context.store.getState(), product.id);
@@ -147,7 +149,10 @@ describe('the queue', () => {
 
   it.each([
     ['a server error', () => createErrorResponse(503, 'database_unavailable')],
-    ['a proxy that blocks only writes', () => new Response('<html>Blocked</html>', { status: 403 })],
+    [
+      'a proxy that blocks only writes',
+      () => new Response('<html>Blocked</html>', { status: 403 }),
+    ],
   ])('is retried with backoff and without limit after %s', async (_name, createResponse) => {
     const { store, server } = await setUp();
     server.setHandler('updateCart', createResponse);
@@ -214,18 +219,21 @@ describe('the background task', () => {
     { isWifi: true, isCharging: false, expectedRequestCount: 1 },
     { isWifi: false, isCharging: true, expectedRequestCount: 1 },
     { isWifi: false, isCharging: false, expectedRequestCount: 0 },
-  ])('syncs the catalog every 6 hours: %j', async ({ isWifi, isCharging, expectedRequestCount }) => {
-    const { server, device } = await setUp();
-    device.setNetworkState({ isConnected: true, isWifi });
-    device.services.powerStatus.isCharging.mockResolvedValue(isCharging);
-    const earlierRequestCount = server.getRequests('getCatalogPage').length;
-    const [intervalMinutes, task] = device.services.backgroundTask.schedule.mock.lastCall ?? [];
+  ])(
+    'syncs the catalog every 6 hours: %j',
+    async ({ isWifi, isCharging, expectedRequestCount }) => {
+      const { server, device } = await setUp();
+      device.setNetworkState({ isConnected: true, isWifi });
+      device.services.powerStatus.isCharging.mockResolvedValue(isCharging);
+      const earlierRequestCount = server.getRequests('getCatalogPage').length;
+      const [intervalMinutes, task] = device.services.backgroundTask.schedule.mock.lastCall ?? [];
 
-    await task?.();
+      await task?.();
 
-    expect(intervalMinutes).toBe(360);
-    expect(server.getRequests('getCatalogPage')).toHaveLength(
-      earlierRequestCount + expectedRequestCount,
-    );
-  });
+      expect(intervalMinutes).toBe(360);
+      expect(server.getRequests('getCatalogPage')).toHaveLength(
+        earlierRequestCount + expectedRequestCount,
+      );
+    },
+  );
 });

@@ -7,7 +7,9 @@ import { toFailure } from '../../services/AppError';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 12);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
-const TIMEOUT_MS = 300_000 + RUN_COUNT * 30_000;
+/** Shrinking a failing scenario replays it hundreds of times, so it is done only on demand. */
+const IS_SHRINKING = process.env.SYNC_SHRINK === '1';
+const TIMEOUT_MS = (IS_SHRINKING ? RUN_COUNT + 1_000 : RUN_COUNT) * 60_000;
 const MAXIMUM_SETTLING_ROUND_COUNT = 10;
 
 /** The app shows these to the user and changes nothing. Any other error fails the test. */
@@ -53,13 +55,11 @@ const ACTIONS: Action[] = [
       run: ({ site, buyer }) => buyer.edit(site.getAllocation(product, unit), true),
     },
   ]),
-  ...RESOLUTIONS.map(
-    (resolution): Action => ({
-      name: `resolve to ${resolution}`,
-      weight: 3,
-      run: ({ buyer }) => buyer.resolve(resolution),
-    }),
-  ),
+  ...RESOLUTIONS.map((resolution): Action => ({
+    name: `resolve to ${resolution}`,
+    weight: 3,
+    run: ({ buyer }) => buyer.resolve(resolution),
+  })),
   { name: 'submit the cart', weight: 7, run: ({ buyer }) => buyer.submit(2) },
   { name: 'submit one line', weight: 3, run: ({ buyer }) => buyer.submit(1) },
   { name: 'withdraw', weight: 2, run: ({ buyer }) => buyer.withdraw() },
@@ -144,6 +144,7 @@ it(
     fc.assert(fc.asyncProperty(scenarioArbitrary, checkScenario).afterEach(stopDevices), {
       numRuns: RUN_COUNT,
       seed: SEED,
+      endOnFailure: !IS_SHRINKING,
     }),
   TIMEOUT_MS,
 );

@@ -15,7 +15,7 @@ import {
 } from '../../features/connectivity/connectivitySlice';
 import { retryQueue } from '../../features/queue/drainQueue';
 import { selectIsStorageFull } from '../../features/records/recordsSlice';
-import type { Services } from "../../platform/services";
+import type { Services } from '../../platform/services';
 import { getErrorMessage } from '../../services/errorMessages';
 
 const { createSite, openDevice } = setUpBackend();
@@ -70,7 +70,9 @@ describe('when the storage is full', () => {
   it('stops a catalog sync with a clear message and keeps the saved catalog', async () => {
     const { site, buyer } = await openCart();
     // SQLite raises this limit to the present size, and then reports a full disk on growth.
-    await buyer.dispatch(readCatalog(database => database.query({ sql: 'PRAGMA max_page_count = 1' })));
+    await buyer.dispatch(
+      readCatalog(database => database.query({ sql: 'PRAGMA max_page_count = 1' })),
+    );
     await site.importCatalog({ products: Array(200).fill({}) });
 
     const message = await buyer.dispatch(syncCatalog()).catch(getErrorMessage);
@@ -131,7 +133,9 @@ describe.each([
 
     await buyer.sync();
 
-    expect(selectClockOffset(buyer.state) / millisecondsInDay).toBeCloseTo(-errorMs / millisecondsInDay);
+    expect(selectClockOffset(buyer.state) / millisecondsInDay).toBeCloseTo(
+      -errorMs / millisecondsInDay,
+    );
     expect(selectIsClockWrong(buyer.state)).toBe(true);
   });
 
