@@ -5,6 +5,7 @@ import {
   listBuildings,
   listModules,
   listModuleUnits,
+  listProductUnits,
 } from './storageUnitQueries';
 
 describe('getStorageUnitByBarcode', () => {
@@ -57,4 +58,14 @@ describe('the location lists', () => {
 
     expect(units.map(unit => unit.unitCode)).toEqual(['B-3', 'B-10']);
   });
+});
+
+it('listProductUnits follows product choices that are not synced yet', async () => {
+  const kept = createStorageUnit({ unitCode: 'B-1', productId: 'cable' });
+  const reassigned = createStorageUnit({ unitCode: 'B-2', productId: 'cable' });
+  const assigned = createStorageUnit({ unitCode: 'B-3', productId: null });
+  const database = await createCatalog({ storageUnits: [kept, reassigned, assigned] });
+  const assignments = { [reassigned.id]: 'drive', [assigned.id]: 'cable' };
+
+  expect(await listProductUnits(database, 'cable', assignments)).toEqual([kept, assigned]);
 });

@@ -58,6 +58,16 @@ export function listModuleUnits(database: Database, location: ModuleLocation) {
   return listUnits(database, 'building = ? AND module = ?', [location.building, location.module]);
 }
 
-export function listProductUnits(database: Database, productId: string) {
-  return listUnits(database, 'product_id = ?', [productId]);
+/** `assignments` has the product ids, by unit, that were chosen on this device and are not synced. */
+export async function listProductUnits(
+  database: Database,
+  productId: string,
+  assignments: Record<string, string>,
+): Promise<StorageUnit[]> {
+  const units = await listUnits(
+    database,
+    '(product_id = ? OR id IN (SELECT key FROM json_each(?)))',
+    [productId, JSON.stringify(assignments)],
+  );
+  return units.filter(unit => (assignments[unit.id] ?? unit.productId) === productId);
 }

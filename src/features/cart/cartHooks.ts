@@ -3,11 +3,11 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { RootState } from '../../store';
 import { getAllocationKey } from '../../sync/serverCart';
+import { areDeeplyEqual } from '../areDeeplyEqual';
 import { selectIsOffline } from '../connectivity/connectivitySlice';
 import { selectRecords } from '../records/recordsSlice';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import {
-  areLinesEqual,
   selectCartConflicts,
   selectCartLine,
   selectCartLineCount,
@@ -36,7 +36,7 @@ export function useCartProductIds() {
 
 /** Renders its component again only when this line changes. */
 export function useCartLine(productId: string) {
-  return useAppSelector(state => selectCartLine(state, productId), areLinesEqual);
+  return useAppSelector(state => selectCartLine(state, productId), areDeeplyEqual);
 }
 
 export function useCartLines() {
@@ -52,10 +52,7 @@ export function useCartQuantity(productId: string, storageUnitId?: string) {
 }
 
 export function useCartConflicts() {
-  return useAppSelector(
-    selectCartConflicts,
-    (left, right) => left === right || (left.length === 0 && right.length === 0),
-  );
+  return useAppSelector(selectCartConflicts, areDeeplyEqual);
 }
 
 /** Returns the name of the teammate who has just changed the allocation, otherwise null. */

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { sumQuantities, type LineAllocation } from '../../domain/cartRules';
 import { compareNames } from '../../domain/compareNames';
 import { formatUnitLocation } from '../../domain/storageUnit';
@@ -8,11 +7,8 @@ import type { RootState } from '../../store';
 import { getCartItems, type CartItem } from '../../sync/cartOverlay';
 import type { ConflictingEdit } from '../../sync/records';
 import { getServerAllocation, listSiteValues } from '../../sync/serverCart';
-import {
-  selectLoadedProducts,
-  selectLoadedStorageUnits,
-  type CatalogRows,
-} from '../catalog/catalogSlice';
+import { selectLoadedProducts, type CatalogRows } from '../catalog/catalogSlice';
+import { selectLoadedStorageUnits } from '../catalog/selectLoadedStorageUnits';
 import { selectQueueEntries } from '../queue/queueSelectors';
 import { selectRecords } from '../records/recordsSlice';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
@@ -105,10 +101,6 @@ export const selectCartLines = createSelector(
 
 export function selectCartLine(state: RootState, productId: string): CartLine | undefined {
   return selectLinesByProduct(state).get(productId);
-}
-
-export function areLinesEqual(left: CartLine | undefined, right: CartLine | undefined): boolean {
-  return copyWithStructuralSharing(left, right) === left;
 }
 
 export const selectCartLineCount = (state: RootState) => selectCartItems(state).size;

@@ -1,5 +1,4 @@
-import { useCallback, useEffect } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useCallback, useEffect, useMemo } from 'react';
 import { countProducts, listSuppliers } from '../../database/productQueries';
 import {
   listBuildings,
@@ -11,13 +10,22 @@ import {
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Database } from '../../platform/database';
+import type { StorageUnit } from '../../services/generated';
+import type { RootState } from '../../store';
+import { areDeeplyEqual } from '../areDeeplyEqual';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
+import { applyPendingChanges, selectPendingUnitChanges } from '../stock/pendingUnitChanges';
 import { loadCatalogRows } from './catalogLookups';
-import { selectCatalog, type CatalogRows, type CatalogTable } from './catalogSlice';
+import { selectLoadedProducts, type CatalogTable } from './catalogSlice';
+import { selectLoadedStorageUnits } from './selectLoadedStorageUnits';
 import { useCatalogQuery } from './useCatalogQuery';
 
 /** In the result, an id that is still being read is undefined, and an unknown one is null. */
-function useRowsById<Table extends CatalogTable>(table: Table, ids: readonly string[]) {
+function useRowsById<Row>(
+  table: CatalogTable,
+  selectRows: (state: RootState) => Record<string, Row>,
+  ids: readonly string[],
+): Record<string, Row | undefined> {
   const dispatch = useAppDispatch();
   const siteId = useAppSelector(selectCurrentSiteId);
   const joinedIds = ids.join();
@@ -29,18 +37,17 @@ function useRowsById<Table extends CatalogTable>(table: Table, ids: readonly str
   }, [dispatch, siteId, table, joinedIds]);
 
   return useAppSelector(state => {
-    const rows = selectCatalog(state)[table];
-    const entries = ids.filter(id => id in rows).map(id => [id, rows[id]]);
-    return Object.fromEntries(entries) as CatalogRows[Table];
-  }, shallowEqual);
+    const rows = selectRows(state);
+    return Object.fromEntries(ids.filter(id => id in rows).map(id => [id, rows[id]]));
+  }, areDeeplyEqual);
 }
 
 export function useProductsById(ids: readonly string[]) {
-  return useRowsById('products', ids);
+  return useRowsById('products', selectLoadedProducts, ids);
 }
 
 export function useStorageUnitsById(ids: readonly string[]) {
-  return useRowsById('storageUnits', ids);
+  return useRowsById('storageUnits', selectLoadedStorageUnits, ids);
 }
 
 export function useProduct(id: string) {
@@ -68,19 +75,35 @@ export function useModules(building: string) {
   return useCatalogQuery('storageUnits', read);
 }
 
-export function useModuleUnits({ building, module }: ModuleLocation) {
-  const read = useCallback(
-    (database: Database) => listModuleUnits(database, { building, module }),
-    [building, module],
+/** Adds this device's queued counts and product choices to the units that `listUnits` reads. */
+function useUnitList(listUnits: (database: Database) => Promise<StorageUnit[]>) {
+  const changes = useAppSelector(selectPendingUnitChanges);
+  const { data, isFetching, ...result } = useCatalogQuery('storageUnits', listUnits);
+  const units = useMemo(
+    () => data?.map(unit => applyPendingChanges(unit, changes)),
+    [data, changes],
   );
-  return useCatalogQuery('storageUnits', read);
+  return { ...result, isFetching, data: units, currentData: isFetching ? undefined : units };
+}
+
+export function useModuleUnits({ building, module }: ModuleLocation) {
+  return useUnitList(
+    useCallback(database => listModuleUnits(database, { building, module }), [building, module]),
+  );
 }
 
 /** Lists the units that are stocked with the product. */
 export function useProductUnits(productId: string) {
-  const read = useCallback(
-    (database: Database) => listProductUnits(database, productId),
-    [productId],
+  const assignments = useAppSelector(state => {
+    const changes = Object.entries(selectPendingUnitChanges(state));
+    return Object.fromEntries(
+      changes.flatMap(([id, change]) => (change.productId ? [[id, change.productId]] : [])),
+    );
+  }, areDeeplyEqual);
+  return useUnitList(
+    useCallback(
+      database => listProductUnits(database, productId, assignments),
+      [productId, assignments],
+    ),
   );
-  return useCatalogQuery('storageUnits', read);
 }

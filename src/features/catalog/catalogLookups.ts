@@ -4,10 +4,11 @@ import {
   type ProductCodes,
 } from '../../database/productQueries';
 import { getStorageUnitByBarcode, getStorageUnitsById } from '../../database/storageUnitQueries';
-import type { Site } from '../../services/generated';
+import type { Site, StorageUnit } from '../../services/generated';
 import { zStorageUnitMatches } from '../../services/generated/zod.gen';
 import type { AppThunk } from '../../store';
 import { selectCurrentSiteId, selectSites } from '../sites/sitesSlice';
+import { applyPendingChanges, selectPendingUnitChanges } from '../stock/pendingUnitChanges';
 import { rowsLoaded, selectCatalog, type CatalogTable } from './catalogSlice';
 import { readCatalog } from './readCatalog';
 
@@ -51,8 +52,15 @@ export function loadCatalogRows(
   };
 }
 
-export function findStorageUnitByBarcode(barcodes: readonly string[]) {
-  return readCatalog(database => getStorageUnitByBarcode(database, barcodes));
+export function findStorageUnitByBarcode(
+  barcodes: readonly string[],
+): AppThunk<Promise<StorageUnit | null>> {
+  return async (dispatch, getState) => {
+    const unit = await dispatch(
+      readCatalog(database => getStorageUnitByBarcode(database, barcodes)),
+    );
+    return unit && applyPendingChanges(unit, selectPendingUnitChanges(getState()));
+  };
 }
 
 export function findProductsByCode(codes: ProductCodes) {

@@ -102,4 +102,3 @@ export function selectCatalog(state: RootState): SiteCatalog {
 }
 
 export const selectLoadedProducts = (state: RootState) => selectCatalog(state).products;
-export const selectLoadedStorageUnits = (state: RootState) => selectCatalog(state).storageUnits;

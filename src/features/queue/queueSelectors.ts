@@ -41,7 +41,7 @@ export const selectUnsentWork = createSelector(
     const unsentEntries = sortQueueEntries(entries).filter(
       entry => entry.status === 'queued' || entry.status === 'needsReview',
     );
-    const countEntries = (kind: string) =>
+    const countEntries = (kind: QueueKind) =>
       unsentEntries.filter(entry => entry.kind === kind).length;
     const cartChanges = getQueuedChanges(
       unsentEntries.filter(entry => entry.kind === 'cartUpdate'),
@@ -51,6 +51,7 @@ export const selectUnsentWork = createSelector(
       orderCount: countEntries('order'),
       receiptCount: countEntries('receipt'),
       stockCountCount: countEntries('stockCount'),
+      productChoiceCount: countEntries('productAssignment'),
     };
   },
 );

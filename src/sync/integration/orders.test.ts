@@ -2,7 +2,7 @@ import { loseResponse, type Fault } from '../../../dev/testing/sync/FaultyNetwor
 import { setUpBackend } from '../../../dev/testing/sync/setUpBackend';
 import { createErrorResponse } from '../../../dev/testing/TestServer';
 import { loadCatalogRows } from '../../features/catalog/catalogLookups';
-import { selectLoadedStorageUnits } from '../../features/catalog/catalogSlice';
+import { selectLoadedStorageUnits } from '../../features/catalog/selectLoadedStorageUnits';
 import { syncCatalog } from '../../features/catalog/syncCatalog';
 import { selectOnOrderQuantity } from '../../features/orders/orderSelectors';
 import { returnOrderToCart, submitOrder, withdrawOrder } from '../../features/orders/orderThunks';
