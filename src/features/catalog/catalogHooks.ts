@@ -25,7 +25,7 @@ function useRowsById<Row>(
   table: CatalogTable,
   selectRows: (state: RootState) => Record<string, Row>,
   ids: readonly string[],
-): Record<string, Row | undefined> {
+): Record<string, Row> {
   const dispatch = useAppDispatch();
   const siteId = useAppSelector(selectCurrentSiteId);
   const joinedIds = ids.join();
@@ -38,7 +38,7 @@ function useRowsById<Row>(
 
   return useAppSelector(state => {
     const rows = selectRows(state);
-    return Object.fromEntries(ids.filter(id => id in rows).map(id => [id, rows[id]]));
+    return Object.fromEntries(ids.flatMap(id => (rows[id] === undefined ? [] : [[id, rows[id]]])));
   }, areDeeplyEqual);
 }
 
