@@ -1,10 +1,11 @@
-import { type PropsWithChildren, type ReactNode, type Ref, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, type RefObject, useEffect } from 'react';
+import { Pressable, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 export const SHEET_ANIMATION_MS = 220;
@@ -17,7 +18,7 @@ export interface SheetContentProps extends PropsWithChildren {
   subtitle?: string;
   /** Stays in view below the scrolling content. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export interface SheetProps extends SheetContentProps {
@@ -100,14 +101,7 @@ export function SheetPanel({
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps="handled"
-              className="shrink grow-0"
-              contentContainerClassName="gap-3 px-5 pb-4 pt-2"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView ref={scrollRef}>{children}</SheetScrollView>
             {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
         </Animated.View>

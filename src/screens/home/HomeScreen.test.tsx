@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { format } from 'date-fns';
+import { openCart, submitCart } from '../../../dev/testing/cartScenarios';
 import { createProduct, createSite } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { createShipment } from '../../../dev/testing/shipmentFactories';
 import type { SiteSummary } from '../../services/generated';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -56,4 +59,25 @@ it('warns when the catalog is more than 7 days old', async () => {
   await app.restart();
   expect(await screen.findByText('Catalog is out of date')).toBeOnTheScreen();
   clock.mockRestore();
+});
+
+it('counts the orders that are queued offline', async () => {
+  const app = await openCart();
+  app.device.setOnline(false);
+  await submitCart(app);
+  await screen.findByText('Queued');
+  await app.openTab('Home');
+  expect(await screen.findByText('Offline – 1 order queued')).toBeOnTheScreen();
+});
+
+it('opens the one shipment that arrives today', async () => {
+  const shipment = createShipment({ eta: format(Date.now(), 'yyyy-MM-dd') });
+  await renderApp({
+    arrange: ({ server }) => {
+      server.setResponse('listShipments', { items: [shipment], nextCursor: null });
+      server.setResponse('getShipment', shipment);
+    },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: '1 shipment arriving today' }));
+  expect(await screen.findByText(shipment.trackingNumber)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openCart, submitCart } from '../../../dev/testing/cartScenarios';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { DARK_COLORS } from '../../theme/tokens';
 
@@ -33,10 +34,8 @@ it('applies the dark theme', async () => {
 it('signs out after a confirmation', async () => {
   await renderSettings();
   await openSignOutSheet();
-  screen
-    .getAllByRole('button', { name: 'Sign out' })
-    .slice(-1)
-    .forEach(button => fireEvent.press(button));
+  // The sheet's button follows the screen's.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
 });
 
@@ -46,4 +45,14 @@ it('stays signed in when the confirmation is declined', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Stay signed in' }));
   await screen.findByText('Appearance');
   expect(server.getRequests('signOut')).toEqual([]);
+});
+
+it('says what is unsent before signing out', async () => {
+  const app = await openCart();
+  app.device.setOnline(false);
+  await submitCart(app);
+  await screen.findByText('Queued');
+  await app.navigate('Settings');
+  await openSignOutSheet();
+  expect(screen.getByText(/^Not sent yet: 1 order\./)).toBeOnTheScreen();
 });

@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../dev/testing/renderApp';
+
+function FailingScannerView(): never {
+  throw new Error('The camera view failed to render');
+}
+
+it('opens a screen from the drawer', async () => {
+  await renderApp();
+  fireEvent.press(await screen.findByRole('button', { name: 'Open menu' }));
+  fireEvent.press(await screen.findByRole('link', { name: 'Settings' }));
+  expect(await screen.findByText('Appearance')).toBeOnTheScreen();
+});
+
+it('offers a way back to Home when a screen throws', async () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+  const app = await renderApp({
+    arrange: ({ device }) => {
+      device.services.cameraScanner.ScannerView = FailingScannerView;
+    },
+  });
+  await app.navigate('Scanner', { mode: 'anything' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back to Home' }));
+
+  expect(await screen.findByRole('heading', { name: 'Ashburn Campus' })).toBeOnTheScreen();
+});
