@@ -39,7 +39,7 @@ export function CatalogNotice() {
       tone="warning"
       icon="clock-alert-outline"
       title="Catalog is out of date"
-      message={`Prices and stock are from ${formatShortDate(syncedAt)}.`}
+      message={`Last synced ${formatShortDate(syncedAt)}. Prices may have changed.`}
       action={{ label: 'Sync now', onPress: syncNow }}
     />
   );

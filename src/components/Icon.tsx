@@ -1,7 +1,8 @@
+// The static entry uses the font that the native projects install, instead of bundling a copy.
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+} from '@react-native-vector-icons/material-design-icons/static';
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 

@@ -7,13 +7,15 @@ import { useUnreadCount } from '../features/notifications/useUnreadCount';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useSignOut } from '../hooks/useSignOut';
 import { DrawerItem } from './DrawerItem';
-import { DrawerProfile } from './DrawerProfile';
+import { PhoneDrawerProfile, TabletDrawerProfile } from './DrawerProfile';
 import type { RootStackParameters } from './routes';
 
 type RouteName = keyof RootStackParameters;
 
 const DESTINATIONS: { routeName: RouteName; label: string; icon: IconName }[] = [
   { routeName: 'Tabs', label: 'Warehouse', icon: 'warehouse' },
+  { routeName: 'Restock', label: 'Restock', icon: 'qrcode-scan' },
+  { routeName: 'LowStock', label: 'Low stock', icon: 'gauge-low' },
   { routeName: 'Invoices', label: 'Invoices', icon: 'receipt-text-outline' },
   { routeName: 'Support', label: 'Support', icon: 'lifebuoy' },
   { routeName: 'Notifications', label: 'Notifications', icon: 'bell-outline' },
@@ -39,13 +41,22 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
   }
 
   return (
-    <View role="navigation" aria-hidden={!isTablet && !isOpen} className="flex-1 bg-card">
+    <View
+      role="navigation"
+      aria-hidden={!isTablet && !isOpen}
+      className="flex-1 bg-card"
+      style={{ paddingLeft: insets.left }}
+    >
       <ScrollView
         bounces={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         contentContainerClassName="grow"
       >
-        <DrawerProfile isRail={isRail} onChangeSite={() => openRoute('SiteSelector')} />
+        {isTablet ? (
+          <TabletDrawerProfile isRail={isRail} />
+        ) : (
+          <PhoneDrawerProfile onChangeSite={() => openRoute('SiteSelector')} />
+        )}
         <View className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'}`}>
           {DESTINATIONS.map(({ routeName, label, icon }) => (
             <DrawerItem

@@ -27,7 +27,7 @@ export function DrawerItem({
       role="link"
       aria-label={label}
       onPress={onPress}
-      className={`min-h-[52px] items-center rounded-2xl active:bg-raised ${layoutClass} ${surfaceClass}`}
+      className={`min-h-12 items-center rounded-2xl active:bg-raised ${layoutClass} ${surfaceClass}`}
     >
       <Icon name={icon} size={24} color={color} />
       <Text

@@ -1,39 +1,66 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Text } from '../components';
+import { Avatar, Divider, ListRow, Text } from '../components';
 import { SiteChip } from '../components/SiteChip';
 import { StowlineMark } from '../components/StowlineMark';
+import { COMPACT_FONT_SCALE } from '../components/Text';
 import { selectUser } from '../features/session/sessionSlice';
 import { useAppSelector } from '../hooks/useAppSelector';
 
-interface DrawerProfileProps {
-  isRail: boolean;
-  onChangeSite(): void;
+/** The top of the drawer that slides over a phone's screen. */
+export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
+  const insets = useSafeAreaInsets();
+  const user = useAppSelector(selectUser);
+  if (user === null) {
+    return null;
+  }
+  return (
+    <View className="bg-primary-fill" style={{ paddingTop: insets.top }}>
+      <View className="items-start gap-2 px-5 pb-3 pt-5">
+        <Avatar name={user.displayName} size="large" />
+        <View className="max-w-full">
+          <Text variant="heading" color="onFill" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text variant="caption" color="onFill" numberOfLines={1}>
+            {user.organizationName}
+          </Text>
+        </View>
+        <SiteChip hasName onPress={onChangeSite} />
+      </View>
+    </View>
+  );
 }
 
-export function DrawerProfile({ isRail, onChangeSite }: DrawerProfileProps) {
+/** The top of the permanent drawer. Its bar lines up with the header beside it. */
+export function TabletDrawerProfile({ isRail }: { isRail: boolean }) {
   const insets = useSafeAreaInsets();
   const user = useAppSelector(selectUser);
   return (
-    <View className="bg-primary-fill" style={{ paddingTop: insets.top }}>
-      {isRail || user === null ? (
-        <View className="h-[60px] items-center justify-center">
+    <>
+      <View className="bg-primary-fill" style={{ paddingTop: insets.top }}>
+        <View
+          className={`h-[60px] flex-row items-center gap-2 ${isRail ? 'justify-center' : 'px-5'}`}
+        >
           <StowlineMark size={36} />
-        </View>
-      ) : (
-        <View className="items-start gap-2 px-5 pb-3 pt-5">
-          <Avatar name={user.displayName} size="large" />
-          <View className="max-w-full">
-            <Text variant="heading" color="onFill" numberOfLines={2}>
-              {user.displayName}
+          {!isRail && (
+            <Text variant="heading" color="onFill" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              Stowline
             </Text>
-            <Text variant="caption" color="onFill" numberOfLines={1}>
-              {user.organizationName}
-            </Text>
-          </View>
-          <SiteChip hasName onPress={onChangeSite} />
+          )}
         </View>
+      </View>
+      {user && !isRail && (
+        <>
+          <ListRow
+            variant="plain"
+            leading={<Avatar name={user.displayName} />}
+            title={user.displayName}
+            subtitle={user.organizationName}
+          />
+          <Divider />
+        </>
       )}
-    </View>
+    </>
   );
 }

@@ -1,11 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { ListRow, Meter, SectionTitle, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import { useProductUnits } from '../../features/catalog/catalogHooks';
+import {
+  applyPendingChanges,
+  selectPendingUnitChanges,
+} from '../../features/stock/pendingUnitChanges';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StorageUnit } from '../../services/generated/types.gen';
 
 function StockRow({ unit }: { unit: StorageUnit }) {
+  const navigation = useNavigation();
   const tone = unit.onHand >= unit.restockTarget ? 'success' : 'warning';
   return (
     <ListRow
@@ -13,6 +20,7 @@ function StockRow({ unit }: { unit: StorageUnit }) {
       tone="neutral"
       title={unit.unitCode}
       subtitle={formatUnitArea(unit)}
+      onPress={() => navigation.navigate('UnitDetail', { storageUnitId: unit.id })}
       trailing={
         <View className="min-w-20 gap-1">
           <Text variant="number" className="text-right">
@@ -34,6 +42,7 @@ function StockRow({ unit }: { unit: StorageUnit }) {
 /** The storage units that are stocked with a product. */
 export function ProductStock({ productId }: { productId: string }) {
   const { data: units = [] } = useProductUnits(productId);
+  const pendingChanges = useAppSelector(selectPendingUnitChanges);
   if (units.length === 0) {
     return null;
   }
@@ -41,7 +50,7 @@ export function ProductStock({ productId }: { productId: string }) {
     <>
       <SectionTitle title="On hand at this site" />
       {units.map(unit => (
-        <StockRow key={unit.id} unit={unit} />
+        <StockRow key={unit.id} unit={applyPendingChanges(unit, pendingChanges)} />
       ))}
     </>
   );

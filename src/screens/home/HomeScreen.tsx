@@ -6,13 +6,22 @@ import { AttentionList } from './AttentionList';
 import { BlanketPoCard } from './BlanketPoCard';
 import { DeviceWarnings } from './DeviceWarnings';
 import { HomeTiles } from './HomeTiles';
+import { RestockEntry } from './RestockEntry';
 import { SiteStatus } from './SiteStatus';
 
 export function HomeScreen() {
   const dispatch = useAppDispatch();
   return (
     <Screen title="Home" hasOfflineStrip={false}>
-      <ScrollContent header={<SiteStatus />} onRefresh={() => dispatch(refreshSite())}>
+      <ScrollContent
+        header={
+          <>
+            <SiteStatus />
+            <RestockEntry />
+          </>
+        }
+        onRefresh={() => dispatch(refreshSite())}
+      >
         <DeviceWarnings />
         <CatalogNotice />
         <AttentionList />

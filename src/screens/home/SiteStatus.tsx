@@ -12,8 +12,8 @@ export function SiteStatus() {
   const status = useSyncStatus();
   const { syncNow, isSyncing } = useSyncNow();
   return (
-    <View className="rounded-b-sheet bg-primary-fill">
-      <View className="w-full max-w-content flex-row items-center gap-3 self-center px-5 pb-5 pt-1">
+    <View className="bg-primary-fill">
+      <View className="w-full max-w-content flex-row items-center gap-3 self-center px-4 pb-14 pt-1">
         <View className="flex-1 gap-2">
           <Text role="heading" variant="display" color="onFill" numberOfLines={3}>
             {site.name}

@@ -40,7 +40,7 @@ export function EmailForm({ initialEmail, onSubmit }: EmailFormProps) {
         <Text role="heading" variant="title">
           Sign in
         </Text>
-        <Text color="secondaryText">No password needed. We'll email you a code.</Text>
+        <Text color="secondaryText">We'll email you a one-time code.</Text>
       </View>
       <FormTextField
         control={control}
