@@ -1,0 +1,86 @@
+import { placeOrder, setCartQuantities, type UnitQuantities } from '../../dev/fixtures/orders';
+import { importCatalog } from '../../dev/fixtures/warehouse';
+import { getButton, openCart, openTab } from '../harness/ordering';
+import { scene } from '../harness/scene';
+import { expect, type Fixtures } from '../harness/test';
+import { BUYER_WAREHOUSE, LONG_PRODUCT, OPTIC } from './buyerWarehouse';
+
+type CartFixtures = Pick<Fixtures, 'createWarehouse' | 'openDevice'>;
+
+const READY_CART = { 'OPTIC-1': 32, 'OPTIC-2': 9, NUT: 500 };
+
+async function arrangeCart(fixtures: CartFixtures, quantities: UnitQuantities = READY_CART) {
+  const warehouse = await fixtures.createWarehouse(BUYER_WAREHOUSE);
+  await setCartQuantities(warehouse, warehouse.buyer, quantities);
+  const device = await openCart(fixtures.openDevice, warehouse.buyer);
+  return { warehouse, device, page: device.page };
+}
+
+async function arrangeConflicts(fixtures: CartFixtures) {
+  const { warehouse, device, page } = await arrangeCart(fixtures);
+  await device.setOffline(true);
+  await getButton(page, /^Increase.*D01-1/).click();
+  await getButton(page, /^Increase.*B04-2/).click();
+  await setCartQuantities(warehouse, warehouse.teammate, { 'OPTIC-1': 40 });
+  await placeOrder(warehouse, warehouse.teammate, { NUT: 500 });
+  await device.setOffline(false);
+  await expect(page.getByText('2 conflicts', { exact: true }).last()).toBeVisible();
+  return device;
+}
+
+scene('cart', async ({ openDevice, seed }) => openCart(openDevice, seed.buyer));
+
+scene('cart-empty', async ({ createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await openTab(device.page, 'Cart');
+  await expect(device.page.getByText('The cart is empty')).toBeVisible();
+  return device;
+});
+
+scene('cart-offline', async fixtures => {
+  const { device, page } = await arrangeCart(fixtures);
+  await device.setOffline(true);
+  await getButton(page, /^Increase.*D01-1/).click();
+  await expect(page.getByText('Not sent')).toBeVisible();
+  return device;
+});
+
+scene('cart-teammate-edit', async fixtures => {
+  const { warehouse, device, page } = await arrangeCart(fixtures);
+  await setCartQuantities(warehouse, warehouse.teammate, { 'OPTIC-1': 40 });
+  await expect(page.getByRole('img', { name: 'Luis Ortega' })).toBeVisible();
+  return device;
+});
+
+scene('cart-below-moq', fixtures =>
+  arrangeCart(fixtures, { 'OPTIC-1': 4, 'OPTIC-2': 3, NUT: 500 }),
+);
+
+scene('cart-removed-records', async fixtures => {
+  const { warehouse, device, page } = await arrangeCart(fixtures, { 'OPTIC-1': 32, NUT: 500 });
+  await importCatalog(fixtures.backend, warehouse.site, {
+    products: [OPTIC, LONG_PRODUCT],
+    units: BUYER_WAREHOUSE.units.slice(1, 3),
+    shouldRemoveMissing: true,
+  });
+  await expect(getButton(page, 'Change unit')).toBeVisible();
+  return device;
+});
+
+scene('cart-long-names', fixtures => arrangeCart(fixtures, { LONG: 11_982 }));
+
+scene('cart-submit-over-blanket-po', async fixtures => {
+  const { device, page } = await arrangeCart(fixtures, { ...READY_CART, LONG: 2 });
+  await getButton(page, 'Submit order').click();
+  await expect(page.getByText(/over the blanket PO/)).toBeVisible();
+  return device;
+});
+
+scene('cart-conflicts', arrangeConflicts);
+
+scene('conflict-resolver', async fixtures => {
+  const device = await arrangeConflicts(fixtures);
+  await getButton(device.page, /^Resolve$/).click();
+  await expect(device.page.getByText(/^Already ordered in/)).toBeVisible();
+  return device;
+});
