@@ -27,7 +27,11 @@ def get_order_quantity(unit: StorageUnit, product: Product) -> int:
 
 
 async def place_order(
-    context: SeedContext, *, actor: Actor, units: StockedUnits, price_factor: Decimal = Decimal(1)
+    context: SeedContext,
+    *,
+    actor: Actor,
+    units: StockedUnits,
+    price_reduction: Decimal = Decimal(0),
 ) -> UUID:
     """Order each unit's shortage. No earlier order or cart line may hold one of `units`."""
     allocations = [
@@ -36,7 +40,7 @@ async def place_order(
             storage_unit_id=unit.id,
             quantity=get_order_quantity(unit, product),
             base_version=0,
-            unit_price=round(product.unit_price * price_factor, 6),
+            unit_price=max(product.unit_price - price_reduction, Decimal(0)),
         )
         for unit, product in units
     ]
@@ -91,7 +95,7 @@ async def seed_orders(context: SeedContext) -> None:
 
     # The server rejects an order that was submitted at a price below the current one.
     failed_id = await place_order(
-        context, actor=context.buyer, units=units[2:3], price_factor=Decimal("0.9")
+        context, actor=context.buyer, units=units[2:3], price_reduction=Decimal("0.80")
     )
     await backdate_order(context, order_id=failed_id, age=timedelta(days=1, hours=4))
 

@@ -6,7 +6,7 @@ export type TabParameters = {
   Home: undefined;
   Catalog: undefined;
   Cart: undefined;
-  Orders: undefined;
+  Orders: { submittedOrderId: string } | undefined;
   Shipments: undefined;
 };
 

@@ -3,10 +3,8 @@ import { useCallback, useRef, useState } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Banner, Button, SheetScreen, Text } from '../../components';
 import { ScanFeedback } from '../../components/scanning/ScanFeedback';
-import { formatUnitPrice } from '../../domain/money';
 import { editCart } from '../../features/cart/cartThunks';
 import { useProductUnits } from '../../features/catalog/catalogHooks';
-import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useUnsavedWorkGuard } from '../../hooks/useUnsavedWorkGuard';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -14,6 +12,7 @@ import { getErrorMessage } from '../../services/errorMessages';
 import type { Product } from '../../services/generated';
 import { AllocationRow } from './AllocationRow';
 import { AllocationTotal } from './AllocationTotal';
+import { ProductHeading } from './ProductHeading';
 import { SuggestedUnits } from './SuggestedUnits';
 import { UnitPickerSheet } from './UnitPickerSheet';
 import { useAllocationRows } from './useAllocationRows';
@@ -30,7 +29,6 @@ export function AllocationForm({ product, scannedUnitId }: AllocationFormProps) 
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const { currency } = useCurrentSite();
   const { rows, changes, focus, addUnit, setQuantity, removeRow } = useAllocationRows(product.id);
   const scanner = useUnitScans(scannedUnitId, addUnit);
   const stockedUnits = useProductUnits(product.id).data ?? [];
@@ -75,15 +73,9 @@ export function AllocationForm({ product, scannedUnitId }: AllocationFormProps) 
     </>
   );
   return (
-    <SheetScreen
-      title={product.name}
-      subtitle={`${product.partNumber} · ${formatUnitPrice(product.unitPrice, currency)} each`}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
-      {rows.length === 0 && (
-        <Text color="secondaryText">Where will it go? Scan a unit's label or choose the unit.</Text>
-      )}
+    <SheetScreen title="Add to cart" footer={footer} scrollRef={scrollRef}>
+      <ProductHeading product={product} />
+      {rows.length === 0 && <Text color="secondaryText">Which storage units is it for?</Text>}
       {rows.map(row => (
         <AllocationRow
           key={row.storageUnitId}
@@ -115,7 +107,9 @@ export function AllocationForm({ product, scannedUnitId }: AllocationFormProps) 
           onPress={() => setIsPickerOpen(true)}
         />
       </View>
-      {suggestedUnits.length > 0 && <SuggestedUnits units={suggestedUnits} onAdd={addUnit} />}
+      {suggestedUnits.length > 0 && (
+        <SuggestedUnits productId={product.id} units={suggestedUnits} onAdd={addUnit} />
+      )}
       <UnitPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}

@@ -1,9 +1,7 @@
 import { Banner } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
-import { getRecommendation } from '../../domain/storageUnit';
-import { selectQueuedQuantity } from '../../features/orders/orderSelectors';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StorageUnit } from '../../services/generated';
+import { useRecommendation } from './useRecommendation';
 
 interface StockAdviceProps {
   productId: string;
@@ -14,8 +12,7 @@ interface StockAdviceProps {
 
 /** What the buyer should know before accepting the recommended quantity. */
 export function StockAdvice({ productId, unit, quantity, onChange }: StockAdviceProps) {
-  const queuedQuantity = useAppSelector(state => selectQueuedQuantity(state, productId, unit.id));
-  const { onOrderQuantity, reducedQuantity } = getRecommendation(unit, productId, queuedQuantity);
+  const { onOrderQuantity, reducedQuantity } = useRecommendation(productId, unit);
   const reduction = {
     label: `Use ${formatQuantity(reducedQuantity)}`,
     onPress: () => onChange(reducedQuantity),

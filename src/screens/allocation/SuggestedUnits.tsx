@@ -7,15 +7,29 @@ import {
   STORAGE_UNIT_KINDS,
 } from '../../domain/storageUnit';
 import type { StorageUnit } from '../../services/generated';
+import { useRecommendation } from './useRecommendation';
 
 interface SuggestedUnitsProps {
+  productId: string;
   units: StorageUnit[];
   onAdd(unit: StorageUnit): void;
 }
 
-function SuggestedUnit({ unit, onPress }: { unit: StorageUnit; onPress(): void }) {
-  const quantity = getRecommendedQuantity(unit);
-  const need = quantity === 0 ? 'At target' : `Needs ${formatQuantity(quantity)}`;
+interface SuggestedUnitProps {
+  productId: string;
+  unit: StorageUnit;
+  onPress(): void;
+}
+
+function SuggestedUnit({ productId, unit, onPress }: SuggestedUnitProps) {
+  const { recommendedQuantity, onOrderQuantity, reducedQuantity } = useRecommendation(
+    productId,
+    unit,
+  );
+  const shortage =
+    recommendedQuantity === 0 ? 'At target' : `Needs ${formatQuantity(recommendedQuantity)}`;
+  const need =
+    onOrderQuantity > 0 ? `${shortage} · ${formatQuantity(onOrderQuantity)} on order` : shortage;
   return (
     <ListRow
       variant="plain"
@@ -26,14 +40,14 @@ function SuggestedUnit({ unit, onPress }: { unit: StorageUnit; onPress(): void }
       aria-label={`Add ${unit.unitCode}. ${need}`}
       onPress={onPress}
     >
-      <Text variant="captionStrong" color={quantity === 0 ? 'success' : 'warning'}>
+      <Text variant="captionStrong" color={reducedQuantity === 0 ? 'success' : 'warning'}>
         {need}
       </Text>
     </ListRow>
   );
 }
 
-export function SuggestedUnits({ units, onAdd }: SuggestedUnitsProps) {
+export function SuggestedUnits({ productId, units, onAdd }: SuggestedUnitsProps) {
   const lowUnits = units.filter(unit => getRecommendedQuantity(unit) > 0);
   const addLowUnits = { label: 'Add all low', onPress: () => lowUnits.forEach(onAdd) };
   return (
@@ -46,7 +60,7 @@ export function SuggestedUnits({ units, onAdd }: SuggestedUnitsProps) {
         {units.map((unit, index) => (
           <Fragment key={unit.id}>
             {index > 0 && <Divider />}
-            <SuggestedUnit unit={unit} onPress={() => onAdd(unit)} />
+            <SuggestedUnit productId={productId} unit={unit} onPress={() => onAdd(unit)} />
           </Fragment>
         ))}
       </Card>

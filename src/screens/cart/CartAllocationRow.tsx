@@ -1,4 +1,5 @@
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Avatar, Icon, Stepper, Text, type IconName } from '../../components';
@@ -7,12 +8,15 @@ import { isAvailable, MAXIMUM_QUANTITY } from '../../domain/cartRules';
 import { formatUnitArea } from '../../domain/storageUnit';
 import { useTeammateEdit } from '../../features/cart/cartHooks';
 import type { CartLine, CartLineAllocation } from '../../features/cart/cartSelectors';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getProductName, getUnitCode } from './cartTexts';
 import { useCartEditing } from './useCartEditing';
 
 const FLASH_FADE_MS = 400;
+// Online, an edit is sent within this time, and its mark would only flicker.
+const PENDING_MARK_DELAY_MS = 700;
 
 function Flash({ isVisible }: { isVisible: boolean }) {
   const { colors } = useTheme();
@@ -46,18 +50,27 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
   const { productId, product } = line;
   const { storageUnitId, storageUnit, quantity, isPending, hasConflict } = allocation;
   const { applyEdits, applyEditsWithUndo } = useCartEditing();
-  const editorName = useTeammateEdit(productId, storageUnitId);
+  const navigation = useNavigation();
+  const teammateName = useTeammateEdit(productId, storageUnitId);
+  // A row in conflict shows the user's quantity, not the teammate's.
+  const editorName = hasConflict ? null : teammateName;
+  const isUnsent = useDebouncedValue(isPending, PENDING_MARK_DELAY_MS) && isPending;
   // A teammate's edit during typing must become a conflict, not be overwritten unseen.
   const quantityAtFocus = useRef<number | null>(null);
   const unitCode = getUnitCode(storageUnit);
   const label = `${getProductName(product)} in ${unitCode}`;
 
-  const announcement = editorName && `${editorName} changed ${label} to ${quantity}`;
-  useEffect(() => {
-    if (announcement) {
-      announce(announcement);
+  // Only a new edit is announced: the user's own change of `quantity` is not the teammate's.
+  const announceEdit = useEffectEvent((name: string) => {
+    if (navigation.isFocused()) {
+      announce(`${name} changed ${label} to ${quantity}`);
     }
-  }, [announcement]);
+  });
+  useEffect(() => {
+    if (editorName) {
+      announceEdit(editorName);
+    }
+  }, [editorName]);
 
   function changeQuantity(nextQuantity: number) {
     const seenQuantity = quantityAtFocus.current ?? undefined;
@@ -81,7 +94,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
           </Text>
           {editorName && <Avatar name={editorName} size="small" />}
           {hasConflict && <Mark icon="call-split" label="Conflict" color="danger" />}
-          {isPending && !hasConflict && (
+          {isUnsent && !hasConflict && (
             <Mark icon="cloud-upload-outline" label="Not sent" color="secondaryText" />
           )}
         </View>

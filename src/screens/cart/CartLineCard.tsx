@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Divider, IconButton, IconSquare, Text } from '../../components';
-import { getProductIcon } from '../../components/getProductIcon';
+import { Button, Card, Divider, IconButton, Text } from '../../components';
 import {
   calculateCartLineAmount,
   isAvailable,
@@ -10,9 +9,10 @@ import {
   validateCartLine,
 } from '../../domain/cartRules';
 import { formatQuantity } from '../../domain/formatQuantity';
-import { formatMoney, formatUnitPrice } from '../../domain/money';
+import { formatMoney } from '../../domain/money';
 import { useCartLine } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
+import { ProductHeading } from '../allocation/ProductHeading';
 import { CartAllocationRow } from './CartAllocationRow';
 import { CartLineFix } from './CartLineFix';
 import { getProductName } from './cartTexts';
@@ -24,8 +24,7 @@ interface CartLineCardProps {
 }
 
 /** Subscribes to its own line, so an edit renders this card and no other. */
-export const CartLineCard = memo(function CartLineCard(props: CartLineCardProps) {
-  const { productId, isHighlighted } = props;
+export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProps) => {
   const navigation = useNavigation();
   const { currency } = useCurrentSite();
   const { applyEditsWithUndo } = useCartEditing();
@@ -51,18 +50,8 @@ export const CartLineCard = memo(function CartLineCard(props: CartLineCardProps)
   return (
     <Card aria-label={name} hasPadding={false} isSelected={isHighlighted && problem !== null}>
       <View className="flex-row items-start gap-1 pb-1 pl-4 pr-1 pt-1">
-        <View className="pr-2 pt-3">
-          <IconSquare icon={getProductIcon(name)} />
-        </View>
-        <View className="flex-1 gap-0.5 pb-1 pt-3">
-          <Text variant="strong" numberOfLines={3}>
-            {name}
-          </Text>
-          {product && (
-            <Text variant="caption">
-              {product.partNumber} · {formatUnitPrice(product.unitPrice, currency)} each
-            </Text>
-          )}
+        <View className="flex-1 pb-1 pt-3">
+          <ProductHeading product={product} />
         </View>
         <IconButton icon="trash-can-outline" label={`Remove ${name}`} onPress={removeLine} />
       </View>

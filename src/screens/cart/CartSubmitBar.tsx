@@ -63,7 +63,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
         />
         {readyLines.length > 0 && (
           <Button
-            label={`Order the ${formatCount(readyLines.length, 'ready line')}`}
+            label={`Order only ${formatCount(readyLines.length, 'ready line')}`}
             variant="secondary"
             size="medium"
             onPress={openConfirmation}

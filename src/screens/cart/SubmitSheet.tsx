@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Banner, Button, Card, Sheet } from '../../components';
 import { CostSummary } from '../../components/CostSummary';
 import { DeliveryDetails } from '../../components/DeliveryDetails';
@@ -12,7 +13,6 @@ import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useOpenTab } from '../../navigation/useOpenTab';
 
 interface SubmitSheetProps {
   isOpen: boolean;
@@ -23,19 +23,15 @@ interface SubmitSheetProps {
 
 export function SubmitSheet({ isOpen, lines, skippedLineCount, onClose }: SubmitSheetProps) {
   const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const site = useCurrentSite();
   const isOffline = useAppSelector(selectIsOffline);
 
   const [placeOrder, isPlacing] = useAsyncAction(async () => {
-    try {
-      await dispatch(submitOrder(lines));
-    } finally {
-      onClose();
-    }
+    const submittedOrderId = await dispatch(submitOrder(lines)).finally(onClose);
     haptics.play('success');
-    openTab('Orders');
+    navigation.navigate('Tabs', { screen: 'Orders', params: { submittedOrderId } });
   });
 
   const costs = calculateCartCosts(lines, site);

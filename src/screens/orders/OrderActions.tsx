@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ActionBar, Button } from '../../components';
+import { selectFailedOrders } from '../../features/orders/orderSelectors';
 import {
   dismissFailedOrder,
   returnOrderToCart,
@@ -8,6 +9,7 @@ import {
 } from '../../features/orders/orderThunks';
 import type { OrderView } from '../../features/orders/orderViews';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
@@ -61,6 +63,8 @@ function FailedOrderActions({ order, onClose }: ActionProps) {
   const openTab = useOpenTab();
   const confirm = useConfirmation();
   const showToast = useToast();
+  // Only the device that submitted the order keeps it among the things that need attention.
+  const canDismiss = useAppSelector(selectFailedOrders).some(({ id }) => id === order.id);
 
   const [returnToCart, isReturning] = useAsyncAction(async () => {
     showToast(createReturnToast(await dispatch(returnOrderToCart(order))));
@@ -84,7 +88,9 @@ function FailedOrderActions({ order, onClose }: ActionProps) {
 
   return (
     <ButtonBar>
-      <Button label="Dismiss" variant="secondary" className="grow" onPress={dismiss} />
+      {canDismiss && (
+        <Button label="Dismiss" variant="secondary" className="grow" onPress={dismiss} />
+      )}
       <Button
         label="Return to cart"
         icon="cart-arrow-down"

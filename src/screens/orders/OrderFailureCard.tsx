@@ -34,7 +34,7 @@ export function OrderFailureCard({ order }: { order: OrderView }) {
             {getFailureTitle(order)}
           </Text>
           <Text variant="caption" color="text">
-            This order wasn't placed, and nothing in it was charged.
+            This order wasn't placed.
           </Text>
         </View>
       </View>

@@ -75,3 +75,27 @@ it('puts the lines of a withdrawn order back into the cart', async () => {
 
   expect(await screen.findByLabelText('Quantity of Optic in B-01')).toHaveDisplayValue('10');
 });
+
+it('clears a filter that would hide the order just submitted', async () => {
+  const app = await openCart();
+  await app.openTab('Orders');
+  await app.user.press(await screen.findByRole('radio', { name: 'Shipped' }));
+  await app.openTab('Cart');
+  app.device.setOnline(false);
+
+  await submitCart(app);
+
+  expect(await screen.findByLabelText(/^New order, Queued/)).toBeOnTheScreen();
+});
+
+it('takes a dismissed order that the server refused off the list', async () => {
+  const app = await openCart();
+  app.server.setError('submitOrder', 422, 'invalid_request');
+  await submitCart(app);
+  await app.user.press(await screen.findByLabelText(/^New order, Failed/));
+
+  await app.user.press(await screen.findByText('Dismiss'));
+  await app.user.press(await screen.findByText('Dismiss order'));
+
+  expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});

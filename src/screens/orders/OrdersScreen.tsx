@@ -1,14 +1,16 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Screen, SplitView } from '../../components';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import type { TabParameters } from '../../navigation/routes';
 import { OrderDetail } from './OrderDetail';
 import { OrderList } from './OrderList';
 
-export function OrdersScreen() {
+function OrdersView({ submittedOrderId }: { submittedOrderId: string | undefined }) {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [selectedId, setSelectedId] = useState(submittedOrderId ?? null);
 
   function openOrder(orderId: string) {
     if (isTablet) {
@@ -39,4 +41,10 @@ export function OrdersScreen() {
       />
     </Screen>
   );
+}
+
+export function OrdersScreen({ route }: BottomTabScreenProps<TabParameters, 'Orders'>) {
+  const submittedOrderId = route.params?.submittedOrderId;
+  // The key clears a filter or search that would hide the order just submitted.
+  return <OrdersView key={submittedOrderId} submittedOrderId={submittedOrderId} />;
 }

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { IconSquare, Text } from '../../components';
+import { getProductIcon } from '../../components/getProductIcon';
+import { formatUnitPrice } from '../../domain/money';
+import { useCurrentSite } from '../../features/sites/useCurrentSite';
+import type { Product } from '../../services/generated';
+import { getProductName } from '../cart/cartTexts';
+
+export function ProductHeading({ product }: { product: Product | null }) {
+  const { currency } = useCurrentSite();
+  const name = getProductName(product);
+  return (
+    <View className="flex-row gap-3">
+      <IconSquare icon={getProductIcon(name)} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={3}>
+          {name}
+        </Text>
+        {product && (
+          <Text variant="caption">
+            {product.partNumber} · {formatUnitPrice(product.unitPrice, currency)} each
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
