@@ -1,3 +1,4 @@
+import { shipToUnits } from '../../dev/fixtures/shipments';
 import { scene } from '../harness/scene';
 import { expect } from '../harness/test';
 
@@ -42,6 +43,29 @@ scene('scanner-denied', async ({ createWarehouse, openDevice }) => {
   const { buyer } = await createWarehouse();
   const device = await openDevice({ user: buyer, isCameraAllowed: false });
   await device.navigate('Scanner', { mode: 'shipment' });
+  await expect(device.page.getByText('Camera access is off')).toBeVisible();
+  return device;
+});
+
+const STOCKED_SITE = {
+  products: [{ partNumber: 'OM4-LC-15M', name: LONG_NAME }],
+  units: [{ barcode: 'BIN-1', partNumber: 'OM4-LC-15M' }],
+};
+
+scene('scanner-panel', async ({ createWarehouse, openDevice }) => {
+  const warehouse = await createWarehouse(STOCKED_SITE);
+  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
+  const device = await openDevice({ user: warehouse.buyer });
+  await device.navigate('Receive', { shipmentId: shipment.id });
+  await device.scan('OM4-LC-15M');
+  await expect(device.page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  return device;
+});
+
+scene('scanner-panel-denied', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse(STOCKED_SITE);
+  const device = await openDevice({ user: buyer, isCameraAllowed: false });
+  await device.navigate('Restock');
   await expect(device.page.getByText('Camera access is off')).toBeVisible();
   return device;
 });

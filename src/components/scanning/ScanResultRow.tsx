@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ScanResult } from '../../hooks/scanning/scanResult';
 import { Button } from '../Button';
@@ -10,14 +9,14 @@ interface ScanResultRowProps {
   result: ScanResult;
   /** Called after the result's action, so that it cannot be pressed twice. */
   onActionPressed(): void;
-  trailing?: ReactNode;
 }
 
-export function ScanResultRow({ result, onActionPressed, trailing }: ScanResultRowProps) {
+export function ScanResultRow({ result, onActionPressed }: ScanResultRowProps) {
   const { status, title, detail, action } = result;
   return (
-    <View className="gap-2">
-      <View className="min-h-12 flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-2">
+      {/* A short action fits beside the text; a long one wraps to a line of its own. */}
+      <View className="min-h-12 grow-[100] basis-52 flex-row items-center gap-3">
         <IconSquare {...SCAN_APPEARANCES[status]} size="small" />
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
@@ -29,14 +28,13 @@ export function ScanResultRow({ result, onActionPressed, trailing }: ScanResultR
             </Text>
           ) : null}
         </View>
-        {trailing}
       </View>
       {action && (
         <Button
           label={action.label}
           variant="secondary"
           size="medium"
-          className="mb-1"
+          className="grow"
           onPress={() => {
             action.onPress();
             onActionPressed();

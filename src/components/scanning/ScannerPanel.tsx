@@ -36,33 +36,26 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   const camera = useCamera({ isEnabled: isCameraEnabled });
   const problem = isCameraEnabled ? camera.problem : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
+  const isEntryShown = isTyping || problem !== undefined;
   const cameraHeight = Math.max(windowHeight * CAMERA_HEIGHT_FRACTION, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
+
+  function startTyping() {
+    setIsTyping(true);
+  }
 
   function toggleCamera() {
     setIsCameraHidden(isCameraEnabled);
     setIsTyping(false);
   }
 
-  const buttons = (
-    <View className="-mr-2 flex-row">
-      {!isTyping && !problem && (
-        <IconButton icon="keyboard-outline" label="Type a code" onPress={() => setIsTyping(true)} />
-      )}
-      <IconButton
-        icon={isCameraEnabled ? 'chevron-up' : 'camera-outline'}
-        label={isCameraEnabled ? 'Hide camera' : 'Show camera'}
-        onPress={toggleCamera}
-      />
-    </View>
-  );
-
   return (
     <Card hasPadding={false}>
-      {isCameraShown && (
+      {isCameraShown ? (
         <View className="flex-row gap-2 p-2.5" style={{ height: cameraHeight }}>
           <CameraPreview camera={camera} scanner={scanner} />
-          <View className="w-12">
+          <View className="justify-between">
+            <CameraButton icon="chevron-up" label="Hide camera" onPress={toggleCamera} />
             {onExpand && (
               <CameraButton icon="arrow-expand" label="Full-screen scanner" onPress={onExpand} />
             )}
@@ -73,34 +66,38 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
             </View>
             <CameraPrompt text={prompt} />
           </View>
-          <View className="w-12">
+          <View className="flex-col-reverse justify-between">
+            <CameraButton icon="keyboard-outline" label="Type a code" onPress={startTyping} />
             <TorchButton camera={camera} />
           </View>
         </View>
-      )}
-      <View className="gap-2 px-3 py-1.5">
-        {latestRecord ? (
-          <ScanResultRow
-            result={latestRecord}
-            onActionPressed={scanner.dismissOptions}
-            trailing={buttons}
+      ) : (
+        <View className="flex-row items-center py-1.5 pl-3 pr-1">
+          <IconSquare icon="barcode-scan" size="small" />
+          <Text variant="strong" className="ml-3 flex-1">
+            {prompt}
+          </Text>
+          {!isEntryShown && (
+            <IconButton icon="keyboard-outline" label="Type a code" onPress={startTyping} />
+          )}
+          <IconButton
+            icon={isCameraEnabled ? 'chevron-up' : 'camera-outline'}
+            label={isCameraEnabled ? 'Hide camera' : 'Show camera'}
+            onPress={toggleCamera}
           />
-        ) : (
-          <View className="flex-row items-center gap-3">
-            <IconSquare icon="barcode-scan" size="small" />
-            <Text variant="strong" className="flex-1">
-              {isCameraShown ? 'Ready to scan' : prompt}
-            </Text>
-            {buttons}
-          </View>
-        )}
-        {problem && <Banner {...describeCameraProblem(problem, camera)} tone="neutral" />}
-        {(isTyping || problem) && (
-          <View className="pb-2">
-            <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
-          </View>
-        )}
-      </View>
+        </View>
+      )}
+      {isEntryShown && (
+        <View className="gap-2 px-3 pb-3">
+          {problem && <Banner {...describeCameraProblem(problem, camera)} tone="neutral" />}
+          <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
+        </View>
+      )}
+      {latestRecord && (
+        <View className="border-t border-card-border px-3 py-2">
+          <ScanResultRow result={latestRecord} onActionPressed={scanner.dismissOptions} />
+        </View>
+      )}
       <ScanChoiceSheet scanner={scanner} />
     </Card>
   );

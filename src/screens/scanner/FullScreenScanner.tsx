@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components';
+import { type Action, Button } from '../../components';
 import { CodeEntry } from '../../components/scanning/CodeEntry';
 import { CAMERA_COLORS } from '../../components/scanning/scanAppearance';
 import { ScanChoiceSheet } from '../../components/scanning/ScanChoiceSheet';
@@ -17,11 +17,11 @@ interface FullScreenScannerProps {
   title: string;
   prompt: string;
   onScan: ScanHandler;
-  /** The scanner stays open after a match, and has a Done button. */
-  isContinuous?: boolean;
+  /** The main button, beside manual entry. */
+  action?: Action;
 }
 
-export function FullScreenScanner({ title, prompt, onScan, isContinuous }: FullScreenScannerProps) {
+export function FullScreenScanner({ title, prompt, onScan, action }: FullScreenScannerProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -30,7 +30,6 @@ export function FullScreenScanner({ title, prompt, onScan, isContinuous }: FullS
   const [isTyping, setIsTyping] = useState(false);
   const isEntryShown = isTyping || camera.problem !== undefined;
   const isLandscape = width > height;
-  const closeScanner = () => navigation.goBack();
 
   return (
     <KeyboardAvoidingView
@@ -43,10 +42,11 @@ export function FullScreenScanner({ title, prompt, onScan, isContinuous }: FullS
         prompt={prompt}
         camera={camera}
         scanner={scanner}
-        onClose={closeScanner}
+        onClose={() => navigation.goBack()}
+        hasPanelBelow={!isLandscape}
       />
       <View
-        className={`bg-background ${isLandscape ? 'w-[360px]' : 'max-h-[60%] rounded-t-sheet'}`}
+        className={`bg-card ${isLandscape ? 'w-[360px]' : '-mt-8 max-h-[75%] rounded-t-sheet'}`}
         style={{
           paddingTop: isLandscape ? insets.top : 0,
           paddingRight: insets.right,
@@ -54,20 +54,20 @@ export function FullScreenScanner({ title, prompt, onScan, isContinuous }: FullS
         }}
       >
         <View className="w-full max-w-content shrink grow gap-3 self-center px-5 pb-4 pt-5">
-          <LastScans scanner={scanner} />
+          <LastScans scanner={scanner} isCompact={!isLandscape} />
           {isEntryShown && <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />}
-          {(!isEntryShown || isContinuous) && (
-            <View className="flex-row gap-3">
+          {(!isEntryShown || action) && (
+            <View className="flex-row flex-wrap gap-3">
               {!isEntryShown && (
                 <Button
                   label="Type a code"
                   icon="keyboard-outline"
                   variant="secondary"
-                  className="flex-auto"
+                  className="grow"
                   onPress={() => setIsTyping(true)}
                 />
               )}
-              {isContinuous && <Button label="Done" className="flex-auto" onPress={closeScanner} />}
+              {action && <Button {...action} className="grow" />}
             </View>
           )}
         </View>

@@ -3,21 +3,26 @@ import { Text } from '../../components';
 import { ScanResultRow } from '../../components/scanning/ScanResultRow';
 import type { Scanner } from '../../hooks/scanning/useScanner';
 
-export function LastScans({ scanner }: { scanner: Scanner }) {
+interface LastScansProps {
+  scanner: Scanner;
+  /** Limits the list to about three rows, which leaves the rest of the screen to the camera. */
+  isCompact: boolean;
+}
+
+export function LastScans({ scanner, isCompact }: LastScansProps) {
   return (
     <View className="shrink grow gap-1">
       <Text role="heading" variant="label">
         Last scans
       </Text>
-      {/* The basis holds about three rows, so that the camera keeps its size as scans arrive. */}
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        className="shrink grow basis-32"
+        className={isCompact ? 'max-h-44' : ''}
         contentContainerClassName="gap-1"
       >
         {scanner.records.length === 0 && (
           <Text color="secondaryText" className="pt-1">
-            Nothing scanned yet. A handheld scanner works here too.
+            None yet. A handheld scanner works too.
           </Text>
         )}
         {scanner.records.map(record => (

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createProduct, createSite, createStorageUnit } from '../../../dev/testing/factories';
+import {
+  createProduct,
+  createSite,
+  createStorageUnit,
+  createSupplier,
+} from '../../../dev/testing/factories';
 import { renderApp, type TestApp } from '../../../dev/testing/renderApp';
 import { createShipment, createShipmentLine } from '../../../dev/testing/shipmentFactories';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -43,6 +48,35 @@ describe("the header's scanner", () => {
     await scanWithCamera(app, { mode: 'anything' }, '[)>\u001e06\u001d1PSFP-10G-SR\u001dQ4');
 
     await waitForRoute('ProductDetail', { productId: product.id });
+  });
+
+  it('opens the storage unit of a bin label', async () => {
+    const app = await renderWarehouse();
+
+    await scanWithCamera(app, { mode: 'anything' }, unit.barcode);
+
+    await waitForRoute('UnitDetail', { storageUnitId: unit.id });
+  });
+
+  it('leads to Restock', async () => {
+    const app = await renderWarehouse();
+    await app.navigate('Scanner', { mode: 'anything' });
+
+    await app.user.press(await screen.findByRole('button', { name: 'Restock bins' }));
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Restock'));
+  });
+
+  it('names the suppliers when several offer the part', async () => {
+    const otherSupplier = createSupplier({ id: randomUUID(), name: 'Tristate Cable' });
+    const app = await renderApp({
+      suppliers: [createSupplier(), otherSupplier],
+      products: [product, { ...product, id: randomUUID(), supplierId: otherSupplier.id }],
+    });
+
+    await scanWithCamera(app, { mode: 'anything' }, product.partNumber);
+
+    expect(await screen.findByText('SFP-10G-SR · Tristate Cable')).toBeOnTheScreen();
   });
 
   it('offers a choice when a code is both a part number and a tracking number', async () => {

@@ -7,11 +7,14 @@ import { FullScreenScanner } from './FullScreenScanner';
 import { useAnythingScanHandler, useShipmentScanHandler } from './lookupScanHandlers';
 
 function AnythingScanner() {
+  const navigation = useNavigation();
+  const openRestock = () => navigation.dispatch(StackActions.replace('Restock'));
   return (
     <FullScreenScanner
       title="Scan"
       prompt="Point at a bin, part or shipping label"
       onScan={useAnythingScanHandler()}
+      action={{ label: 'Restock bins', onPress: openRestock }}
     />
   );
 }
@@ -43,12 +46,13 @@ function StorageUnitScanner({ productId }: { productId: string }) {
 }
 
 function ReceiveLineScanner({ shipmentId }: { shipmentId: string }) {
+  const navigation = useNavigation();
   return (
     <FullScreenScanner
       title="Scan parts"
       prompt="Scan each part or pack to count it"
       onScan={useReceiveScanHandler(shipmentId)}
-      isContinuous
+      action={{ label: 'Done', onPress: () => navigation.goBack() }}
     />
   );
 }

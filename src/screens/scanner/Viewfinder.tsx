@@ -36,13 +36,22 @@ interface ViewfinderProps {
   camera: Camera;
   scanner: Scanner;
   onClose(): void;
+  /** The picture continues behind the rounded corners of a panel that overlaps its lower edge. */
+  hasPanelBelow: boolean;
 }
 
 /** The camera with its controls, or the reason that there is none. */
-export function Viewfinder({ title, prompt, camera, scanner, onClose }: ViewfinderProps) {
+export function Viewfinder({
+  title,
+  prompt,
+  camera,
+  scanner,
+  onClose,
+  hasPanelBelow,
+}: ViewfinderProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1">
+    <View className={`flex-1 ${hasPanelBelow ? 'pb-8' : ''}`}>
       <CameraPreview camera={camera} scanner={scanner} />
       <View className="bg-scrim" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
         <View className="flex-row items-center gap-2 px-3 py-2">

@@ -1,13 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getProductIcon } from '../../components/getProductIcon';
+import { listSuppliers } from '../../database/productQueries';
 import type { ParsedBarcode } from '../../domain/barcode/parseBarcode';
 import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
-import { useSuppliers } from '../../features/catalog/catalogHooks';
 import {
   findProductsByCode,
   findStorageUnitByBarcode,
 } from '../../features/catalog/catalogLookups';
+import { readCatalog } from '../../features/catalog/readCatalog';
 import { findShipmentsByBarcode } from '../../features/shipments/findShipmentsByBarcode';
 import type { ScanChoice } from '../../hooks/scanning/scanResult';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -17,7 +18,6 @@ import type { RootStackParameters } from '../../navigation/routes';
 export function useMatchFinders() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { data: suppliers } = useSuppliers();
 
   function replaceScanner<Name extends keyof RootStackParameters>(
     name: Name,
@@ -45,9 +45,10 @@ export function useMatchFinders() {
 
   async function findProducts(barcode: ParsedBarcode): Promise<ScanChoice[]> {
     const products = await dispatch(findProductsByCode(barcode));
+    // Only the supplier tells apart two offers of one part.
+    const suppliers = products.length > 1 ? await dispatch(readCatalog(listSuppliers)) : [];
     return products.map(product => {
-      // One part can be on offer from several suppliers.
-      const supplier = suppliers?.find(({ id }) => id === product.supplierId);
+      const supplier = suppliers.find(({ id }) => id === product.supplierId);
       return {
         key: product.id,
         title: product.name,
