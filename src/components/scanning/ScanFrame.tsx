@@ -19,7 +19,7 @@ export function ScanFrame({ status }: { status: Scanner['frameStatus'] }) {
       {CORNER_CLASSES.map(cornerClass => (
         <View
           key={cornerClass}
-          className={`absolute h-8 w-8 ${cornerClass}`}
+          className={`absolute h-8 max-h-[35%] w-8 ${cornerClass}`}
           style={{ borderColor }}
         />
       ))}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useCamera } from '../../hooks/scanning/useCamera';
 import type { Scanner } from '../../hooks/scanning/useScanner';
-import { Banner } from '../Banner';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { IconSquare } from '../IconSquare';
@@ -34,7 +34,8 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   // The keyboard needs the camera's space.
   const isCameraEnabled = !isCameraHidden && !isTyping;
   const camera = useCamera({ isEnabled: isCameraEnabled });
-  const problem = isCameraEnabled ? camera.problem : undefined;
+  const problem =
+    isCameraEnabled && camera.problem ? describeCameraProblem(camera.problem, camera) : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
   const isEntryShown = isTyping || problem !== undefined;
   const cameraHeight = Math.max(windowHeight * CAMERA_HEIGHT_FRACTION, MINIMUM_CAMERA_HEIGHT);
@@ -73,9 +74,9 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
         </View>
       ) : (
         <View className="flex-row items-center py-1.5 pl-3 pr-1">
-          <IconSquare icon="barcode-scan" size="small" />
+          <IconSquare icon={problem?.icon ?? 'barcode-scan'} size="small" />
           <Text variant="strong" className="ml-3 flex-1">
-            {prompt}
+            {problem?.title ?? prompt}
           </Text>
           {!isEntryShown && (
             <IconButton icon="keyboard-outline" label="Type a code" onPress={startTyping} />
@@ -89,7 +90,21 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
       )}
       {isEntryShown && (
         <View className="gap-2 px-3 pb-3">
-          {problem && <Banner {...describeCameraProblem(problem, camera)} tone="neutral" />}
+          {problem && (
+            <View className="flex-row items-center gap-3">
+              <Text variant="caption" className="flex-1">
+                {problem.message}
+              </Text>
+              {problem.action && (
+                <Button
+                  {...problem.action}
+                  variant="secondary"
+                  size="medium"
+                  className="max-w-[50%]"
+                />
+              )}
+            </View>
+          )}
           <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
         </View>
       )}
