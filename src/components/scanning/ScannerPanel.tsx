@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useCamera } from '../../hooks/scanning/useCamera';
 import type { Scanner } from '../../hooks/scanning/useScanner';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
@@ -15,7 +16,8 @@ import { ScanChoiceSheet } from './ScanChoiceSheet';
 import { ScanFrame } from './ScanFrame';
 import { ScanResultRow } from './ScanResultRow';
 
-const CAMERA_HEIGHT_FRACTION = 0.2;
+// Of the window's height. On a tablet the panel stands beside the list.
+const CAMERA_HEIGHT_FRACTIONS = { phone: 0.2, tablet: 0.4 };
 const MINIMUM_CAMERA_HEIGHT = 124;
 
 interface ScannerPanelProps {
@@ -38,7 +40,8 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
     isCameraEnabled && camera.problem ? describeCameraProblem(camera.problem, camera) : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
   const isEntryShown = isTyping || problem !== undefined;
-  const cameraHeight = Math.max(windowHeight * CAMERA_HEIGHT_FRACTION, MINIMUM_CAMERA_HEIGHT);
+  const heightFraction = CAMERA_HEIGHT_FRACTIONS[useIsTablet() ? 'tablet' : 'phone'];
+  const cameraHeight = Math.max(windowHeight * heightFraction, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
 
   function startTyping() {
@@ -61,8 +64,8 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
               <CameraButton icon="arrow-expand" label="Full-screen scanner" onPress={onExpand} />
             )}
           </View>
-          <View className="pointer-events-none flex-1 items-center gap-2">
-            <View className="w-full max-w-80 flex-1">
+          <View className="pointer-events-none flex-1 items-center justify-center gap-2">
+            <View className="max-h-44 w-full max-w-80 flex-1">
               <ScanFrame status={scanner.frameStatus} />
             </View>
             <CameraPrompt text={prompt} />

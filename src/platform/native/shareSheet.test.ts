@@ -4,7 +4,11 @@ const mockOpen = jest.fn();
 // The library's own JavaScript runs, since it decides whether a cancellation throws.
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  const nativeShare = { getConstants: () => ({}), open: () => mockOpen() };
+  const nativeShare = {
+    getConstants: () => ({}),
+    isBase64File: async () => false,
+    open: () => mockOpen(),
+  };
   return {
     ...registry,
     getEnforcing: (name: string) =>

@@ -13,6 +13,9 @@ import { useScanner } from '../../hooks/scanning/useScanner';
 import { LastScans } from './LastScans';
 import { Viewfinder } from './Viewfinder';
 
+/** The picture continues behind the panel's rounded corners. */
+const PANEL_OVERLAP = 32;
+
 interface FullScreenScannerProps {
   title: string;
   prompt: string;
@@ -33,6 +36,9 @@ export function FullScreenScanner({ title, prompt, onScan, action }: FullScreenS
 
   return (
     <KeyboardAvoidingView
+      role="dialog"
+      aria-modal
+      aria-label={title}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, isLandscape && styles.row]}
@@ -43,12 +49,13 @@ export function FullScreenScanner({ title, prompt, onScan, action }: FullScreenS
         camera={camera}
         scanner={scanner}
         onClose={() => navigation.goBack()}
-        hasPanelBelow={!isLandscape}
+        bottomOverlap={isLandscape ? 0 : PANEL_OVERLAP}
       />
       <View
-        className={`bg-card ${isLandscape ? 'w-[360px]' : '-mt-8 max-h-[75%] rounded-t-sheet'}`}
+        className={`bg-card ${isLandscape ? 'w-[360px] rounded-tl-card' : 'max-h-[75%] rounded-t-sheet'}`}
         style={{
-          paddingTop: isLandscape ? insets.top : 0,
+          // The status bar's text is white, so the panel starts below it.
+          marginTop: isLandscape ? insets.top : -PANEL_OVERLAP,
           paddingRight: insets.right,
           paddingBottom: insets.bottom,
         }}

@@ -36,8 +36,8 @@ interface ViewfinderProps {
   camera: Camera;
   scanner: Scanner;
   onClose(): void;
-  /** The picture continues behind the rounded corners of a panel that overlaps its lower edge. */
-  hasPanelBelow: boolean;
+  /** The height that a panel covers at the lower edge. */
+  bottomOverlap: number;
 }
 
 /** The camera with its controls, or the reason that there is none. */
@@ -47,11 +47,11 @@ export function Viewfinder({
   camera,
   scanner,
   onClose,
-  hasPanelBelow,
+  bottomOverlap,
 }: ViewfinderProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className={`flex-1 ${hasPanelBelow ? 'pb-8' : ''}`}>
+    <View className="flex-1" style={{ paddingBottom: bottomOverlap }}>
       <CameraPreview camera={camera} scanner={scanner} />
       <View className="bg-scrim" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
         <View className="flex-row items-center gap-2 px-3 py-2">
