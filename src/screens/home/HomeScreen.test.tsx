@@ -65,7 +65,7 @@ it('counts the orders that are queued offline', async () => {
   const app = await openCart();
   app.device.setOnline(false);
   await submitCart(app);
-  await screen.findByText('Queued');
+  await screen.findAllByText('Queued');
   await app.openTab('Home');
   expect(await screen.findByText('Offline – 1 order queued')).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ it('says what is unsent before signing out', async () => {
   const app = await openCart();
   app.device.setOnline(false);
   await submitCart(app);
-  await screen.findByText('Queued');
+  await screen.findAllByText('Queued');
   await app.navigate('Settings');
   await openSignOutSheet();
   expect(screen.getByText(/^Not sent yet: 1 order\./)).toBeOnTheScreen();
