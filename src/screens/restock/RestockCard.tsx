@@ -39,7 +39,7 @@ function QuantityControls({
         <Button
           label="Count"
           aria-label={`Count ${unit.unitCode}`}
-          icon="counter"
+          icon="tally-mark-5"
           variant="outline"
           size="medium"
           onPress={onCount}

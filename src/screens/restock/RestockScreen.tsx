@@ -11,6 +11,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { StorageUnit } from '../../services/generated';
+import { GUTTER } from '../../theme/tokens';
 import { CountSheet } from '../stock/CountSheet';
 import { ProductPickerSheet } from '../stock/ProductPickerSheet';
 import { RestockBar } from './RestockBar';
@@ -22,7 +23,9 @@ export function RestockScreen() {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const listRef = useRef<FlashListRef<ScannedUnit>>(null);
-  const run = useRestockRun(index => listRef.current?.scrollToIndex({ index }));
+  const run = useRestockRun(index =>
+    listRef.current?.scrollToIndex({ index, viewOffset: -GUTTER }),
+  );
   const [undoScan] = useAsyncAction(run.undoScan);
   // The unit outlasts `kind`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState<{ unit: StorageUnit; kind?: 'count' | 'product' }>();

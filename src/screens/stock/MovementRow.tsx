@@ -6,7 +6,7 @@ import type { StockMovement, StockMovementKind } from '../../services/generated'
 
 const MOVEMENT_KINDS: Record<StockMovementKind, StatusAppearance & { sign: string }> = {
   import: { label: 'Level imported', icon: 'file-import-outline', tone: 'neutral', sign: '' },
-  count: { label: 'Counted', icon: 'counter', tone: 'primary', sign: '' },
+  count: { label: 'Counted', icon: 'tally-mark-5', tone: 'primary', sign: '' },
   receipt: { label: 'Received', icon: 'package-down', tone: 'success', sign: '+' },
   reversal: { label: 'Receipt undone', icon: 'undo', tone: 'warning', sign: '−' },
 };

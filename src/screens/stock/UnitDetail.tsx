@@ -70,7 +70,7 @@ function UnitContent({ unit }: { unit: StorageUnit }) {
         <View className="flex-row flex-wrap gap-2">
           <Button
             label="Count"
-            icon="counter"
+            icon="tally-mark-5"
             variant="secondary"
             className="grow"
             onPress={() => setOpenSheet('count')}
