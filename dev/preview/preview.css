@@ -65,3 +65,13 @@ body > :not(#tools) * {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone detaches an inactive tab. The browser only moves it behind, where it can take focus. */
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

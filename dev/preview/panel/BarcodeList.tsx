@@ -1,5 +1,5 @@
 import { drawingSVG, qrcode } from 'bwip-js/browser';
-import { memo } from 'react';
+import { useMemo } from 'react';
 import { getDevice } from '../device';
 import type { SampleBarcode } from '../settings';
 
@@ -10,10 +10,10 @@ interface BarcodeListProps {
 }
 
 /** A real symbol, so that a phone can scan it from the screen. */
-const QrCode = memo(function QrCode({ value }: { value: string }) {
-  const svg = qrcode({ bcid: 'qrcode', text: value }, drawingSVG());
+function QrCode({ value }: { value: string }) {
+  const svg = useMemo(() => qrcode({ bcid: 'qrcode', text: value }, drawingSVG()), [value]);
   return <img className="qr-code" src={`data:image/svg+xml,${encodeURIComponent(svg)}`} alt="" />;
-});
+}
 
 export function BarcodeList({ barcodes, onAction, onStatus }: BarcodeListProps) {
   function scanBarcode({ label, value }: SampleBarcode): void {

@@ -67,7 +67,7 @@ export function createServices(serverUrl: string): Services {
       subscribe: device.links.subscribe,
     },
     haptics: { play: device.hapticPatterns.emit },
-    clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
+    clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     createPushService,
     hideLaunchScreen: async () => document.getElementById('launch-screen')?.remove(),
   };
