@@ -42,7 +42,7 @@ DELIVERIES = [
     Delivery("DHL Express", "3318810025", 3, -15, received_line_count=3),
     Delivery("FedEx Ground", "986578788855", 3, -8, received_line_count=3, damaged_quantity=1),
     Delivery("Old Dominion Freight", "07712948306", 2, -2),
-    Delivery("UPS Ground", "1Z879E930346834440", 4, -1, received_line_count=2, damaged_quantity=2),
+    Delivery("UPS Ground", "1Z879E930346834440", 4, -1, received_line_count=3, damaged_quantity=2),
     Delivery("FedEx", "779017972697", 5, 0, is_at_dock=True),
     Delivery("USPS", "9400111206206406260787", 3, 0),
     Delivery("DHL Express", "8487135506", 2, 3),

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.media import upload_image
 from tests.factories.orders import create_allocation, place_order
 from tests.factories.shipments import (
     create_receipt,
@@ -219,6 +220,14 @@ async def test_concurrent_receipts_of_two_shipments_deliver_the_order(
     await asyncio.gather(receive_shipment(buyer, first, 10), receive_shipment(teammate, second, 10))
 
     assert (await get_order(buyer, order["id"]))["status"] == "delivered"
+
+
+async def test_receipt_shares_its_photo_with_the_site(buyer, teammate, create_shipment):
+    key = await upload_image(buyer)
+
+    await receive_shipment(buyer, await create_shipment(5), {"quantity": 5, "imageKeys": [key]})
+
+    assert (await teammate.client.get(f"/media/{key}")).status_code == 200
 
 
 async def test_receipt_notifies_teammates_and_not_its_author(buyer, teammate, create_shipment):

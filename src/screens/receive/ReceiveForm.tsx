@@ -2,29 +2,41 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { PagedList, SectionTitle } from '../../components';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ListRow, PagedList } from '../../components';
 import { ScannerPanel } from '../../components/scanning/ScannerPanel';
 import { getUncountedQuantity, isLineOpen } from '../../domain/receiving/lineRules';
-import { getLineCount } from '../../domain/receiving/receiptDraft';
+import { getLineCount, type LineCount } from '../../domain/receiving/receiptDraft';
 import { applyDraftToLines } from '../../domain/receiving/shipmentRules';
+import { changeCount } from '../../features/shipments/receiptThunks';
 import { useReceiptDraft } from '../../features/shipments/useReceiptDraft';
 import { useScanner } from '../../hooks/scanning/useScanner';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Shipment, ShipmentLine } from '../../services/generated';
 import { LineDetailsSheet } from './LineDetailsSheet';
+import { ReceiveAllTitle } from './ReceiveAllTitle';
 import { ReceiveLineCard } from './ReceiveLineCard';
 import { SubmitReceiptBar } from './SubmitReceiptBar';
-import { useCountActions } from './useCountActions';
+import { useErrorToast } from './useErrorToast';
 import { useReceiveScanHandler } from './useReceiveScanHandler';
 
-export function ReceiveForm({ shipment }: { shipment: Shipment }) {
+interface ReceiveFormProps {
+  shipment: Shipment;
+  onRefresh(): unknown;
+}
+
+export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const listRef = useRef<FlashListRef<ShipmentLine>>(null);
   const [scannedLineId, setScannedLineId] = useState<string>();
   const [sheet, setSheet] = useState<{ lineId: string; isOpen: boolean }>();
   const draft = useReceiptDraft(shipment.id);
-  const { changeCount, receiveAll } = useCountActions(shipment);
+  const runWithErrorToast = useErrorToast();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const [isQuantityFocused, setIsQuantityFocused] = useState(false);
   const scanner = useScanner(useReceiveScanHandler(shipment.id, revealLine), {
     isEnabled: !sheet?.isOpen,
   });
@@ -37,6 +49,13 @@ export function ReceiveForm({ shipment }: { shipment: Shipment }) {
   const nextLine = applyDraftToLines(lines, draft).find(line => getUncountedQuantity(line) > 0);
   const sheetLine = lines.find(line => line.id === sheet?.lineId);
 
+  // On a phone, the row that is being typed into needs the scanner's space.
+  const phoneScannerClass = isKeyboardVisible && isQuantityFocused ? 'hidden' : 'pb-2';
+
+  function saveCount(line: ShipmentLine, changes: Partial<LineCount>) {
+    return runWithErrorToast(() => dispatch(changeCount(shipment.id, line, changes)));
+  }
+
   function revealLine(lineId: string) {
     setScannedLineId(lineId);
     listRef.current?.scrollToIndex({ index: lines.findIndex(line => line.id === lineId) });
@@ -48,7 +67,9 @@ export function ReceiveForm({ shipment }: { shipment: Shipment }) {
 
   return (
     <View className={`flex-1 ${isTablet ? 'flex-row' : ''}`}>
-      <View className={`px-4 pt-4 ${isTablet ? 'w-2/5 border-r border-card-border' : ''}`}>
+      <View
+        className={`gap-3 px-4 pt-4 ${isTablet ? 'w-2/5 border-r border-card-border' : phoneScannerClass}`}
+      >
         <ScannerPanel
           scanner={scanner}
           prompt={nextLine ? `Scan ${nextLine.partNumber}` : 'Everything is counted'}
@@ -56,26 +77,30 @@ export function ReceiveForm({ shipment }: { shipment: Shipment }) {
             navigation.navigate('Scanner', { mode: 'receiveLine', shipmentId: shipment.id })
           }
         />
+        {isTablet && (
+          <ListRow
+            icon="truck-outline"
+            title={shipment.supplierName}
+            subtitle={`${shipment.carrier} · ${shipment.trackingNumber}`}
+          />
+        )}
       </View>
       <View className="flex-1">
         <PagedList
           ref={listRef}
           hasInputs
+          onRefresh={onRefresh}
           items={lines}
           getKey={line => line.id}
-          header={
-            <SectionTitle
-              title={shipment.number}
-              action={nextLine && { label: 'Receive all', onPress: receiveAll }}
-            />
-          }
+          header={<ReceiveAllTitle shipment={shipment} />}
           renderItem={line => (
             <ReceiveLineCard
               key={line.id}
               line={line}
               count={getLineCount(draft, line)}
               isLastScanned={line.id === scannedLineId}
-              onChange={changes => changeCount(line, changes)}
+              onChange={changes => saveCount(line, changes)}
+              onFocusChange={setIsQuantityFocused}
               onOpenDetails={() => openDetails(line)}
             />
           )}
@@ -88,7 +113,7 @@ export function ReceiveForm({ shipment }: { shipment: Shipment }) {
           isOpen={sheet.isOpen}
           line={sheetLine}
           count={getLineCount(draft, sheetLine)}
-          onChange={changes => changeCount(sheetLine, changes)}
+          onChange={changes => saveCount(sheetLine, changes)}
           onClose={() => setSheet({ ...sheet, isOpen: false })}
         />
       )}

@@ -18,6 +18,7 @@ interface ReceiveLineCardProps {
   count: LineCount;
   isLastScanned: boolean;
   onChange(changes: Partial<LineCount>): void;
+  onFocusChange(isQuantityFocused: boolean): void;
   onOpenDetails(): void;
 }
 
@@ -38,10 +39,11 @@ function NoteSummary({ count }: { count: LineCount }) {
 }
 
 export function ReceiveLineCard(props: ReceiveLineCardProps) {
-  const { line, count, isLastScanned, onChange, onOpenDetails } = props;
+  const { line, count, isLastScanned, onChange, onFocusChange, onOpenDetails } = props;
   const countedLine = applyCount(line, count);
   const uncountedQuantity = getUncountedQuantity(countedLine);
-  const isFinished = !isLineOpen(countedLine);
+  const isInvalid = isNoteMissing(line, count);
+  const isFinished = !isLineOpen(countedLine) && !isInvalid;
   return (
     <Card aria-label={line.name} isSelected={isLastScanned} hasPadding={false}>
       <View className={`gap-2.5 p-4 ${isFinished ? 'bg-background' : 'bg-card'}`}>
@@ -53,7 +55,9 @@ export function ReceiveLineCard(props: ReceiveLineCardProps) {
           <Stepper
             label={`Quantity of ${line.partNumber}`}
             value={count.quantity}
-            isInvalid={isNoteMissing(line, count)}
+            isInvalid={isInvalid}
+            onFocus={() => onFocusChange(true)}
+            onBlur={() => onFocusChange(false)}
             onChange={quantity => onChange({ quantity })}
           />
           <View className="grow">

@@ -42,7 +42,7 @@ export function ReceiveScreen({ route }: StackScreenProps<'Receive'>) {
   return (
     <Screen title="Receive" actions={clearButton}>
       <QueryView query={query} skeleton={<ListSkeleton />} notFound={SHIPMENT_NOT_FOUND}>
-        {shipment => <ReceiveForm shipment={shipment} />}
+        {shipment => <ReceiveForm shipment={shipment} onRefresh={query.refetch} />}
       </QueryView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionBar, Banner, Button } from '../../components';
+import { announce } from '../../components/announce';
 import { useServices } from '../../context/ServicesContext';
 import { isLineOpen, isNoteMissing } from '../../domain/receiving/lineRules';
 import { getLineCount, hasCountedPieces, listCounts } from '../../domain/receiving/receiptDraft';
@@ -37,9 +38,12 @@ export function SubmitReceiptBar({ shipment, onOpenLine }: SubmitReceiptBarProps
   const [submit, isSubmitting] = useAsyncAction(async () => {
     await dispatch(submitReceipt(shipment.id));
     haptics.play('success');
-    showToast({
-      message: isOffline ? "Receipt saved. It will be sent when you're online." : 'Receipt saved',
-    });
+    if (isOffline) {
+      showToast({ message: "Receipt saved. It will be sent when you're online." });
+    } else {
+      // The shipment's screen shows the outcome, and a toast would cover a request for review.
+      announce('Receipt submitted');
+    }
     navigation.goBack();
   });
 

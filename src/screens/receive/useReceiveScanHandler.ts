@@ -23,15 +23,14 @@ export function useReceiveScanHandler(
     const { receivedQty, expectedQty } = applyCount(line, getLineCount(draft, line));
     const isOver = receivedQty > expectedQty;
     const total = `${formatQuantity(receivedQty)} of ${formatQuantity(expectedQty)}`;
-    const removal = { line, quantity: -quantity };
+    const undoScan = () =>
+      runWithErrorToast(() => dispatch(addToCounts(shipmentId, [{ line, quantity: -quantity }])));
     return {
       status: isOver ? 'warning' : 'matched',
       title: `+${formatQuantity(quantity)} ${line.partNumber}`,
       detail: isOver ? `${total}, more than expected` : total,
-      action: {
-        label: 'Undo',
-        onPress: () => runWithErrorToast(() => dispatch(addToCounts(shipmentId, [removal]))),
-      },
+      // The row's stepper takes back a single piece in one tap.
+      action: quantity > 1 ? { label: 'Undo', onPress: undoScan } : undefined,
     };
   }
 

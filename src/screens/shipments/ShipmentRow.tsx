@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { ListRow, Meter, StatusChip, Text } from '../../components';
-import { formatCount } from '../../domain/formatQuantity';
 import { getProgress } from '../../domain/receiving/shipmentRules';
 import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
 import type { Shipment } from '../../services/generated';
@@ -23,7 +22,7 @@ export function ShipmentRow({
   return (
     <ListRow
       title={shipment.supplierName}
-      subtitle={`${shipment.number} · ${shipment.carrier} · ${formatCount(shipment.lines.length, 'line')}`}
+      subtitle={`${shipment.number} · ${shipment.carrier}`}
       icon={status.icon}
       tone={arrival.isOverdue ? 'danger' : status.tone}
       aria-label={`Shipment ${shipment.number}, ${shipment.supplierName}, ${status.label}, ${arrival.text}`}

@@ -23,7 +23,7 @@ export function UnitShares({ allocations, quantity }: UnitSharesProps) {
           <Icon name="map-marker-outline" size={16} />
           <Text variant="caption" className="flex-1">
             <Text variant="captionStrong">
-              {quantity > 0 && `${formatQuantity(share.quantity)} to `}
+              {quantity > 0 && `Put ${formatQuantity(share.quantity)} in `}
               {share.allocation.unitCode}
             </Text>
             {` · ${formatUnitArea(share.allocation)}`}
