@@ -13,7 +13,7 @@ async function openInvoice(device: Device, name: RegExp) {
 scene('invoices-list', async ({ openDevice, seed }) => {
   const device = await openDevice({ user: seed.buyer });
   await device.navigate('Invoices');
-  await expect(device.page.getByText('Overdue')).toBeVisible();
+  await expect(device.page.getByText('Overdue', { exact: true })).toBeVisible();
   return device;
 });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FilterChips } from './FilterChips';
 import { PagedList } from './PagedList';
@@ -62,6 +62,21 @@ export function FilteredList<Item extends { id: string }, Status extends string>
     message: 'Try other words, or another status.',
     action: { label: `Show all ${itemName}`, onPress: () => onFilterChange(EMPTY_FILTER) },
   };
+  const results = (
+    <QueryView query={query} skeleton={<ListSkeleton />}>
+      {({ pages }) => (
+        <PagedList
+          items={pages.flatMap(page => page.items)}
+          getKey={item => item.id}
+          renderItem={renderItem}
+          empty={<EmptyState {...(isFiltered ? noMatchState : emptyState)} />}
+          onRefresh={query.refetch}
+          onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          isLoadingMore={query.isFetchingNextPage}
+        />
+      )}
+    </QueryView>
+  );
 
   return (
     <View className="flex-1">
@@ -79,19 +94,12 @@ export function FilteredList<Item extends { id: string }, Status extends string>
         value={filter.status}
         onChange={status => onFilterChange({ ...filter, status })}
       />
-      <QueryView query={query} skeleton={<ListSkeleton />}>
-        {({ pages }) => (
-          <PagedList
-            items={pages.flatMap(page => page.items)}
-            getKey={item => item.id}
-            renderItem={renderItem}
-            empty={<EmptyState {...(isFiltered ? noMatchState : emptyState)} />}
-            onRefresh={query.refetch}
-            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-            isLoadingMore={query.isFetchingNextPage}
-          />
-        )}
-      </QueryView>
+      {/* The list scrolls by itself; the offline and error states may not fit a small phone. */}
+      {query.currentData ? (
+        results
+      ) : (
+        <ScrollView contentContainerClassName="grow">{results}</ScrollView>
+      )}
     </View>
   );
 }

@@ -51,7 +51,7 @@ function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh():
             tone="warning"
             icon="flag-outline"
             title={formatCount(flaggedLineCount, 'line differs', 'lines differ')}
-            message="Billed differently from what was ordered or received."
+            message="Check the flagged lines below."
             action={{ label: 'Report a problem', onPress: reportProblem }}
           />
         )}

@@ -9,7 +9,7 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
   const [markAllRead, isMarking] = useAsyncAction(() => requestMarkAllRead().unwrap());
   return (
     <View className="border-b border-card-border bg-card">
-      <View className="min-h-14 w-full max-w-content flex-row flex-wrap items-center justify-between self-center pl-4">
+      <View className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-between self-center pl-4">
         <Text variant="strong" aria-live="polite">
           {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
         </Text>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { IconButton, Input } from '../../components';
 import { EditablePhotoGallery } from '../../components/photos/EditablePhotoGallery';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
@@ -46,21 +46,37 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
   }
 
   return (
-    <View className="border-t border-card-border bg-card" style={{ paddingBottom: bottomInset }}>
-      <View className="w-full max-w-content gap-2 self-center px-3 py-2">
-        <DeliveryNotice
-          isOffline={isOffline}
-          hasFailed={draft.upload?.status === 'failed'}
-          errorMessage={draft.errorMessage}
-          onRetry={sendReply}
-        />
-        {attachments.length > 0 && (
-          <EditablePhotoGallery
-            attachments={attachments}
-            upload={draft.upload}
-            onChange={remaining => changeContent({ attachments: remaining })}
+    <View
+      className="shrink border-t border-card-border bg-card"
+      style={{ paddingBottom: bottomInset }}
+    >
+      <View className="w-full max-w-content shrink gap-1 self-center px-3 pb-2 pt-1">
+        {/* Scrolls when the keyboard leaves too little room above the input. */}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          className="shrink grow-0"
+          contentContainerClassName="gap-1.5"
+        >
+          <DeliveryNotice
+            isOffline={isOffline}
+            hasFailed={draft.upload?.status === 'failed'}
+            errorMessage={draft.errorMessage}
+            onRetry={sendReply}
           />
-        )}
+          {attachments.length > 0 && (
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="pb-1 pr-4"
+            >
+              <EditablePhotoGallery
+                attachments={attachments}
+                upload={draft.upload}
+                onChange={remaining => changeContent({ attachments: remaining })}
+              />
+            </ScrollView>
+          )}
+        </ScrollView>
         <View className="flex-row items-end gap-2">
           <AddPhotosButton
             attachmentCount={attachments.length}
