@@ -1,19 +1,15 @@
 import { parseBarcode } from '../../domain/barcode/parseBarcode';
 import { matchesBarcode, matchesSearch } from '../../domain/receiving/matchBarcode';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { shipmentsApi } from '../../services/shipmentsApi';
 import { selectIsOffline } from '../connectivity/connectivitySlice';
 import { useCurrentSite } from '../sites/useCurrentSite';
 import { useOpenShipments } from './useOpenShipments';
 
-const SEARCH_DELAY_MS = 250;
-
-/** Searches the saved shipments at once, and adds the server's other matches when they arrive. */
-export function useShipmentSearch(search: string) {
+/** Searches the saved shipments at once, and adds the server's matches for `sentSearch`. */
+export function useShipmentSearch(search: string, sentSearch: string) {
   const siteId = useCurrentSite().id;
   const isOffline = useAppSelector(selectIsOffline);
-  const sentSearch = useDebouncedValue(search, SEARCH_DELAY_MS);
   const result = shipmentsApi.useSearchShipmentsInfiniteQuery({ siteId, search: sentSearch });
   const openShipments = useOpenShipments().query.currentData ?? [];
 

@@ -1,6 +1,9 @@
 import { Banner, EmptyState, ListSkeleton, PagedList } from '../../components';
 import { useShipmentSearch } from '../../features/shipments/useShipmentSearch';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { ShipmentRow, type ShipmentSelection } from './ShipmentRow';
+
+const SEARCH_DELAY_MS = 250;
 
 interface ShipmentSearchResultsProps extends ShipmentSelection {
   search: string;
@@ -12,7 +15,8 @@ export function ShipmentSearchResults({
   onClear,
   ...selection
 }: ShipmentSearchResultsProps) {
-  const { shipments, isSearching, isSavedOnly, loadMore } = useShipmentSearch(search);
+  const sentSearch = useDebouncedValue(search, SEARCH_DELAY_MS);
+  const { shipments, isSearching, isSavedOnly, loadMore } = useShipmentSearch(search, sentSearch);
   if (isSearching && shipments.length === 0) {
     return <ListSkeleton />;
   }
