@@ -1,9 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '../dev/testing/renderApp';
+import { setWindowSize } from '../dev/testing/setWindowSize';
 
 function FailingScannerView(): never {
   throw new Error('The camera view failed to render');
 }
+
+beforeEach(() => setWindowSize('phone'));
+
+it('shows the drawer permanently on a tablet', async () => {
+  setWindowSize('tablet');
+  await renderApp();
+  expect(await screen.findByRole('link', { name: 'Settings' })).toBeOnTheScreen();
+});
 
 it('opens a screen from the drawer', async () => {
   await renderApp();

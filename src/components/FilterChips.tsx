@@ -6,7 +6,7 @@ interface FilterChipsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; count?: number }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 export function FilterChips<Value extends string | null>({

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useContentStyle } from '../hooks/useContentStyle';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -7,15 +7,13 @@ interface ScrollContentProps extends PropsWithChildren {
   /** Shown above the children, from edge to edge. */
   header?: ReactNode;
   onRefresh?(): unknown;
-  ref?: Ref<ScrollView>;
 }
 
-export function ScrollContent({ header, children, onRefresh, ref }: ScrollContentProps) {
+export function ScrollContent({ header, children, onRefresh }: ScrollContentProps) {
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerClassName="grow"

@@ -6,7 +6,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -14,7 +14,6 @@ interface StepperProps {
   label: string;
   minimum?: number;
   maximum?: number;
-  step?: number;
   isInvalid?: boolean;
   isDisabled?: boolean;
   /** Whether a typed number is reported on each keystroke or when the field loses focus. */
@@ -31,7 +30,6 @@ export function Stepper({
   label,
   minimum = 0,
   maximum = 1_000_000,
-  step = 1,
   isInvalid = false,
   isDisabled = false,
   commitOn = 'change',
@@ -87,7 +85,7 @@ export function Stepper({
         label={`Decrease ${label}`}
         color={color}
         isDisabled={isDisabled || shownValue <= minimum}
-        onPress={() => stepValue(-step)}
+        onPress={() => stepValue(-1)}
       />
       <Input
         ref={ref}
@@ -110,7 +108,7 @@ export function Stepper({
         label={`Increase ${label}`}
         color={color}
         isDisabled={isDisabled || shownValue >= maximum}
-        onPress={() => stepValue(step)}
+        onPress={() => stepValue(1)}
       />
     </View>
   );

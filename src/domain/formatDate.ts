@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, differenceInMinutes, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 
 /** An ISO 8601 date or timestamp, epoch milliseconds, or a Date. */
 export type DateInput = string | number | Date;
@@ -47,17 +47,4 @@ export function formatRecentTime(input: DateInput, now: DateInput = Date.now()):
     return formatTime(input);
   }
   return dayCount === 1 ? `yesterday ${formatTime(input)}` : formatShortDate(input, now);
-}
-
-/** "just now", "5 min ago", "3 h ago", and the date after 24 hours. */
-export function formatTimeAgo(input: DateInput, now: DateInput = Date.now()): string {
-  const minuteCount = differenceInMinutes(parseDate(now), parseDate(input));
-  if (minuteCount < 1) {
-    return 'just now';
-  }
-  if (minuteCount < 60) {
-    return `${minuteCount} min ago`;
-  }
-  const hourCount = Math.floor(minuteCount / 60);
-  return hourCount < 24 ? `${hourCount} h ago` : formatShortDate(input, now);
 }

@@ -16,15 +16,17 @@ export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
   }
   return (
     <View className="bg-primary-fill" style={{ paddingTop: insets.top }}>
-      <View className="items-start gap-2 px-5 pb-3 pt-5">
-        <Avatar name={user.displayName} size="large" />
-        <View className="max-w-full">
-          <Text variant="heading" color="onFill" numberOfLines={2}>
-            {user.displayName}
-          </Text>
-          <Text variant="caption" color="onFill" numberOfLines={1}>
-            {user.organizationName}
-          </Text>
+      <View className="items-start gap-1 px-5 pb-2 pt-4">
+        <View className="w-full flex-row items-center gap-3">
+          <Avatar name={user.displayName} size="large" />
+          <View className="flex-1">
+            <Text variant="heading" color="onFill" numberOfLines={2}>
+              {user.displayName}
+            </Text>
+            <Text variant="caption" color="onFill" numberOfLines={1}>
+              {user.organizationName}
+            </Text>
+          </View>
         </View>
         <SiteChip hasName onPress={onChangeSite} />
       </View>

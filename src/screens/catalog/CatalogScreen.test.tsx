@@ -6,6 +6,7 @@ import {
   createSupplier,
 } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { setWindowSize } from '../../../dev/testing/setWindowSize';
 
 const otherSupplier = createSupplier({
   id: '00000000-0000-4000-8000-0000000000aa',
@@ -28,6 +29,8 @@ async function renderCatalog(options: Parameters<typeof renderApp>[0] = CATALOG)
 function searchProducts(term: string) {
   fireEvent.changeText(screen.getByLabelText('Search products'), term);
 }
+
+beforeEach(() => setWindowSize('phone'));
 
 it("shows a product's name, part number, price and MOQ", async () => {
   await renderCatalog();
@@ -74,4 +77,12 @@ it('opens the product that is pressed', async () => {
   await renderCatalog();
   fireEvent.press(await screen.findByText('Rail kit'));
   expect(await screen.findByRole('heading', { name: 'Rail kit' })).toBeOnTheScreen();
+});
+
+it('keeps the list beside the open product on a tablet', async () => {
+  setWindowSize('tablet');
+  await renderCatalog();
+  fireEvent.press(await screen.findByText('Rail kit'));
+  await screen.findByRole('heading', { name: 'Rail kit' });
+  expect(screen.getByText('10G SR transceiver')).toBeOnTheScreen();
 });

@@ -4,11 +4,6 @@ import { ListRow, Meter, SectionTitle, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import { useProductUnits } from '../../features/catalog/catalogHooks';
-import {
-  applyPendingChanges,
-  selectPendingUnitChanges,
-} from '../../features/stock/pendingUnitChanges';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import type { StorageUnit } from '../../services/generated/types.gen';
 
 function StockRow({ unit }: { unit: StorageUnit }) {
@@ -42,7 +37,6 @@ function StockRow({ unit }: { unit: StorageUnit }) {
 /** The storage units that are stocked with a product. */
 export function ProductStock({ productId }: { productId: string }) {
   const { data: units = [] } = useProductUnits(productId);
-  const pendingChanges = useAppSelector(selectPendingUnitChanges);
   if (units.length === 0) {
     return null;
   }
@@ -50,7 +44,7 @@ export function ProductStock({ productId }: { productId: string }) {
     <>
       <SectionTitle title="On hand at this site" />
       {units.map(unit => (
-        <StockRow key={unit.id} unit={applyPendingChanges(unit, pendingChanges)} />
+        <StockRow key={unit.id} unit={unit} />
       ))}
     </>
   );

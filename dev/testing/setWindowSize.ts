@@ -1,0 +1,12 @@
+import { Dimensions } from 'react-native';
+
+const WINDOW_SIZES = {
+  phone: { width: 390, height: 844 },
+  tablet: { width: 1180, height: 820 },
+};
+
+/** Call before rendering. The size lasts until the end of the test file. */
+export function setWindowSize(sizeName: keyof typeof WINDOW_SIZES): void {
+  const size = { ...WINDOW_SIZES[sizeName], scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
