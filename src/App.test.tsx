@@ -17,7 +17,8 @@ it('shows the drawer permanently on a tablet', async () => {
 it('opens a screen from the drawer', async () => {
   await renderApp();
   fireEvent.press(await screen.findByRole('button', { name: 'Open menu' }));
-  fireEvent.press(await screen.findByRole('link', { name: 'Settings' }));
+  // The drawer reveals its content through animated props, which Jest does not apply.
+  fireEvent.press(screen.getByLabelText('Settings', { includeHiddenElements: true }));
   expect(await screen.findByText('Appearance')).toBeOnTheScreen();
 });
 
