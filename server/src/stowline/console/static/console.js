@@ -19,7 +19,9 @@ function preventDoubleSubmission(event) {
 /** The server refuses an oversized request before it reads the form, so it cannot show it again. */
 function validateFileSizes({ target: input }) {
   const { maximumMegabytes } = input.dataset;
-  const isTooLarge = [...input.files].some(file => file.size > maximumMegabytes * BYTES_PER_MEGABYTE);
+  const isTooLarge = [...input.files].some(
+    file => file.size > maximumMegabytes * BYTES_PER_MEGABYTE,
+  );
   input.setCustomValidity(isTooLarge ? `Choose a file of at most ${maximumMegabytes} MB.` : '');
   input.reportValidity();
 }
@@ -55,11 +57,15 @@ async function copyText({ currentTarget: button }) {
 }
 
 function addListeners(selector, eventName, listener) {
-  document.querySelectorAll(selector).forEach(element => element.addEventListener(eventName, listener));
+  document
+    .querySelectorAll(selector)
+    .forEach(element => element.addEventListener(eventName, listener));
 }
 
 document.querySelectorAll('time').forEach(showLocalTime);
-document.querySelector('.sidebar [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+document
+  .querySelector('.sidebar [aria-current]')
+  ?.scrollIntoView({ block: 'nearest', inline: 'center' });
 document.querySelector('[aria-invalid]')?.focus();
 addListeners('form[method=post]:not([data-download])', 'submit', preventDoubleSubmission);
 addListeners('[data-maximum-megabytes]', 'change', validateFileSizes);
