@@ -19,12 +19,14 @@ SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
 def exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
+    typer.echo(f"Error: {message.removesuffix('.')}.", err=True)
     raise typer.Exit(1)
 
 
 def describe_setting_error(error: ErrorDetails) -> str:
-    variable_name = str(error["loc"][0]).upper() if error["loc"] else "A setting"
+    if not error["loc"]:
+        return str(error["ctx"]["error"])
+    variable_name = str(error["loc"][0]).upper()
     if error["type"] == "missing":
         return f"{variable_name} is not set"
     if error["type"] == "too_short":

@@ -32,5 +32,5 @@ def create_organization(
     try:
         asyncio.run(store_organization(fields, settings))
     except ApiError as error:
-        exit_with_error(f"{error.message}.")
+        exit_with_error(error.message)
     typer.echo(f"Created {fields.name}. {fields.admin_email} can sign in at /console.")

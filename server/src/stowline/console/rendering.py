@@ -81,7 +81,9 @@ def render_page(
     html = environment.get_template(template_name).render(
         request=request, form=form, notice=notice, **values
     )
-    return HTMLResponse(html, HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK)
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY if form.errors else HTTPStatus.OK
+    # The back button must not show a page, or a new API key, after sign-out.
+    return HTMLResponse(html, status_code, headers={"Cache-Control": "no-store"})
 
 
 def redirect_to(path: str, notice: Notice | None = None) -> RedirectResponse:

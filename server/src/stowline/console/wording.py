@@ -96,7 +96,7 @@ FORM_ERRORS = {
         "Too many wrong codes. Try again tomorrow, or ask an administrator to unlock your account.",
     ),
     "code_recently_sent": (
-        WHOLE_FORM,
+        "code",
         "A code was just sent. Enter it, or ask for another in {retryAfterSeconds} seconds.",
     ),
     "rate_limited": (WHOLE_FORM, "Too many attempts. Try again in {retryAfterSeconds} seconds."),

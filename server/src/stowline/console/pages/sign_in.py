@@ -53,7 +53,9 @@ async def send_code(
         await limit_sign_in_rate(request, settings)
         fields = form.parse(CodeRequest, messages={"email": "Enter your work email address."})
         await codes.send_sign_in_code(session, email=fields.email, settings=settings)
-    template_name = "sign_in/email.html" if "email" in form.errors else "sign_in/code.html"
+    # A resend comes from the code page. An error beside the code means that one was just sent.
+    has_code = not form.errors or "code" in form.errors or "code" in form.data
+    template_name = "sign_in/code.html" if has_code else "sign_in/email.html"
     return render_sign_in(request, template_name, form, settings)
 
 

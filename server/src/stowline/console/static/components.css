@@ -235,9 +235,6 @@ th {
   letter-spacing: 0.06em;
   text-transform: uppercase;
 }
-th.numeric {
-  white-space: normal;
-}
 tbody tr {
   position: relative;
   border-top: 1px solid var(--card-border);
@@ -274,6 +271,12 @@ tr:hover .row-link,
 }
 .tiles .card:hover {
   border-color: var(--primary);
+}
+.main-column {
+  width: 100%;
+}
+.amount-column {
+  min-width: 8.5rem;
 }
 .download-cell {
   width: 11rem;

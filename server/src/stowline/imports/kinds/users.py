@@ -19,7 +19,7 @@ from stowline.users.schemas import EmailAddress
 COLUMNS = [
     Column("email", CellType.TEXT, "dana@example.com", ("email address", "work email")),
     Column("display_name", CellType.TEXT, "Dana Reyes", ("name", "full name")),
-    Column("site_codes", CellType.TEXT, "IAD1 IAD2", ("sites", "site", "site code")),
+    Column("site_codes", CellType.TEXT, "IAD1", ("sites", "site", "site code")),
     Column("role", CellType.CHOICE, "member", is_optional=True),
 ]
 
@@ -109,9 +109,12 @@ class UserImporter(Importer[UserRow]):
             select(User.id)
             .outerjoin(STAGING, STAGING.c.existing_id == User.id)
             .where(User.organization_id == self.scope.organization_id, User.is_active)
-            .where(final_role == Role.ADMIN)
+            .where(final_role == Role.ADMIN.value)
         )
-        if await self.session.scalar(select(exists(remaining_administrators))):
+        is_added = exists().where(
+            STAGING.c.existing_id.is_(None), STAGING.c.role == Role.ADMIN.value
+        )
+        if await self.session.scalar(select(exists(remaining_administrators) | is_added)):
             return
         problems = select_problems(
             STAGING.c.row_number,

@@ -31,9 +31,9 @@
   </div>
   {% call display.table("Lines from " ~ supplier.name) %}
   <thead><tr>
-    <th>Part</th><th class="numeric">Ordered</th>
+    <th class="main-column">Part</th><th class="numeric">Ordered</th>
     {% if order.shipments %}<th class="numeric wide-only">Shipped</th><th class="numeric wide-only">Received</th>{% endif %}
-    <th class="numeric">Amount</th>
+    <th class="numeric amount-column">Amount</th>
   </tr></thead>
   <tbody>
     {% for line in section.lines %}

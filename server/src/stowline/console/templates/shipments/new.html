@@ -8,7 +8,7 @@
   <section class="card flush">
     {{ fields.csrf() }}
     {% call display.table("Contents") %}
-    <thead><tr><th>Part</th><th class="numeric">Left to ship</th><th class="numeric">In this shipment</th></tr></thead>
+    <thead><tr><th>Part</th><th class="numeric">Left</th><th class="numeric">Shipping</th></tr></thead>
     <tbody>
       {% for line in lines %}
       {% set prefix, remainder = "lines." ~ line.id ~ ".", line.quantity - line.shipped_quantity %}

@@ -11,8 +11,8 @@
   {{ fields.input("code", "Six-digit code", class="code", inputmode="numeric", autocomplete="one-time-code", required="", autofocus="") }}
   <button class="button primary">Sign in</button>
   <div class="row">
-    <a class="button plain" href="/console/sign-in">Use another address</a>
-    <button class="button plain" formaction="/console/sign-in" formnovalidate>Send a new code</button>
+    <a class="button plain" href="/console/sign-in">Change email</a>
+    <button class="button plain" formaction="/console/sign-in" formnovalidate>Resend code</button>
   </div>
 </form>
 {% endblock %}
