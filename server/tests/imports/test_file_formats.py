@@ -123,6 +123,7 @@ def create_workbook_with_two_lists():
 
 UNREADABLE_FILES = {
     "The file is empty": b"",
+    "longer than 100,000 characters": "," * 100_001,
     "no rows under its header": PRODUCT_HEADER,
     "no column for unit_price": "supplier,part_number,manufacturer,name\nN,X,A,Nut",
     "“Price” and “Cost” could each be": "supplier,mpn,mfr,name,Price,Cost\nN,X,A,Nut,1,2",

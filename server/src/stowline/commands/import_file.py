@@ -8,6 +8,7 @@ from typing import Annotated
 import typer
 
 from stowline.commands.checks import exit_with_error, load_settings, require_current_schema
+from stowline.database import DATABASE_OUTAGE_ERRORS
 from stowline.errors import ApiError
 from stowline.imports import service
 from stowline.imports.kinds.registry import ImportKind
@@ -110,6 +111,8 @@ def import_file(
         )
     except ApiError as error:
         exit_with_error(error.message)
+    except DATABASE_OUTAGE_ERRORS as error:
+        exit_with_error(f"The database failed during the import: {str(error).splitlines()[0]}")
     print_report(report, kind=kind)
     if report.wrong_count:
         exit_with_error("Nothing was imported. Fix the rows above and import the file again.")

@@ -59,6 +59,8 @@ async def resolve_site(session: AsyncSession, request: ImportRequest) -> Site | 
     sites = await list_organization_sites(session, organization_id=request.organization_id)
     if not sites:
         raise InvalidInputError("no_site", "The organization has no site. Import the sites first.")
+    if request.site_code is None and len(sites) == 1:
+        return sites[0]
     for site in sites:
         if site.code.lower() == (request.site_code or "").lower():
             return site

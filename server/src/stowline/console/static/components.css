@@ -284,7 +284,11 @@ tr:hover .row-link,
 td.download-cell {
   padding-block: 2px;
 }
+.cell-reference {
+  overflow-wrap: anywhere;
+}
 .indented {
+  display: block;
   padding-left: 20px;
 }
 
@@ -444,4 +448,35 @@ progress::-moz-progress-bar {
   display: block;
   width: 32px;
   height: 32px;
+}
+
+@media (width < 46rem) {
+  th,
+  td {
+    padding-inline: 6px;
+  }
+  :is(th, td):first-child {
+    padding-left: 14px;
+  }
+  :is(th, td):last-child {
+    padding-right: 14px;
+  }
+  .card-header {
+    padding-inline: 14px;
+  }
+  .amount-column,
+  .download-cell {
+    width: 0;
+    min-width: 0;
+  }
+  .statistics {
+    grid-template-columns: repeat(auto-fit, minmax(6.75rem, 1fr));
+    gap: 8px;
+  }
+  .statistics .card {
+    padding: 12px;
+  }
+  .statistics .overline {
+    letter-spacing: 0;
+  }
 }

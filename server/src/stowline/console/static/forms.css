@@ -223,13 +223,17 @@ legend {
 
 .input-cell {
   width: 8.5rem;
-  min-width: 6.5rem;
+  min-width: 5.75rem;
 }
 .input-cell input {
   text-align: right;
+  appearance: textfield;
+}
+.input-cell ::-webkit-inner-spin-button {
+  display: none;
 }
 .text-input-cell {
-  min-width: 12rem;
+  min-width: 8rem;
 }
 td:has(.field) {
   padding-block: 8px;
@@ -248,4 +252,10 @@ details[open] > summary {
   color: var(--danger);
   list-style: none;
   text-align: center;
+}
+
+@media (width < 30rem) {
+  .field-row {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }

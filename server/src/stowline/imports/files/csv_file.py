@@ -1,19 +1,28 @@
 import csv
-from collections.abc import Generator
+from collections.abc import Generator, Iterator
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
+from typing import TextIO
 
 from charset_normalizer import from_bytes
 
 from stowline.imports.errors import UnreadableFileError
 from stowline.imports.files.sheet import Cell
+from stowline.imports.limits import MAXIMUM_LINE_LENGTH
+from stowline.spreadsheet_output import BYTE_ORDER_MARK
 
 DELIMITERS = (",", ";", "\t", "|")
 ENCODING_NAMES = {"utf_8": "UTF-8", "utf_16": "UTF-16", "cp1252": "Windows-1252"}
 BLOCK_BYTE_COUNT = 256 * 1024
-BYTE_ORDER_MARK = "\ufeff"
 ENCODING_ADVICE = "Save it as “CSV UTF-8” or as an Excel workbook (.xlsx)."
+
+
+def read_lines(file: TextIO) -> Iterator[str]:
+    while line := file.readline(MAXIMUM_LINE_LENGTH + 1):
+        if len(line) > MAXIMUM_LINE_LENGTH:
+            raise UnreadableFileError(f"A row is longer than {MAXIMUM_LINE_LENGTH:,} characters.")
+        yield line.lstrip(BYTE_ORDER_MARK)
 
 
 @dataclass(frozen=True)
@@ -29,7 +38,7 @@ class CsvSheet:
     def read_rows(self) -> Generator[list[Cell], None, None]:
         row_count = 0
         with self.path.open(encoding=self.encoding, newline="") as file:
-            lines = (line.lstrip(BYTE_ORDER_MARK) for line in file)
+            lines = read_lines(file)
             rows = csv.reader(lines, delimiter=self.delimiter, skipinitialspace=True, strict=True)
             try:
                 for cells in rows:

@@ -47,14 +47,15 @@
     <a class="button" href="/console/imports/{{ upload.id }}/problems">{{ icon("download") }} Download all</a>
   </div>
   {% call display.table("Wrong rows") %}
-  <thead><tr><th>Row</th><th>Column</th><th>Value</th><th>Cause</th></tr></thead>
+  <thead><tr><th>Row</th><th class="main-column">Problem</th></tr></thead>
   <tbody>
     {% for problem in outcome.first_problems %}
     <tr>
       <td><strong>{{ problem.row_number }}</strong></td>
-      <td>{% if problem.column %}<code>{{ problem.column }}</code>{% else %}Whole row{% endif %}</td>
-      <td>{{ problem.value }}</td>
-      <td>{{ problem.cause }}</td>
+      <td>
+        {% if problem.column %}<p class="cell-reference"><code>{{ problem.column }}</code> <strong>{{ problem.value }}</strong></p>{% endif %}
+        {{ problem.cause }}
+      </td>
     </tr>
     {% endfor %}
   </tbody>

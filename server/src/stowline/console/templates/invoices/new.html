@@ -20,7 +20,7 @@ This invoice will have no order. To compare one with its receipts, <a href="/con
   <div class="stack">
     <section class="card flush">
       {% call display.table("Lines") %}
-      <thead><tr><th>Description</th><th class="numeric">Quantity</th><th class="numeric">Unit price</th></tr></thead>
+      <thead><tr><th>Description</th><th class="numeric">Qty</th><th class="numeric">Price</th></tr></thead>
       <tbody id="lines">
         {% for index in range(form.list_row_prefixes("lines") | length + added_row_count) %}
         {% set prefix = "lines." ~ index ~ "." %}

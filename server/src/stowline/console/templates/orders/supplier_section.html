@@ -31,7 +31,7 @@
   </div>
   {% call display.table("Lines from " ~ supplier.name) %}
   <thead><tr>
-    <th class="main-column">Part</th><th class="numeric">Ordered</th>
+    <th class="main-column">Part</th><th class="numeric wide-only">Ordered</th>
     {% if order.shipments %}<th class="numeric wide-only">Shipped</th><th class="numeric wide-only">Received</th>{% endif %}
     <th class="numeric amount-column">Amount</th>
   </tr></thead>
@@ -39,14 +39,14 @@
     {% for line in section.lines %}
     <tr>
       <td>{{ display.part(line) }}</td>
-      <td class="numeric">{{ line.quantity | number }}</td>
+      <td class="numeric wide-only">{{ line.quantity | number }}</td>
       {% if order.shipments %}
       <td class="numeric wide-only">{{ line.shipped_quantity | number }}</td>
       <td class="numeric wide-only">{{ line.received_quantity | number }}</td>
       {% endif %}
       <td class="numeric">
         <strong>{{ line.amount | money(order.currency) }}</strong>
-        <span class="secondary">{{ line.unit_price | money(order.currency) }} each</span>
+        <span class="secondary">{{ line.quantity | number }} × {{ line.unit_price | money(order.currency) }}</span>
       </td>
     </tr>
     {% endfor %}
