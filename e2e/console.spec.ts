@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { findSeriousViolations } from './harness/accessibility';
 import { signInToConsole } from './harness/console';
+import { INVOICE_PDF } from './harness/support';
 import { expect, test } from './harness/test';
 
 /** Each page is followed by the page of its first record, if it lists any. */
@@ -66,7 +67,11 @@ test('an invoice takes more lines than its form starts with', async ({
   await page.getByLabel('Invoice number').fill('SVC-1');
   await page
     .getByLabel('PDF')
-    .setInputFiles({ name: 'a.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') });
+    .setInputFiles({
+      name: 'a.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from(INVOICE_PDF),
+    });
   await page.getByRole('button', { name: 'Post invoice' }).click();
 
   await expect(page.getByRole('row', { name: /Vending service 3 \$435\.00/ })).toBeVisible();

@@ -5,6 +5,8 @@ import { startTestBackend } from '../dev/fixtures/startTestBackend';
 import { fetchMessages } from '../dev/stack/inboxClient';
 import { STOWLINE_PATH } from '../dev/stack/paths';
 import { openSection, signInToConsole } from './harness/console';
+import { openTab, submitCart } from './harness/ordering';
+import { INVOICE_PDF } from './harness/support';
 import { expect, test as sharedTest } from './harness/test';
 
 const ADMINISTRATOR_EMAIL = 'priya@example.com';
@@ -48,13 +50,11 @@ const clickLink = (page: Page, name: string) =>
 async function importFile(page: Page, kind: string, lines: string[]): Promise<void> {
   await openSection(page, 'Imports');
   await clickLink(page, kind);
-  await page
-    .getByLabel('File', { exact: true })
-    .setInputFiles({
-      name: 'rows.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(lines.join('\r\n')),
-    });
+  await page.getByLabel('File', { exact: true }).setInputFiles({
+    name: 'rows.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
   await clickButton(page, 'Preview import', IMPORT_TIMEOUT_MS);
   await clickButton(page, 'Apply 1 change', IMPORT_TIMEOUT_MS);
   await expect(page.getByRole('heading', { name: 'Import finished' })).toBeVisible();
@@ -96,17 +96,16 @@ test('a new organization goes from an empty database to an answered ticket', asy
     await appPage.getByLabel('Work email').fill(BUYER_EMAIL);
     await clickButton(appPage, 'Send code');
     await appPage.getByLabel('6-digit code').fill(await readSignInCode(BUYER_EMAIL));
-    await expect(appPage.getByRole('tab', { name: 'Catalog' })).toBeVisible();
+    await clickButton(appPage, /Ashburn North/);
   });
 
   await test.step('the buyer orders', async () => {
-    await appPage.getByRole('tab', { name: 'Catalog' }).click();
+    await openTab(appPage, 'Catalog');
     await clickButton(appPage, /Optic/);
     await clickButton(appPage, 'Add to cart');
     await clickButton(appPage, /U-1/);
     await clickButton(appPage, 'Save to cart');
-    await clickButton(appPage, 'Submit order');
-    await clickButton(appPage, /^Place order/);
+    await submitCart(appPage);
     await expect(appPage.getByRole('button', { name: /Pending.*\$370\.00/ })).toBeVisible();
   });
 
@@ -150,13 +149,11 @@ test('a new organization goes from an empty database to an answered ticket', asy
   await test.step('the administrator posts the invoice', async () => {
     await clickLink(consolePage, 'Post invoice');
     await consolePage.getByLabel('Invoice number').fill('INV-1');
-    await consolePage
-      .getByLabel('PDF')
-      .setInputFiles({
-        name: 'a.pdf',
-        mimeType: 'application/pdf',
-        buffer: Buffer.from('%PDF-1.7'),
-      });
+    await consolePage.getByLabel('PDF').setInputFiles({
+      name: 'a.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from(INVOICE_PDF),
+    });
     await clickButton(consolePage, 'Post invoice');
     await expect(consolePage.getByText('Matches the order and its receipts')).toBeVisible();
     await device.navigate('Invoices');
