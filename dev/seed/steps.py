@@ -23,6 +23,7 @@ from dev.seed.organizations import (
     SampleOrganization,
 )
 from dev.seed.shipments import seed_shipments
+from dev.seed.suppliers import seed_order_emails
 from dev.seed.tickets import seed_tickets
 from stowline.auth.actor import Actor, select_active_actors
 from stowline.imports.kinds.registry import ImportKind
@@ -38,6 +39,7 @@ SEED_STEPS: list[Callable[[SeedContext], Awaitable[None]]] = [
     seed_orders,
     seed_invoices,
     seed_tickets,
+    seed_order_emails,
 ]
 
 MAIN_SITE_UNIT_COUNT = 72
