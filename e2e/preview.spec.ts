@@ -58,3 +58,29 @@ test('decodes a barcode that the webcam sees', async ({ createWarehouse, openDev
 
   await expect(device.page.getByRole('heading', { name: '10G transceiver' })).toBeVisible();
 });
+
+test('shares an order as a document that prints to a PDF', async ({ seed, openDevice }) => {
+  const { items } = await seed.buyer.api.get(`/orders?siteId=${seed.site.id}&status=pending`);
+  const device = await openDevice({ user: seed.buyer });
+  await device.navigate('OrderDetail', { orderId: items[0].id });
+
+  await device.page.getByRole('button', { name: 'Export PDF' }).click();
+  await device.page.getByRole('button', { name: 'Whole order' }).click();
+
+  expect((await device.printSharedFile()).toString()).toMatch(/^%PDF/);
+});
+
+test('starts the camera once the system settings allow it', async ({
+  createWarehouse,
+  openDevice,
+}) => {
+  const warehouse = await createWarehouse();
+  const { page } = await openDevice({ user: warehouse.buyer, isCameraAllowed: false });
+  await page.getByRole('button', { name: 'Open scanner' }).click();
+
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+  await page.getByRole('switch', { name: 'Allow camera' }).check();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect(page.locator('video')).toBeVisible();
+});

@@ -91,7 +91,7 @@ def create_unit_rows(*, site_code: str, unit_count: int) -> list[Row]:
     first_part, *other_parts = list_parts()
     # The first part has a unit in each building, so that its order can be split between them.
     stocked_parts = chain([first_part] * 2, random.sample(other_parts, unit_count - 2))
-    rows = []
+    rows: list[Row] = []
     for index, (family, part) in enumerate(stocked_parts):
         target = choose_restock_target(part, random)
         shelf_index, slot_index = divmod(index, SLOTS_PER_SHELF)
@@ -107,5 +107,5 @@ def create_unit_rows(*, site_code: str, unit_count: int) -> list[Row]:
                 "part_number": part.part_number,
             }
         )
-    rows[0] |= {"restock_target": 50, "on_hand": 18}
+    rows[0] = {**rows[0], "restock_target": 50, "on_hand": 18}
     return rows

@@ -123,6 +123,7 @@
 .shared-file-page iframe {
   width: 250%;
   height: 250%;
+  padding: 40px;
   background: white;
   transform: scale(0.4);
   transform-origin: 0 0;
