@@ -100,7 +100,12 @@ export function LabelsSheet({ isOpen, initialScope, onClose }: LabelsSheetProps)
         />
       )}
       <Text variant="label">Paper</Text>
-      <SegmentedControl label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
+      <SegmentedControl<Paper>
+        label="Paper"
+        options={PAPER_OPTIONS}
+        value={paper}
+        onChange={setPaper}
+      />
       <Text variant="caption">{PAPER_HINTS[paper]}</Text>
       {isOffline && (
         <Banner tone="warning" icon="cloud-off-outline" message="Available when online" />
