@@ -1,6 +1,12 @@
 import { formatUnsentWork } from './formatUnsentWork';
 
-const NOTHING = { orderCount: 0, receiptCount: 0, stockCountCount: 0, cartEditCount: 0 };
+const NOTHING = {
+  orderCount: 0,
+  receiptCount: 0,
+  stockCountCount: 0,
+  productChoiceCount: 0,
+  cartEditCount: 0,
+};
 
 it('returns null when nothing is unsent', () => {
   expect(formatUnsentWork(NOTHING)).toBeNull();

@@ -4,6 +4,7 @@ export interface UnsentWorkCounts {
   orderCount: number;
   receiptCount: number;
   stockCountCount: number;
+  productChoiceCount: number;
   cartEditCount: number;
 }
 
@@ -13,6 +14,7 @@ export function formatUnsentWork(counts: UnsentWorkCounts): string | null {
     { count: counts.orderCount, noun: 'order' },
     { count: counts.receiptCount, noun: 'receipt' },
     { count: counts.stockCountCount, noun: 'stock count' },
+    { count: counts.productChoiceCount, noun: 'bin change' },
     { count: counts.cartEditCount, noun: 'cart change' },
   ]
     .filter(({ count }) => count > 0)

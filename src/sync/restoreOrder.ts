@@ -40,7 +40,9 @@ function restoreAllocations(
 
   function isEditedSince(allocation: CartChange): boolean {
     const key = getAllocationKey(siteId, allocation);
-    return key in records.cartConflicts || Boolean(laterChanges.get(key)?.quantity);
+    const { quantity, baseVersion } = laterChanges.get(key) ?? { ...allocation, quantity: 0 };
+    // A restored change inherits a queued one's base. A newer base would hide a teammate's order.
+    return key in records.cartConflicts || quantity > 0 || baseVersion !== allocation.baseVersion;
   }
 
   const changes = allocations.filter(allocation => !isEditedSince(allocation));

@@ -66,7 +66,16 @@ export function setUpBackend() {
     };
   }
 
-  return { createSite, openDevice, stopDevices };
+  /** The buyer has queued an order of 5, and nothing has been sent. */
+  async function queueOrder() {
+    const site = await createSite();
+    const allocation = site.getAllocation(1, 1);
+    const buyer = await openDevice(site.buyer);
+    await buyer.setQuantity(allocation, 5);
+    return { site, allocation, buyer, clientRequestId: await buyer.submitCart() };
+  }
+
+  return { createSite, openDevice, queueOrder, stopDevices };
 }
 
 export type SimulatedSite = Awaited<ReturnType<ReturnType<typeof setUpBackend>['createSite']>>;

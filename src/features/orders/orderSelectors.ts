@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { StorageUnit } from '../../services/generated';
 import type { RootState } from '../../store';
 import { listOrderAllocations } from '../../sync/orderView';
 import { selectSiteEntries } from '../queue/queueSelectors';
@@ -34,8 +33,4 @@ const selectQueuedQuantities = createSelector([selectOrderEntries], entries => {
 /** What this device has ordered for the unit that its saved `onOrderQuantities` do not show yet. */
 export function selectQueuedQuantity(state: RootState, productId: string, storageUnitId: string) {
   return selectQueuedQuantities(state).get(`${productId}/${storageUnitId}`) ?? 0;
-}
-
-export function selectOnOrderQuantity(state: RootState, unit: StorageUnit, productId: string) {
-  return (unit.onOrderQuantities[productId] ?? 0) + selectQueuedQuantity(state, productId, unit.id);
 }

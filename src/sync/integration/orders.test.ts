@@ -1,29 +1,21 @@
 import { loseResponse, type Fault } from '../../../dev/testing/sync/FaultyNetwork';
 import { setUpBackend } from '../../../dev/testing/sync/setUpBackend';
 import { createErrorResponse } from '../../../dev/testing/TestServer';
+import { getRecommendation } from '../../domain/storageUnit';
 import { loadCatalogRows } from '../../features/catalog/catalogLookups';
 import { selectLoadedStorageUnits } from '../../features/catalog/selectLoadedStorageUnits';
 import { syncCatalog } from '../../features/catalog/syncCatalog';
-import { selectOnOrderQuantity } from '../../features/orders/orderSelectors';
-import { returnOrderToCart, submitOrder, withdrawOrder } from '../../features/orders/orderThunks';
+import { selectQueuedQuantity } from '../../features/orders/orderSelectors';
+import { submitOrder } from '../../features/orders/orderThunks';
 import { retryQueue } from '../../features/queue/drainQueue';
 import { selectUnsentWork } from '../../features/queue/queueSelectors';
 import { selectIsSessionExpired } from '../../features/session/sessionSlice';
 import { endSession } from '../../features/session/sessionThunks';
 import { REQUEST_TIMEOUT_MS } from '../../services/runWithTimeout';
 
-const { createSite, openDevice } = setUpBackend();
+const { createSite, openDevice, queueOrder } = setUpBackend();
 
 const ORDER_REQUEST = /^POST \/orders$/;
-
-/** The buyer has queued an order of 5, and nothing has been sent. */
-async function queueOrder() {
-  const site = await createSite();
-  const allocation = site.getAllocation(1, 1);
-  const buyer = await openDevice(site.buyer);
-  await buyer.setQuantity(allocation, 5);
-  return { site, allocation, buyer, clientRequestId: await buyer.submitCart() };
-}
 
 afterEach(() => jest.useRealTimers());
 
@@ -106,7 +98,8 @@ describe('a queued order', () => {
     await buyer.dispatch(loadCatalogRows({ storageUnits: [allocation.storageUnitId] }));
     function getOnOrderQuantity() {
       const unit = selectLoadedStorageUnits(buyer.state)[allocation.storageUnitId]!;
-      return selectOnOrderQuantity(buyer.state, unit, allocation.productId);
+      const queuedQuantity = selectQueuedQuantity(buyer.state, allocation.productId, unit.id);
+      return getRecommendation(unit, allocation.productId, queuedQuantity).onOrderQuantity;
     }
 
     const quantities = [getOnOrderQuantity()];
@@ -194,120 +187,5 @@ describe('another user of the device', () => {
 
     expect(device.state.storedOrderIds).toEqual({});
     expect(await site.fetchOrders()).toMatchObject([{ createdBy: site.buyer.id }]);
-  });
-});
-
-describe('two buyers who submit the same cart, one of them offline', () => {
-  async function submitTwice() {
-    const site = await createSite();
-    const teammate = await openDevice(site.teammate);
-    await teammate.setQuantity(site.getAllocation(1, 1), 5);
-    await teammate.sync();
-    const buyer = await openDevice(site.buyer);
-    buyer.network.disconnect();
-    await buyer.setQuantity(site.getAllocation(2, 2), 3);
-    await buyer.submitCart();
-    await teammate.submitCart();
-    await teammate.sync();
-    await buyer.sync();
-    const placedOrders = (await site.fetchOrders()).filter(order => order.status === 'pending');
-    return { site, buyer, placedOrders };
-  }
-
-  it('place one order, and the offline buyer sees which', async () => {
-    const { buyer, placedOrders } = await submitTwice();
-
-    expect(placedOrders).toHaveLength(1);
-    expect(buyer.localOrders).toMatchObject([
-      {
-        status: 'failed',
-        failure: { problems: [{ code: 'cart_already_ordered', orderId: placedOrders[0]?.id }] },
-      },
-    ]);
-  });
-
-  it('Return to cart restores only what the teammate did not order', async () => {
-    const { site, buyer, placedOrders } = await submitTwice();
-
-    const { alreadyOrdered } = await buyer.dispatch(returnOrderToCart(buyer.localOrders[0]!));
-
-    expect(alreadyOrdered).toEqual([
-      { ...site.getAllocation(1, 1), orderNumber: placedOrders[0]?.number },
-    ]);
-    expect(buyer.cartItems).toMatchObject([{ ...site.getAllocation(2, 2), quantity: 3 }]);
-  });
-});
-
-describe('a price that rises while the order is queued', () => {
-  async function failOrder() {
-    const queued = await queueOrder();
-    await queued.site.importCatalog({ products: [{ unitPrice: '12.50' }] });
-    await queued.buyer.sync();
-    return { ...queued, failedOrder: queued.buyer.localOrders[0]! };
-  }
-
-  it('fails the order, showing both prices', async () => {
-    const { failedOrder } = await failOrder();
-
-    const [problem] = failedOrder.failure?.problems ?? [];
-    expect(problem?.code).toBe('price_changed');
-    expect([problem?.submittedPrice, problem?.currentPrice].map(Number)).toEqual([10, 12.5]);
-  });
-
-  it('loses nothing: the returned lines can be ordered at the new price', async () => {
-    const { site, buyer, failedOrder } = await failOrder();
-    await buyer.restart();
-
-    await buyer.dispatch(returnOrderToCart(failedOrder));
-    await buyer.submitCart();
-    await buyer.sync();
-
-    expect(await site.fetchOrders()).toMatchObject([
-      { status: 'failed' },
-      { status: 'pending', total: '62.50' },
-    ]);
-  });
-
-  it('returns the lines only once', async () => {
-    const { buyer, failedOrder } = await failOrder();
-    await buyer.dispatch(returnOrderToCart(failedOrder));
-
-    await expect(buyer.dispatch(returnOrderToCart(failedOrder))).rejects.toMatchObject({
-      code: 'already_returned',
-    });
-  });
-});
-
-describe('withdrawing', () => {
-  it('puts the lines back, however often the queue was drained without a signal', async () => {
-    const { allocation, buyer, clientRequestId } = await queueOrder();
-    buyer.network.disconnect();
-    await buyer.restart();
-    await buyer.dispatch(retryQueue());
-
-    await buyer.dispatch(withdrawOrder(clientRequestId));
-
-    expect(buyer.localOrders).toEqual([]);
-    expect(buyer.getQuantity(allocation)).toBe(5);
-  });
-
-  it('is refused once the server may have the order', async () => {
-    const { buyer, clientRequestId } = await queueOrder();
-    buyer.network.addFault(ORDER_REQUEST, loseResponse);
-    await buyer.dispatch(retryQueue());
-
-    await expect(buyer.dispatch(withdrawOrder(clientRequestId))).rejects.toMatchObject({
-      code: 'already_sent',
-    });
-  });
-
-  it('keeps and reports a quantity that the user entered after the order', async () => {
-    const { allocation, buyer, clientRequestId } = await queueOrder();
-    await buyer.setQuantity(allocation, 2);
-
-    const { editedSince } = await buyer.dispatch(withdrawOrder(clientRequestId));
-
-    expect(editedSince).toMatchObject([allocation]);
-    expect(buyer.getQuantity(allocation)).toBe(2);
   });
 });
