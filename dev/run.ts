@@ -100,10 +100,11 @@ async function startStack(): Promise<RunningProcess[]> {
   });
   const settings = { serverUrl, samples };
   cleanup.add(await startLivePreview({ port: previewPort, inboxUrl: inbox.url, settings }));
-  // The server listens on every interface, so that a phone on the same network can reach it.
+  // Loopback unless asked otherwise, because the development SESSION_SECRET is public.
+  const host = process.env.SERVER_HOST || undefined;
   const onOutputLine = createLinePrinter('server', /^(?!.*\bINFO\b)/);
   const server = cleanup.add(
-    await startServer({ port: serverPort, host: '0.0.0.0', environment, onOutputLine }),
+    await startServer({ port: serverPort, host, environment, onOutputLine }),
   );
   const metro = cleanup.add(await startMetro(metroPort));
 

@@ -31,7 +31,7 @@ function formatTable(rows: [string, string][]): string {
 
 export function printSummary({ previewUrl, serverPort, metroPort, logins }: Summary): void {
   const serverUrl = getLocalUrl(serverPort);
-  const networkAddress = findNetworkAddress();
+  const networkAddress = process.env.SERVER_HOST && findNetworkAddress();
   const phoneHint = networkAddress ? ` (from a phone: http://${networkAddress}:${serverPort})` : '';
   const addressTable = formatTable([
     ['App preview', styleText(['bold', 'cyan'], previewUrl)],
