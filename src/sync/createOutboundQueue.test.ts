@@ -52,7 +52,9 @@ describe('createOutboundQueue', () => {
 
     await queue.drain({
       ...sender,
-      send: async ({ id }) => void attemptCounts.push(getEntries()[id]?.attemptCount),
+      async send({ id }) {
+        attemptCounts.push(getEntries()[id]?.attemptCount);
+      },
     });
 
     expect(attemptCounts).toEqual([1, 1, 1]);
