@@ -2,14 +2,14 @@ import type { HapticPattern } from '../../src/platform/haptics';
 import type { PushMessage } from '../../src/platform/push';
 import { createEmitter } from './createEmitter';
 
-export const SWITCHES_STORAGE_KEY = 'preview:switches';
+const SWITCHES_STORAGE_KEY = 'preview:switches';
 
 export interface DeviceSwitches {
   isOffline: boolean;
   isCameraAllowed: boolean;
 }
 
-export const DEFAULT_SWITCHES: DeviceSwitches = { isOffline: false, isCameraAllowed: true };
+const DEFAULT_SWITCHES: DeviceSwitches = { isOffline: false, isCameraAllowed: true };
 
 function createDevice() {
   const switchChanges = createEmitter<DeviceSwitches>();

@@ -26,5 +26,5 @@ if (isFramed) {
   getElement('launch-screen').remove();
 } else {
   const { startApp } = await import('./startApp');
-  await startApp(settings.serverUrl);
+  await startApp(settings.serverUrl, Number(query.get('fontScale') ?? 1));
 }

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { acquireLock } from './acquireLock';
 import { createAppShortcuts } from './appShortcuts';
+import { emulateFontScale } from './emulateFontScale';
 import { getElement } from './getElement';
 import { createServices } from './standIns/createServices';
 
@@ -18,8 +19,11 @@ async function waitForOtherTabs(): Promise<void> {
 }
 
 /** The browser's counterpart of index.js. */
-export async function startApp(serverUrl: string): Promise<void> {
+export async function startApp(serverUrl: string, fontScale: number): Promise<void> {
   await waitForOtherTabs();
+  if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+  }
   const services = createServices(serverUrl);
   window.appShortcuts = createAppShortcuts(services);
   createRoot(getElement('root')).render(<App services={services} />);

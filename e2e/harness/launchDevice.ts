@@ -31,7 +31,8 @@ export async function launchDevice(
   const page = await context.newPage();
   const device = new Device(page, backend.serverUrl);
 
-  const appUrl = `${backend.previewUrl}/?systemBars=${DEVICE_SIZES[sizeName].systemBars}`;
+  const { systemBars, fontScale } = DEVICE_SIZES[sizeName];
+  const appUrl = `${backend.previewUrl}/?systemBars=${systemBars}&fontScale=${fontScale}`;
   await page.goto(appUrl);
   await device.waitForLaunch();
   await device.setCameraAllowed(isCameraAllowed);

@@ -38,7 +38,7 @@ scene('home-long-names', async ({ createWarehouse, openDevice }) => {
 
 scene('drawer', async ({ openDevice, seed, sizeName }) => {
   const device = await openDevice({ user: seed.buyer });
-  if (sizeName !== 'tablet') {
+  if (!sizeName.startsWith('tablet')) {
     await device.page.getByRole('button', { name: 'Open menu' }).click();
   }
   await device.page.getByRole('link', { name: 'Settings' }).waitFor();

@@ -2,6 +2,8 @@ import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 
+const FONT_SIZE = 16;
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
@@ -14,7 +16,7 @@ export function Input({ style, ...props }: InputProps) {
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
-      style={[{ color: colors.text }, style]}
+      style={[{ color: colors.text, fontSize: FONT_SIZE }, style]}
       {...props}
     />
   );

@@ -45,7 +45,7 @@ export function SearchBar({
           onSubmitEditing={() => onSubmit?.()}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="min-h-12 min-w-0 flex-1 px-2 text-[16px]"
+          className="min-h-12 min-w-0 flex-1 px-2"
         />
         {value !== '' && (
           <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText('')} />

@@ -23,7 +23,7 @@ export function TextField({ label, error, hint, onFocus, onBlur, ...props }: Tex
       <Input
         aria-label={label}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`rounded-xl border bg-card px-4 py-3 text-[16px] ${heightClass} ${borderClass}`}
+        className={`rounded-xl border bg-card px-4 py-3 ${heightClass} ${borderClass}`}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

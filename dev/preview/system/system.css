@@ -30,10 +30,17 @@
   --inset-bottom: 20px;
 }
 
+[data-system-bars='landscape'] {
+  --inset-top: 0px;
+  --inset-bottom: 21px;
+  --inset-side: 47px;
+}
+
 /* react-native-safe-area-context measures an element that is padded with the browser's insets. */
 [data-system-bars] body > [style*='safe-area-inset-top'] {
   padding-top: var(--inset-top) !important;
   padding-bottom: var(--inset-bottom) !important;
+  padding-inline: var(--inset-side, 0px) !important;
 }
 
 [data-system-bars] body::after {
@@ -48,6 +55,11 @@
     url('status-time.svg') left 32px top calc(var(--inset-top) / 2 - 6px) no-repeat,
     url('status-icons.svg') right 24px top calc(var(--inset-top) / 2 - 6px) no-repeat,
     url('home-bar.svg') center bottom 8px no-repeat;
+}
+
+/* A phone in landscape hides its status bar. */
+[data-system-bars='landscape'] body::after {
+  mask: url('home-bar.svg') center bottom 8px no-repeat;
 }
 
 .webcam {
