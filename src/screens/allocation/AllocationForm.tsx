@@ -73,7 +73,12 @@ export function AllocationForm({ product, scannedUnitId }: AllocationFormProps) 
     </>
   );
   return (
-    <SheetScreen title="Add to cart" footer={footer} scrollRef={scrollRef}>
+    <SheetScreen
+      title="Add to cart"
+      subtitle={product.partNumber}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       <ProductHeading product={product} />
       {rows.length === 0 && <Text color="secondaryText">Which storage units is it for?</Text>}
       {rows.map(row => (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -44,11 +44,22 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
   const [filter, setFilter] = useState<OrderFilter>('all');
   const [term, setTerm] = useState('');
   const search = useDebouncedValue(term.trim(), SEARCH_DELAY_MS);
+  // A new array would give new `orders`, and the list reports its end again for each new array.
+  const statuses = useMemo(() => (filter === 'all' ? [] : [filter]), [filter]);
   const { orders, isLoading, isFetching, error, refetch, isLoadingMore, loadMore } = useOrders({
-    statuses: filter === 'all' ? undefined : [filter],
+    statuses,
     search,
   });
   const isUnknown = orders.length === 0 && (isLoading || error !== undefined);
+
+  // The list reports its end once, possibly while it shows saved orders and cannot load a page.
+  const [isEndReached, setIsEndReached] = useState(false);
+  useEffect(() => {
+    if (isEndReached && !isFetching) {
+      setIsEndReached(false);
+      loadMore();
+    }
+  }, [isEndReached, isFetching, loadMore]);
 
   function clearFilters() {
     setFilter('all');
@@ -99,7 +110,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
             )}
             empty={filter === 'all' && search === '' ? <NoOrders /> : noMatches}
             onRefresh={refetch}
-            onEndReached={loadMore}
+            onEndReached={() => setIsEndReached(true)}
             isLoadingMore={isLoadingMore}
           />
         )}
