@@ -148,3 +148,15 @@ async def test_failed_send_can_be_retried_at_once(request_code, buyer, inbox, sm
     response = await request_code(buyer.email)
 
     assert response.status_code == 204
+
+
+async def test_stalled_send_does_not_delay_the_accounts_next_request(
+    request_code, buyer, stalled_inbox
+):
+    responses = asyncio.as_completed([request_code(buyer.email), request_code(buyer.email)])
+
+    early_response = await next(responses)
+    stalled_inbox.is_responding.set()
+    late_response = await next(responses)
+
+    assert (early_response.status_code, late_response.status_code) == (429, 204)

@@ -4,6 +4,7 @@ import hmac
 import math
 import secrets
 from datetime import UTC, datetime, timedelta
+from email.message import EmailMessage
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -12,7 +13,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stowline.auth.digests import calculate_digest
 from stowline.auth.models import SignInCode, SignInFailure
 from stowline.auth.schemas import WrongCodeDetails
-from stowline.errors import ApiError, NotFoundError, RateLimitError, RecordedError, RetryDetails
+from stowline.database import SessionFactory
+from stowline.errors import (
+    ApiError,
+    NotFoundError,
+    RateLimitError,
+    RecordedError,
+    RetryDetails,
+    UnavailableError,
+)
 from stowline.mail.smtp import create_message, send_message
 from stowline.settings import Settings
 from stowline.users.models import User
@@ -53,8 +62,8 @@ async def reset_sign_in_failures(session: AsyncSession, *, user_id: UUID) -> Non
     await session.execute(delete(SignInFailure).where(SignInFailure.user_id == user_id))
 
 
-async def send_sign_in_code(session: AsyncSession, *, email: str, settings: Settings) -> None:
-    """If the mail server fails, the rollback keeps the previous code and permits a retry."""
+async def store_sign_in_code(session: AsyncSession, *, email: str, code_digest: str) -> UUID:
+    """Replace the account's code, and return the user's identifier."""
     user = await lock_account(session, email=email)
     now = datetime.now(UTC)
     previous_code = await session.get(SignInCode, user.id)
@@ -66,18 +75,21 @@ async def send_sign_in_code(session: AsyncSession, *, email: str, settings: Sett
             RetryDetails(retry_after_seconds=seconds),
         )
 
-    code = f"{secrets.randbelow(1_000_000):06d}"
     await session.merge(
         SignInCode(
             user_id=user.id,
-            code_digest=calculate_digest(code, settings=settings),
+            code_digest=code_digest,
             attempt_count=0,
             sent_at=now,
             expires_at=now + timedelta(minutes=CODE_LIFETIME_MINUTES),
         )
     )
-    message = create_message(
-        recipient=user.email,
+    return user.id
+
+
+def create_code_message(*, email: str, code: str, settings: Settings) -> EmailMessage:
+    return create_message(
+        recipient=email,
         subject=f"{code} is your Stowline code",
         text=(
             f"Enter this code to sign in to Stowline:\n\n{code}\n\n"
@@ -86,7 +98,25 @@ async def send_sign_in_code(session: AsyncSession, *, email: str, settings: Sett
         ),
         settings=settings,
     )
-    await send_message(message, settings=settings)
+
+
+async def send_sign_in_code(
+    session_factory: SessionFactory, *, email: str, settings: Settings
+) -> None:
+    """Commit before sending, so that a slow SMTP server holds no database connection or lock."""
+    code = f"{secrets.randbelow(1_000_000):06d}"
+    code_digest = calculate_digest(code, settings=settings)
+    async with session_factory.begin() as session:
+        user_id = await store_sign_in_code(session, email=email, code_digest=code_digest)
+    message = create_code_message(email=email, code=code, settings=settings)
+    try:
+        await send_message(message, settings=settings)
+    except UnavailableError:
+        # Without the unsent code, RESEND_INTERVAL does not delay a retry.
+        unsent_code = delete(SignInCode).filter_by(user_id=user_id, code_digest=code_digest)
+        async with session_factory.begin() as session:
+            await session.execute(unsent_code)
+        raise
 
 
 async def consume_sign_in_code(

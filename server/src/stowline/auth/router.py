@@ -1,12 +1,12 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 
 from stowline.auth import codes, service, sessions
 from stowline.auth.dependencies import BearerToken, CurrentUser, get_current_user
 from stowline.auth.rate_limit import limit_sign_in_rate
 from stowline.auth.schemas import CodeRequest, CodeVerification, SignInOptions, SignInResult, User
-from stowline.database import DatabaseSession
+from stowline.database import DatabaseSession, get_session_factory
 from stowline.settings import AppSettings
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -18,8 +18,8 @@ async def get_sign_in_options(settings: AppSettings) -> SignInOptions:
 
 
 @router.post("/code", status_code=HTTPStatus.NO_CONTENT, dependencies=[Depends(limit_sign_in_rate)])
-async def request_code(body: CodeRequest, session: DatabaseSession, settings: AppSettings) -> None:
-    await codes.send_sign_in_code(session, email=body.email, settings=settings)
+async def request_code(body: CodeRequest, request: Request, settings: AppSettings) -> None:
+    await codes.send_sign_in_code(get_session_factory(request), email=body.email, settings=settings)
 
 
 @router.post("/verify", dependencies=[Depends(limit_sign_in_rate)])

@@ -13,7 +13,7 @@ from stowline.console.forms import Form, PostedForm
 from stowline.console.rendering import redirect_to, render_page
 from stowline.console.security import create_csrf_token, get_cookie, set_cookie
 from stowline.console.wording import Notice
-from stowline.database import DatabaseSession
+from stowline.database import DatabaseSession, get_session_factory
 from stowline.settings import AppSettings, Settings
 from stowline.users.models import Role
 
@@ -52,7 +52,9 @@ async def send_code(
     async with form.collect_errors(session):
         await limit_sign_in_rate(request, settings)
         fields = form.parse(CodeRequest, messages={"email": "Enter your work email address."})
-        await codes.send_sign_in_code(session, email=fields.email, settings=settings)
+        await codes.send_sign_in_code(
+            get_session_factory(request), email=fields.email, settings=settings
+        )
     # A resend comes from the code page. An error beside the code means that one was just sent.
     has_code = not form.errors or "code" in form.errors or "code" in form.data
     template_name = "sign_in/code.html" if has_code else "sign_in/email.html"
