@@ -33,6 +33,18 @@ async def test_shipments_are_numbered_within_their_order(administrator, create_a
     assert numbers == [f"{order['number']}-S1", f"{order['number']}-S2"]
 
 
+async def test_repeated_client_request_id_records_one_shipment(
+    administrator, create_approved_order
+):
+    order = await create_approved_order(20)
+    request_id = str(uuid4())
+    shipment = await ship_order(administrator, order, [10], clientRequestId=request_id)
+
+    repeat = await ship_order(administrator, order, [10], clientRequestId=request_id)
+
+    assert repeat == shipment
+
+
 async def test_shipment_notifies_the_users_of_the_site(teammate, create_shipment):
     await create_shipment(5)
 

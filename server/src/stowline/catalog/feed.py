@@ -20,7 +20,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.catalog.models import Product, StorageUnit, Supplier
 from stowline.json_queries import aggregate_as_json
-from stowline.orders.models import OrderAllocation, OrderLine
+from stowline.orders.models import IS_ON_ORDER, ON_ORDER_QUANTITY, OrderAllocation, OrderLine
 
 FeedModel = type[Product] | type[StorageUnit]
 
@@ -37,12 +37,10 @@ def is_in_page(model: FeedModel) -> ColumnElement[bool]:
 
 
 def select_on_order_quantities() -> ColumnElement[Any]:
-    quantity = func.sum(OrderAllocation.quantity - OrderAllocation.received_quantity)
     totals = (
-        select(OrderLine.product_id, quantity.label("quantity"))
+        select(OrderLine.product_id, func.sum(ON_ORDER_QUANTITY).label("quantity"))
         .join(OrderAllocation)
-        .where(OrderAllocation.storage_unit_id == StorageUnit.id, OrderAllocation.is_open)
-        .where(OrderAllocation.quantity > OrderAllocation.received_quantity)
+        .where(OrderAllocation.storage_unit_id == StorageUnit.id, IS_ON_ORDER)
         .group_by(OrderLine.product_id)
         .correlate(StorageUnit)
         .subquery()

@@ -1,9 +1,6 @@
 """Derives what is still on order, and whether an order is delivered, from its shipments."""
 
-from collections.abc import Sequence
-from uuid import UUID
-
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, select, update
+from sqlalchemy import bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -15,52 +12,60 @@ from stowline.orders.status import change_order_status, publish_order_change
 from stowline.shipments.models import IS_LINE_OPEN, ShipmentLine
 
 UNSHIPPED_QUANTITY = OrderLine.quantity - sum_shipment_lines(ShipmentLine.expected_qty)
-
-SELECT_OPEN_LINE_IDS = (
-    select(OrderLine.id)
-    .join(Order)
-    .where(
-        Order.id == bindparam("order_id"),
-        (~Order.is_remainder_closed & (UNSHIPPED_QUANTITY > 0))
-        | exists().where(ShipmentLine.order_line_id == OrderLine.id, IS_LINE_OPEN),
+INBOUND_QUANTITY = (
+    select(func.coalesce(func.sum(ShipmentLine.expected_qty - ShipmentLine.received_qty), 0))
+    .where(ShipmentLine.order_line_id == OrderLine.id, IS_LINE_OPEN)
+    .scalar_subquery()
+)
+WILL_SHIP_REMAINDER = ~Order.is_remainder_closed & (Order.status != OrderStatus.CANCELLED)
+# The pieces of each line that may still arrive.
+OUTSTANDING_LINES = (
+    select(
+        OrderLine.id,
+        (INBOUND_QUANTITY + case((WILL_SHIP_REMAINDER, UNSHIPPED_QUANTITY), else_=0)).label(
+            "quantity"
+        ),
     )
+    .join(Order)
+    .where(Order.id == bindparam("order_id"))
+    .subquery()
 )
+SELECT_OUTSTANDING_QUANTITY = select(func.sum(OUTSTANDING_LINES.c.quantity))
 
-IS_IN_OPEN_LINE = OrderAllocation.order_line_id == any_(
-    bindparam("open_line_ids", type_=ARRAY(Uuid))
+# Receipts fill a line's allocations in order, so it is the last ones that go without.
+MISSING_QUANTITY = func.greatest(OrderAllocation.quantity - OrderAllocation.received_quantity, 0)
+RUNNING_MISSING_QUANTITY = func.sum(MISSING_QUANTITY).over(
+    partition_by=OrderAllocation.order_line_id, order_by=OrderAllocation.position
 )
-
-UPDATE_OPEN_ALLOCATIONS = (
+UNCOVERED_QUANTITY = func.greatest(RUNNING_MISSING_QUANTITY - OUTSTANDING_LINES.c.quantity, 0)
+CANCELLATIONS = (
+    select(OrderAllocation.id, func.least(MISSING_QUANTITY, UNCOVERED_QUANTITY).label("quantity"))
+    .join(OUTSTANDING_LINES, OUTSTANDING_LINES.c.id == OrderAllocation.order_line_id)
+    .subquery()
+)
+UPDATE_CANCELLED_QUANTITIES = (
     update(OrderAllocation)
     .where(
-        OrderAllocation.order_line_id == OrderLine.id,
-        OrderLine.order_id == bindparam("order_id"),
-        OrderAllocation.is_open != IS_IN_OPEN_LINE,
+        OrderAllocation.id == CANCELLATIONS.c.id,
+        OrderAllocation.cancelled_quantity != CANCELLATIONS.c.quantity,
     )
-    .values(is_open=IS_IN_OPEN_LINE)
-    .returning(
-        OrderAllocation.storage_unit_id,
-        OrderAllocation.quantity - OrderAllocation.received_quantity,
-    )
+    .values(cancelled_quantity=CANCELLATIONS.c.quantity)
+    .returning(OrderAllocation.storage_unit_id)
     .execution_options(synchronize_session=False)
 )
 
 
-async def set_open_lines(session: AsyncSession, *, order: Order, line_ids: Sequence[UUID]) -> None:
-    """Count the allocations of `line_ids`, and no other of `order`, as on order."""
-    parameters = {"order_id": order.id, "open_line_ids": list(line_ids)}
-    changed_allocations = await session.execute(UPDATE_OPEN_ALLOCATIONS, parameters)
-    unit_ids = [unit_id for unit_id, missing_count in changed_allocations if missing_count > 0]
+async def update_cancelled_quantities(session: AsyncSession, *, order: Order) -> None:
+    """Leave on order only the pieces that may still arrive. `order` must be locked."""
+    unit_ids = (await session.scalars(UPDATE_CANCELLED_QUANTITIES, {"order_id": order.id})).all()
     if unit_ids:
         await touch_storage_units(session, site_id=order.site_id, storage_unit_ids=unit_ids)
 
 
 async def update_fulfillment(session: AsyncSession, *, actor: Actor, order: Order) -> None:
     """Deliver or reopen a shipped or delivered `order`, which must be locked."""
-    open_line_ids = (await session.scalars(SELECT_OPEN_LINE_IDS, {"order_id": order.id})).all()
-    await set_open_lines(session, order=order, line_ids=open_line_ids)
-
-    is_delivered = not open_line_ids
+    await update_cancelled_quantities(session, order=order)
+    is_delivered = await session.scalar(SELECT_OUTSTANDING_QUANTITY, {"order_id": order.id}) == 0
     if is_delivered == (order.status == OrderStatus.DELIVERED):
         publish_order_change(session, order=order)
         return

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stowline.bulk_rows import create_bulk_insert, encode_rows
 from stowline.catalog.models import Product
 from stowline.money import calculate_line_amount
-from stowline.orders.models import OPEN_ORDER_STATUSES, Order, OrderAllocation, OrderLine
+from stowline.orders.models import Order, OrderAllocation, OrderLine
 from stowline.orders.schemas import OrderAllocationInput
 
 INSERT_LINES = create_bulk_insert(OrderLine, *OrderLine.__table__.columns.keys())
@@ -66,8 +66,8 @@ async def insert_lines(session: AsyncSession, *, order: Order, lines: Sequence[N
             "position": position,
             "quantity": allocation.quantity,
             "received_quantity": 0,
+            "cancelled_quantity": allocation.quantity if order.failure else 0,
             "base_version": allocation.base_version,
-            "is_open": order.status in OPEN_ORDER_STATUSES,
         }
         for line in lines
         for position, allocation in enumerate(line.allocations)

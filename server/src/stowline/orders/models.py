@@ -72,18 +72,30 @@ class OrderLine(Entity):
 
 class OrderAllocation(Entity):
     __tablename__ = "order_allocations"
-    __table_args__ = (Index(None, "storage_unit_id", postgresql_where=text("is_open")),)
+    __table_args__ = (
+        Index(
+            None,
+            "storage_unit_id",
+            postgresql_where=text("quantity > received_quantity + cancelled_quantity"),
+        ),
+    )
 
     order_line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"), index=True)
     storage_unit_id: Mapped[UUID] = mapped_column(ForeignKey("storage_units.id"))
     position: Mapped[int]
     quantity: Mapped[int]
     received_quantity: Mapped[int] = mapped_column(default=0)
+    # The pieces that will never arrive: of a cancelled or failed order, of a closed remainder, or
+    # of a shipment line that was closed short.
+    cancelled_quantity: Mapped[int]
     # The cart allocation's version that the order was based on.
     base_version: Mapped[int]
-    # True while pieces of the line may still arrive. A unit's quantity on order is the sum of
-    # quantity - received_quantity over its open allocations.
-    is_open: Mapped[bool]
+
+
+SETTLED_QUANTITY = OrderAllocation.received_quantity + OrderAllocation.cancelled_quantity
+# Matches the condition of the table's partial index.
+IS_ON_ORDER = OrderAllocation.quantity > SETTLED_QUANTITY
+ON_ORDER_QUANTITY = OrderAllocation.quantity - SETTLED_QUANTITY
 
 
 class OrderEvent(Entity):

@@ -9,7 +9,11 @@ from stowline.auth.actor import Actor
 from stowline.errors import ConflictError, NotFoundError
 from stowline.money import OrderCosts, round_money
 from stowline.orders import schemas, transitions
-from stowline.orders.fulfillment import UNSHIPPED_QUANTITY, set_open_lines, update_fulfillment
+from stowline.orders.fulfillment import (
+    UNSHIPPED_QUANTITY,
+    update_cancelled_quantities,
+    update_fulfillment,
+)
 from stowline.orders.models import Order, OrderLine, OrderStatus
 from stowline.orders.queries import get_order_detail
 from stowline.orders.status import change_order_status
@@ -67,6 +71,9 @@ async def cancel_order(
     await change_order_status(
         session, actor=actor, order=order, transition=transitions.CANCEL, reason=reason
     )
+    detail = await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
+    # This waits for a message that is being sent, so it precedes the site's and the catalog's lock.
+    await queue_cancellation_messages(session, actor=actor, order=detail)
     if was_approved:
         await record_blanket_po_entry(
             session,
@@ -76,9 +83,7 @@ async def cancel_order(
             created_by=actor.id,
             order_id=order.id,
         )
-    await set_open_lines(session, order=order, line_ids=[])
-    detail = await get_order_detail(session, order_id=order.id, site_ids=[order.site_id])
-    await queue_cancellation_messages(session, actor=actor, order=detail)
+    await update_cancelled_quantities(session, order=order)
     return detail
 
 

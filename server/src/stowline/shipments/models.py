@@ -19,12 +19,14 @@ class Shipment(Entity):
     __tablename__ = "shipments"
     __table_args__ = (
         UniqueConstraint("site_id", "number"),
+        UniqueConstraint("order_id", "client_request_id"),
         Index(None, "site_id", "created_at", "id"),
         Index(None, "site_id", "status", "created_at", "id"),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"))
+    client_request_id: Mapped[UUID | None]
     supplier_id: Mapped[UUID] = mapped_column(ForeignKey("suppliers.id"))
     number: Mapped[str]
     carrier: Mapped[str]

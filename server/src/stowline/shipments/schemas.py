@@ -31,6 +31,9 @@ class ShipmentLineInput(ApiModel):
 
 
 class ShipmentInput(ApiModel):
+    client_request_id: UUID | None = Field(
+        default=None, description="A request that repeats it is stored once"
+    )
     carrier: ShortText
     tracking_number: ShortText
     sscc: Sscc | None = None

@@ -83,6 +83,7 @@ async def insert_shipment(
         id=uuid4(),
         site_id=order.site_id,
         order_id=order.id,
+        client_request_id=values.client_request_id,
         supplier_id=order_lines[values.lines[0].product_id].supplier_id,
         number=f"{order.number}-S{earlier_shipments.scalar_one() + 1}",
         carrier=values.carrier,
@@ -105,10 +106,25 @@ async def insert_shipment(
     return shipment.id
 
 
+async def find_earlier_shipment_id(
+    session: AsyncSession, *, order: Order, client_request_id: UUID | None
+) -> UUID | None:
+    if client_request_id is None:
+        return None
+    statement = select(Shipment.id).where(
+        Shipment.order_id == order.id, Shipment.client_request_id == client_request_id
+    )
+    return (await session.execute(statement)).scalar_one_or_none()
+
+
 async def create_shipment(
     session: AsyncSession, *, actor: Actor, order_id: UUID, values: ShipmentInput
 ) -> schemas.Shipment:
     order = await lock_organization_order(session, actor=actor, order_id=order_id)
+    if earlier_id := await find_earlier_shipment_id(
+        session, order=order, client_request_id=values.client_request_id
+    ):
+        return await get_shipment_detail(session, shipment_id=earlier_id, site_ids=[order.site_id])
     if SHIP.get_next_status(order.status) == order.status:
         publish_order_change(session, order=order)
     else:

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from stowline.auth.actor import Actor
 from stowline.catalog.service import get_permitted_storage_unit
 from stowline.json_queries import aggregate_as_json
-from stowline.orders.models import Order, OrderAllocation, OrderLine
+from stowline.orders.models import IS_ON_ORDER, ON_ORDER_QUANTITY, Order, OrderAllocation, OrderLine
 from stowline.shipments.models import Receipt, Shipment
 from stowline.stock.models import StockMovement
 from stowline.stock.schemas import StorageUnitHistory
@@ -14,7 +14,6 @@ from stowline.users.models import User
 
 HISTORY_LENGTH = 30
 
-REMAINING_QUANTITY = OrderAllocation.quantity - OrderAllocation.received_quantity
 
 OPEN_ORDERS = (
     select(
@@ -24,13 +23,12 @@ OPEN_ORDERS = (
         Order.created_at,
         OrderLine.product_id,
         OrderLine.name.label("product_name"),
-        REMAINING_QUANTITY.label("remaining_quantity"),
+        ON_ORDER_QUANTITY.label("remaining_quantity"),
     )
     .select_from(OrderAllocation)
     .join(OrderLine)
     .join(Order)
-    .where(OrderAllocation.storage_unit_id == bindparam("unit_id"))
-    .where(OrderAllocation.is_open, REMAINING_QUANTITY > 0)
+    .where(OrderAllocation.storage_unit_id == bindparam("unit_id"), IS_ON_ORDER)
     .order_by(Order.created_at.desc())
     .limit(HISTORY_LENGTH)
 )

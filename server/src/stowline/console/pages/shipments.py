@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Response
 
@@ -89,7 +89,9 @@ async def render_new_shipment(
 ) -> Response:
     order = await get_order(context, order_id)
     lines = list_unshipped_lines(order, supplier_id=supplier_id)
-    return await context.render("shipments/new.html", form=form, order=order, lines=lines)
+    return await context.render(
+        "shipments/new.html", form=form, order=order, lines=lines, client_request_id=uuid4()
+    )
 
 
 @router.get("/orders/{order_id}/ship/{supplier_id}")

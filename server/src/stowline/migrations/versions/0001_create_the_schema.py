@@ -544,6 +544,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("supplier_id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Text(), nullable=False),
         sa.Column("carrier", sa.Text(), nullable=False),
@@ -576,9 +577,11 @@ def upgrade() -> None:
             ["supplier_id"], ["suppliers.id"], name=op.f("fk_shipments_supplier_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shipments")),
+        sa.UniqueConstraint(
+            "order_id", "client_request_id", name=op.f("uq_shipments_order_id_client_request_id")
+        ),
         sa.UniqueConstraint("site_id", "number", name=op.f("uq_shipments_site_id_number")),
     )
-    op.create_index(op.f("ix_shipments_order_id"), "shipments", ["order_id"], unique=False)
     op.create_index(
         op.f("ix_shipments_site_id_created_at_id"),
         "shipments",
@@ -759,8 +762,8 @@ def upgrade() -> None:
         sa.Column("position", sa.Integer(), nullable=False),
         sa.Column("quantity", sa.Integer(), nullable=False),
         sa.Column("received_quantity", sa.Integer(), nullable=False),
+        sa.Column("cancelled_quantity", sa.Integer(), nullable=False),
         sa.Column("base_version", sa.Integer(), nullable=False),
-        sa.Column("is_open", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["order_line_id"], ["order_lines.id"], name=op.f("fk_order_allocations_order_line_id")
         ),
@@ -782,7 +785,7 @@ def upgrade() -> None:
         "order_allocations",
         ["storage_unit_id"],
         unique=False,
-        postgresql_where=sa.text("is_open"),
+        postgresql_where=sa.text("quantity > received_quantity + cancelled_quantity"),
     )
     op.create_table(
         "receipts",

@@ -7,6 +7,7 @@
 <form class="columns" method="post">
   <section class="card flush">
     {{ fields.csrf() }}
+    <input type="hidden" name="client_request_id" value="{{ client_request_id }}">
     {% call display.table("Contents") %}
     <thead><tr><th>Part</th><th class="numeric">Left</th><th class="numeric">Shipping</th></tr></thead>
     <tbody>
