@@ -19,7 +19,7 @@ class DecimalSeparator(StrEnum):
 
 # The digits, between an optional sign and an optional currency or percent marker on either side.
 MARKED_NUMBER = re.compile(
-    r"(?P<sign>[-+]?)(?P<prefix>[^\d\s.,+-]*) ?(?P<inner_sign>-?)"
+    r"(?P<sign>[-+]?)(?P<prefix>[^\d\s.,+#-]*) ?(?P<inner_sign>-?)"
     r"(?P<digits>[0-9.,](?:[0-9.,' ]*[0-9])?(?:[eE][-+]?[0-9]{1,2})?) ?(?P<suffix>\D*)"
 )
 
