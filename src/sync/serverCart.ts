@@ -15,7 +15,7 @@ export function listSiteValues<Value>(table: Record<string, Value>, siteId: stri
 
 /**
  * A site gathers a tombstone for every allocation that it has ever ordered. They are stored in 256
- * shards, so that a launch reads few keys and an edit copies and writes few tombstones.
+ * shards, so that an edit copies and compares few tombstones.
  */
 function getShardKey(siteId: string, { storageUnitId }: AllocationReference): string {
   return `${siteId}/${storageUnitId.slice(0, 2)}`;

@@ -17,7 +17,6 @@ function writeAllOrNone(entries: (readonly [string, string])[]): void {
 /** Keeps its items in localStorage, under keys that start with `prefix`. */
 export function createStorage(prefix: string): KeyValueStorage {
   const readItem = (key: string) => localStorage.getItem(prefix + key);
-  const deleteItem = (key: string) => localStorage.removeItem(prefix + key);
   return {
     getItem: async key => readItem(key),
     getMany: async keys => Object.fromEntries(keys.map(key => [key, readItem(key)])),
@@ -28,7 +27,6 @@ export function createStorage(prefix: string): KeyValueStorage {
     setItem: async (key, value) => localStorage.setItem(prefix + key, value),
     setMany: async entries =>
       writeAllOrNone(Object.entries(entries).map(([key, value]) => [prefix + key, value])),
-    removeItem: async key => deleteItem(key),
-    removeMany: async keys => keys.forEach(deleteItem),
+    removeItem: async key => localStorage.removeItem(prefix + key),
   };
 }

@@ -55,7 +55,6 @@ async function launchApp(hardware: Hardware, isConnected: boolean) {
       ...storage,
       setItem: (key, value) => write(() => storage.setItem(key, value)),
       setMany: entries => write(() => storage.setMany(entries)),
-      removeMany: keys => write(() => storage.removeMany(keys)),
     },
   });
 
