@@ -21,12 +21,15 @@ function requireValidQuantity({ quantity }: { quantity: number }) {
   }
 }
 
-/** Resolves once the edits are saved on the device. The queue sends them. */
-export function editCart(edits: readonly AllocationEdit[]): AppThunk<Promise<void>> {
+/** Resolves once the edits are saved on the device. `siteId` defaults to the current site. */
+export function editCart(
+  edits: readonly AllocationEdit[],
+  siteId?: string,
+): AppThunk<Promise<void>> {
   return updateRecords((records, scope) => {
     edits.forEach(requireValidQuantity);
     applyCartEdits(records, scope, edits);
-  });
+  }, siteId);
 }
 
 export function resolveConflicts(

@@ -1,4 +1,3 @@
-import type { AppThunk } from '../../store';
 import {
   addQueueEntry,
   createEntryId,
@@ -6,26 +5,13 @@ import {
   type NewQueueEntry,
   type QueueEntry,
 } from '../../sync/queueEntry';
-import { getDraftKey } from '../../sync/records';
 import { updateRecords } from '../records/updateRecords';
 
-/** Resolves with the entry's id once it is on disk. The same write removes the named draft. */
-export function enqueue({
-  clearedDraftName,
-  ...entry
-}: NewQueueEntry & { clearedDraftName?: string }): AppThunk<Promise<string>> {
-  return async dispatch => {
-    const id = createEntryId();
-    await dispatch(
-      updateRecords((records, { siteId }) => {
-        addQueueEntry(records, { ...entry, id, siteId });
-        if (clearedDraftName !== undefined) {
-          delete records.drafts[getDraftKey(siteId, clearedDraftName)];
-        }
-      }),
-    );
-    return id;
-  };
+/** Resolves once the entry is on disk. */
+export function enqueue(entry: NewQueueEntry) {
+  return updateRecords((records, { siteId }) =>
+    addQueueEntry(records, { ...entry, id: createEntryId(), siteId }),
+  );
 }
 
 /** Queues a rejected entry again, with the same id and position. */

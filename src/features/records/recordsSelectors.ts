@@ -1,7 +1,5 @@
 import type { RootState } from '../../store';
-import { getDraftKey } from '../../sync/records';
 import { getSavedQueryKey } from '../../sync/savedQueries';
-import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { selectRecords } from './recordsSlice';
 
 /** An RTK Query endpoint. `select` is named only so that the type of its data can be inferred. */
@@ -17,8 +15,4 @@ export function selectSavedQuery<Arg, Data>(
 ): Data | undefined {
   const savedQuery = selectRecords(state).savedQueries[getSavedQueryKey(endpoint, arg)];
   return savedQuery?.data as Data | undefined;
-}
-
-export function selectDraft(state: RootState, name: string): unknown {
-  return selectRecords(state).drafts[getDraftKey(selectCurrentSiteId(state) ?? '', name)];
 }

@@ -9,14 +9,20 @@ interface Scope {
   userId: string;
 }
 
-/** Changes the records of the user and site that are current now, and resolves once on disk. */
+/**
+ * Changes the signed-in user's records, and resolves once on disk. `siteId` defaults to the current
+ * site; a callback that can outlast a site switch passes its own.
+ */
 export function updateRecords<Result>(
   update: (records: Records, scope: Scope) => Result,
+  siteId?: string,
 ): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const { recordStore } = dispatch(getAccount());
-    const userId = requireUser(getState()).id;
-    const siteId = requireCurrentSite(getState()).id;
-    return recordStore.update(records => update(records, { siteId, userId }));
+    const scope = {
+      siteId: siteId ?? requireCurrentSite(getState()).id,
+      userId: requireUser(getState()).id,
+    };
+    return recordStore.update(records => update(records, scope));
   };
 }
