@@ -5,16 +5,18 @@ import { selectServerUrl } from '../preferences/preferencesSlice';
 import { selectToken } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
-/** Returns a client that is bound to the present session, and fails once that has ended. */
+/** Returns a client that is bound to the present session and server, and fails once either changes. */
 export function createSessionClient(): AppThunk<ApiClient> {
   return (dispatch, getState, { services }) => {
     const token = selectToken(getState());
+    const serverUrl = selectServerUrl(getState());
     return createApiClient({
       network: services.network,
       fileTransfer: services.fileTransfer,
-      serverUrl: selectServerUrl(getState()),
+      serverUrl,
       token,
-      isSessionCurrent: () => selectToken(getState()) === token,
+      isSessionCurrent: () =>
+        selectToken(getState()) === token && selectServerUrl(getState()) === serverUrl,
       onReachabilityChange: isReachable => dispatch(reachabilityChanged(isReachable)),
       onServerTime: serverTime => dispatch(clockOffsetMeasured(serverTime - Date.now())),
       onUnauthorized: () => token !== null && dispatch(endSession({ isExpired: true })),

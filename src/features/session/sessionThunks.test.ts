@@ -35,6 +35,17 @@ describe('the session', () => {
 
     expect(selectUser(store.getState())).toBeNull();
   });
+
+  it('does not start with a token of the server that the user has just left', async () => {
+    const { store } = await createTestStore();
+    await store.dispatch(signOut());
+
+    const verification = store.dispatch(verifyCode(CREDENTIALS));
+    store.dispatch(changeServerUrl('other.example.com'));
+    await Promise.allSettled([verification]);
+
+    expect(selectUser(store.getState())).toBeNull();
+  });
 });
 
 describe('signOut', () => {
