@@ -57,6 +57,8 @@ const MESSAGES: Record<string, string | ((details: Failure['details']) => string
   already_returned: 'These items have already been returned to the cart.',
   order_not_found: 'This order is no longer available.',
   product_unavailable: 'A product is no longer in the catalog.',
+  product_not_found: 'This product is no longer in the catalog.',
+  storage_unit_not_found: 'This storage unit is no longer in use.',
   storage_unit_unavailable: 'A storage unit is no longer in use.',
 
   // Photos, tickets and invoices
