@@ -3,7 +3,6 @@ import { addCartListeners } from './cart/addCartListeners';
 import { addCatalogListeners } from './catalog/addCatalogListeners';
 import { addOrderListeners } from './orders/savedOrders';
 import { addSavedQueryListeners } from './records/addSavedQueryListeners';
-import { addShipmentListeners } from './shipments/addShipmentListeners';
 import { addSiteListeners } from './sites/addSiteListeners';
 import { addLiveEventListeners } from './sync/addLiveEventListeners';
 
@@ -14,5 +13,4 @@ export function addListeners(startListening: AppStartListening): void {
   addCartListeners(startListening);
   addOrderListeners(startListening);
   addLiveEventListeners(startListening);
-  addShipmentListeners(startListening);
 }

@@ -1,5 +1,4 @@
 import { createNextState } from '@reduxjs/toolkit';
-import type { Unsubscribe } from '../../platform/subscription';
 import { api } from '../../services/api';
 import type { Order, OrderSummary, PageOrderSummary } from '../../services/generated';
 import { zOrderSummary } from '../../services/generated/zod.gen';
@@ -15,15 +14,6 @@ import { orderStored } from './storedOrderIdsSlice';
 const SAVED_DETAIL_COUNT = 10;
 
 const { getOrder, listOrders } = ordersApi.endpoints;
-
-/** Subscribes to the current site's orders, so that the saved list is current without a screen. */
-export function keepOrdersSaved(): AppThunk<Unsubscribe> {
-  return (dispatch, getState) => {
-    const siteId = selectCurrentSiteId(getState());
-    const query = siteId === null ? null : dispatch(listOrders.initiate(getUnfilteredList(siteId)));
-    return () => query?.unsubscribe();
-  };
-}
 
 /** Lists an order that the server has just stored, in case the signal is lost before the refetch. */
 export function saveStoredOrder(order: Order): AppThunk<Promise<void>> {

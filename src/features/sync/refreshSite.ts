@@ -8,12 +8,10 @@ import { selectUser } from '../session/sessionSlice';
 import { refreshUser } from '../session/sessionThunks';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { refreshSites } from '../sites/sitesThunks';
-import { siteRefreshStarted } from './syncActions';
 
-function refreshSiteData(siteId: string): AppThunk<Promise<void>[]> {
+function refreshSiteData(): AppThunk<Promise<void>[]> {
   return dispatch => {
     dispatch(api.util.invalidateTags([...TAG_TYPES]));
-    dispatch(siteRefreshStarted({ siteId }));
     return [dispatch(refreshCart()), dispatch(syncCatalog())];
   };
 }
@@ -26,7 +24,7 @@ export function refreshSite(): AppThunk<Promise<void>> {
     }
     const siteId = selectCurrentSiteId(getState());
     const results = await Promise.allSettled([
-      ...(siteId === null ? [] : dispatch(refreshSiteData(siteId))),
+      ...(siteId === null ? [] : dispatch(refreshSiteData())),
       dispatch(retryQueue()),
       dispatch(refreshSites()),
       dispatch(refreshUser()),

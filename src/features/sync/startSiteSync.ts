@@ -9,7 +9,6 @@ import {
   selectIsOffline,
   selectIsRefreshDue,
 } from '../connectivity/connectivitySlice';
-import { keepOrdersSaved } from '../orders/savedOrders';
 import { retryQueue } from '../queue/drainQueue';
 import { selectHasSendableEntries } from '../queue/queueSelectors';
 import { selectSession } from '../session/sessionSlice';
@@ -18,6 +17,7 @@ import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { refreshSites } from '../sites/sitesThunks';
 import { observeStore } from './observeStore';
 import { refreshSite } from './refreshSite';
+import { subscribeToSiteLists } from './subscribeToSiteLists';
 import { liveEventReceived } from './syncActions';
 
 function connectToSite(): AppThunk<LiveConnection | null> {
@@ -95,10 +95,10 @@ export function startSiteSync(store: AppStore, networkStatus: NetworkStatus): Un
     }
   });
   void store.dispatch(refreshSite());
-  const stopSavingOrders = store.dispatch(keepOrdersSaved());
+  const unsubscribeFromLists = store.dispatch(subscribeToSiteLists());
 
   return () => {
-    stopSavingOrders();
+    unsubscribeFromLists();
     stopListening();
     stopRetrying();
     connection?.close();

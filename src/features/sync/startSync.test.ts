@@ -9,6 +9,7 @@ import {
   createStorageUnit,
   SITE_ID,
 } from '../../../dev/testing/factories';
+import { createShipment } from '../../../dev/testing/shipmentFactories';
 import { createErrorResponse } from '../../../dev/testing/TestServer';
 import { ordersApi } from '../../services/ordersApi';
 import { selectCartLines, selectCartQuantity } from '../cart/cartSelectors';
@@ -18,6 +19,7 @@ import { foregroundChanged, selectIsOffline } from '../connectivity/connectivity
 import { selectUnsentWork } from '../queue/queueSelectors';
 import { selectSavedQuery } from '../records/recordsSelectors';
 import { selectIsSessionExpired } from '../session/sessionSlice';
+import { selectSavedOpenShipments } from '../shipments/receiptSelectors';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { switchSite } from '../sites/sitesThunks';
 import { startSync } from './startSync';
@@ -101,6 +103,22 @@ describe('the socket', () => {
     await jest.advanceTimersByTimeAsync(1_100);
 
     expect(getQuantity()).toBe(9);
+  });
+
+  it('saves a shipment that is announced while the open ones are being fetched', async () => {
+    const { store, server } = await setUp();
+    const shipment = createShipment();
+    const event = { type: 'shipment.changed', siteId: SITE_ID, shipmentId: shipment.id } as const;
+    server.setHandler('listShipments', () => {
+      server.setResponse('listShipments', { items: [shipment], nextCursor: null });
+      server.emit(event);
+      return { items: [], nextCursor: null };
+    });
+
+    server.emit(event);
+    await runPendingWork();
+
+    expect(selectSavedOpenShipments(store.getState())).toEqual([shipment]);
   });
 
   it('ends the session when the server refuses the token', async () => {
