@@ -14,6 +14,7 @@ from stowline.api import create_api
 from stowline.body_limit import BodyLimitMiddleware
 from stowline.console.app import mount_console
 from stowline.database import create_engine, create_session_factory
+from stowline.default_headers import DefaultHeadersMiddleware
 from stowline.jobs import create_scheduler
 from stowline.live.hub import LiveHub
 from stowline.settings import Settings
@@ -57,6 +58,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         https_only=settings.public_url.startswith("https://"),
     )
     app.add_middleware(BodyLimitMiddleware)
+    # A phone's HTTP cache would keep a response on disk, and could serve it to the next user.
+    app.add_middleware(DefaultHeadersMiddleware, headers={"Cache-Control": "no-store"})
     app.add_middleware(
         GZipMiddleware, compresslevel=GZIP_LEVEL, minimum_size=GZIP_MINIMUM_BYTE_COUNT
     )

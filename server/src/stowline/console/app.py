@@ -20,7 +20,8 @@ from stowline.console.pages import (
     tickets,
     users,
 )
-from stowline.console.security import CONSOLE_PATH, SecurityHeadersMiddleware
+from stowline.console.security import CONSOLE_PATH, SECURITY_HEADERS
+from stowline.default_headers import DefaultHeadersMiddleware
 
 CONSOLE_ROUTERS = [
     sign_in.router,
@@ -45,7 +46,7 @@ def mount_console(app: FastAPI) -> None:
     console = FastAPI(openapi_url=None)
     # The settings and the session factory.
     console.state = app.state
-    console.add_middleware(SecurityHeadersMiddleware)
+    console.add_middleware(DefaultHeadersMiddleware, headers=SECURITY_HEADERS)
     register_error_pages(console)
     console.mount("/static", StaticFiles(packages=[("stowline.console", "static")]))
     for router in CONSOLE_ROUTERS:

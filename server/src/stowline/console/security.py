@@ -3,8 +3,6 @@
 import hmac
 
 from fastapi import Request, Response
-from starlette.datastructures import MutableHeaders
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from stowline.auth.digests import calculate_digest
 from stowline.errors import ForbiddenError
@@ -46,18 +44,3 @@ def verify_csrf_token(token: str, *, cookie: str, settings: Settings) -> None:
     expected_token = create_csrf_token(cookie, settings=settings)
     if not cookie or not hmac.compare_digest(token.encode(), expected_token.encode()):
         raise ForbiddenError("invalid_csrf_token", "csrf_token does not match the cookie")
-
-
-class SecurityHeadersMiddleware:
-    def __init__(self, app: ASGIApp) -> None:
-        self.app = app
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_headers(message: Message) -> None:
-            if message["type"] == "http.response.start":
-                headers = MutableHeaders(scope=message)
-                for name, value in SECURITY_HEADERS.items():
-                    headers.setdefault(name, value)
-            await send(message)
-
-        await self.app(scope, receive, send_with_headers)
