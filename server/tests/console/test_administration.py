@@ -47,6 +47,33 @@ async def test_user_cannot_be_given_a_site_of_another_organization(
     assert page.response.status_code == 404
 
 
+async def test_new_address_ends_the_sessions_of_the_old_one(open_page, buyer):
+    page = await open_page(f"/users/{buyer.id}")
+
+    await page.submit("Save user", email=f"corrected.{buyer.email}")
+
+    assert (await buyer.client.get("/sites")).status_code == 401
+
+
+async def test_new_address_voids_the_code_sent_to_the_old_one(open_page, buyer, inbox):
+    await buyer.client.post("/auth/code", json={"email": buyer.email})
+    code = inbox.list_messages(buyer.email)[0]["Subject"].split()[0]
+    new_email = f"corrected.{buyer.email}"
+
+    await (await open_page(f"/users/{buyer.id}")).submit("Save user", email=new_email)
+
+    response = await buyer.client.post("/auth/verify", json={"email": new_email, "code": code})
+    assert response.status_code == 400
+
+
+async def test_new_name_keeps_the_users_sessions(open_page, buyer):
+    page = await open_page(f"/users/{buyer.id}")
+
+    await page.submit("Save user", display_name="Ada Lovelace")
+
+    assert (await buyer.client.get("/sites")).status_code == 200
+
+
 async def test_reactivation_does_not_restore_old_sessions(open_page, buyer):
     page = await (await open_page(f"/users/{buyer.id}")).submit("Deactivate user")
 

@@ -8,7 +8,7 @@ from sqlalchemy import delete, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.auth.models import UserSession
+from stowline.auth.models import SignInCode, SignOnCode, UserSession
 from stowline.errors import ConflictError, NotFoundError
 from stowline.live.events import AccessChangedEvent
 from stowline.live.publish import publish_event
@@ -67,6 +67,12 @@ async def require_remaining_administrator(session: AsyncSession, *, actor: Actor
         raise ConflictError("last_administrator", "The organization must keep an active admin")
 
 
+async def revoke_sign_ins(session: AsyncSession, *, user_id: UUID) -> None:
+    """End the user's sessions, and void the codes that could start one."""
+    for model in (SignInCode, SignOnCode, UserSession):
+        await session.execute(delete(model).filter_by(user_id=user_id))
+
+
 async def save_user(
     session: AsyncSession, *, actor: Actor, user_id: UUID | None, fields: UserFields
 ) -> None:
@@ -81,9 +87,13 @@ async def save_user(
     if unknown_site_ids := fields.site_ids.difference(own_site_ids):
         raise NotFoundError("site", unknown_site_ids.pop())
 
+    has_new_email = user.email != fields.email
     user.email, user.display_name, user.role = fields.email, fields.display_name, fields.role
     session.add(user)
     await session.flush()
+    if has_new_email:
+        # A mistyped address may have let someone else sign in.
+        await revoke_sign_ins(session, user_id=user.id)
     await session.execute(delete(SiteMembership).where(SiteMembership.user_id == user.id))
     session.add_all(SiteMembership(user_id=user.id, site_id=site_id) for site_id in fields.site_ids)
     await require_remaining_administrator(session, actor=actor)
@@ -100,5 +110,5 @@ async def set_user_active(
     await require_remaining_administrator(session, actor=actor)
     if not is_active:
         # Otherwise reactivation would sign a lost phone in again.
-        await session.execute(delete(UserSession).where(UserSession.user_id == user.id))
+        await revoke_sign_ins(session, user_id=user.id)
     publish_event(session, AccessChangedEvent(user_id=user.id))
