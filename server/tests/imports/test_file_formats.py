@@ -115,6 +115,45 @@ async def test_workbook_price_loses_floating_point_noise(warehouse):
     assert [product.unit_price for product in await list_products(warehouse)] == [Decimal("3.3")]
 
 
+@pytest.mark.parametrize(
+    "number_format",
+    [
+        '_("$"* #,##0.00_);_("$"* \\(#,##0.00\\);_("$"* "-"??_);_(@_)',
+        "[$$-409]#,##0.00;[Red]\\-[$$-409]#,##0.00",
+        "[$USD]\\ #,##0.00",
+        "[$-409]#,##0.00_ ",
+        "$0.00",
+    ],
+)
+async def test_price_formatted_in_the_sites_currency_is_read(warehouse, number_format):
+    workbook = create_workbook(HEADINGS, [*CELLS[:4], 12.5], number_formats={"E2": number_format})
+
+    await run_import(warehouse, "products", workbook)
+
+    assert [product.unit_price for product in await list_products(warehouse)] == [Decimal("12.5")]
+
+
+@pytest.mark.parametrize(
+    ("coordinate", "number_format", "cause"),
+    [
+        ("E2", '#,##0.00\\ "€"', "Enter a number in USD, without “€”."),
+        ("E2", "[$£-809]#,##0.00", "Enter a number in USD, without “£”."),
+        ("E2", "€0.00", "Enter a number in USD, without “€”."),
+        ("F2", '0 "weeks"', "Enter a number, without “weeks”."),
+    ],
+)
+async def test_number_formatted_in_another_unit_is_a_problem(
+    warehouse, coordinate, number_format, cause
+):
+    workbook = create_workbook(
+        [*HEADINGS, "lead time"], [*CELLS[:4], 12.5, 2], number_formats={coordinate: number_format}
+    )
+
+    result = await run_import(warehouse, "products", workbook)
+
+    assert [problem.cause for problem in result.problems] == [cause]
+
+
 def create_workbook_with_two_lists():
     workbook = create_workbook(HEADINGS, CELLS)
     workbook.copy_worksheet(workbook.active)

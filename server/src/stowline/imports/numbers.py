@@ -77,6 +77,12 @@ def infer_decimal_separator(text: str, *, is_count: bool) -> DecimalSeparator | 
     return next(iter(readings)) if len(readings) == 1 else None
 
 
+def check_marker(marker: str, *, markers: list[str]) -> None:
+    if marker.upper() not in map(str.upper, markers):
+        expected = f" in {markers[0]}" if markers else ""
+        raise CellError(f"Enter a number{expected}, without “{marker}”.")
+
+
 def parse_number(
     text: str,
     *,
@@ -89,9 +95,7 @@ def parse_number(
     if not match or not readings:
         raise CellError("Enter a number.")
     for marker in filter(None, (match["prefix"], match["suffix"])):
-        if marker.upper() not in map(str.upper, markers):
-            expected = f" in {markers[0]}" if markers else ""
-            raise CellError(f"Enter a number{expected}, without “{marker}”.")
+        check_marker(marker, markers=markers)
 
     separator: DecimalSeparator | None = next(iter(readings))
     if len(set(readings.values())) > 1:

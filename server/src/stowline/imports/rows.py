@@ -11,10 +11,11 @@ from pydantic import BaseModel, ValidationError
 from stowline.field_errors import get_field_errors
 from stowline.imports.columns import CellType, HeaderMapping
 from stowline.imports.errors import CellError
-from stowline.imports.files.sheet import Cell, Percentage
+from stowline.imports.files.sheet import Cell, MarkedNumber, Percentage
 from stowline.imports.files.table import Table
 from stowline.imports.numbers import (
     DecimalSeparator,
+    check_marker,
     infer_decimal_separator,
     list_currency_markers,
     parse_number,
@@ -36,6 +37,13 @@ MAXIMUM_QUOTED_VALUE_LENGTH = 60
 def create_problem(row_number: int, column: str, cell: Cell, cause: str) -> RowProblem:
     value = format_cell(cell)[:MAXIMUM_QUOTED_VALUE_LENGTH]
     return RowProblem(row_number=row_number, column=column, value=value, cause=cause)
+
+
+def list_markers(cell_type: CellType, currency: str) -> list[str]:
+    """Return the symbols that may stand beside a number of `cell_type`."""
+    if cell_type is CellType.MONEY and currency:
+        return list_currency_markers(currency)
+    return ["%"] if cell_type is CellType.PERCENTAGE else []
 
 
 @dataclass
@@ -75,6 +83,8 @@ class RowParser:
 
     def parse_number_cell(self, cell: Cell, cell_type: CellType, currency: str) -> str | Decimal:
         """Return "" for an empty cell."""
+        if isinstance(cell, MarkedNumber):
+            check_marker(cell.marker, markers=list_markers(cell_type, currency))
         if isinstance(cell, Decimal) and not isinstance(cell, Percentage):
             return cell
         text = format_cell(cell)
@@ -82,9 +92,7 @@ class RowParser:
             return text
         if PLAIN_NUMBER.fullmatch(text):
             return Decimal(text)
-        markers = ["%"] if cell_type is CellType.PERCENTAGE else []
-        if cell_type is CellType.MONEY and currency:
-            markers = list_currency_markers(currency)
+        markers = list_markers(cell_type, currency)
         resolve_separator = partial(self.resolve_separator, cell_type)
         return parse_number(text, markers=markers, resolve_separator=resolve_separator)
 

@@ -10,6 +10,12 @@ class Percentage(Decimal):
     """A workbook cell that is formatted as a percentage, with the value that it shows."""
 
 
+class MarkedNumber(Decimal):
+    """A workbook cell whose format shows a currency or a unit, such as € or weeks."""
+
+    marker: str
+
+
 # A CSV cell is always text. An empty cell is "".
 Cell = str | Decimal | date | time | timedelta
 

@@ -1,10 +1,12 @@
 import re
+import unicodedata
 import warnings
 import zlib
 from collections.abc import Generator, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 from pathlib import Path
 from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
@@ -15,7 +17,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 
 from stowline.body_limit import MEBIBYTE
 from stowline.imports.errors import UnreadableFileError
-from stowline.imports.files.sheet import Cell, Percentage
+from stowline.imports.files.sheet import Cell, MarkedNumber, Percentage
 from stowline.imports.limits import MAXIMUM_EXPANDED_BYTE_COUNT
 
 # openpyxl has no error class of its own for a damaged workbook.
@@ -25,6 +27,16 @@ SIGNIFICANT_DIGIT_COUNT = 15
 ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
 # A quoted or escaped % is a label, and does not scale the value.
 FORMAT_LITERALS = re.compile(r'"[^"]*"|\\.')
+FORMAT_TOKENS = re.compile(
+    r"""
+    "(?P<quoted>[^"]*)"
+    | \\(?P<escaped>.)
+    | \[\$(?P<currency>[^-\]]*)[^\]]*\]  # A currency and its locale: [$€-407]
+    | \[[^\]]*\] | [_*].                  # A colour, a condition or padding
+    | (?P<symbol>.)
+    """,
+    re.VERBOSE,
+)
 
 
 @contextmanager
@@ -37,12 +49,28 @@ def refuse_damaged_workbook() -> Iterator[None]:
         ) from error
 
 
+@lru_cache(maxsize=256)
+def find_format_marker(number_format: str) -> str:
+    """Return the text that `number_format` shows beside a positive number, if any."""
+    marker = ""
+    for quoted, escaped, currency, symbol in FORMAT_TOKENS.findall(number_format):
+        if symbol == ";":
+            break
+        is_currency_symbol = symbol and unicodedata.category(symbol) == "Sc"
+        marker += symbol if is_currency_symbol else quoted + escaped + currency
+    return " ".join(marker.split()).strip(" '")
+
+
 def convert_number(value: float, *, number_format: str) -> Cell:
     number = Decimal(f"{value:.{SIGNIFICANT_DIGIT_COUNT}g}")
     if "%" in FORMAT_LITERALS.sub("", number_format):
         return Percentage(number.scaleb(2))
     if isinstance(value, int) and ZERO_PADDED_FORMAT.fullmatch(number_format):
         return str(value).zfill(len(number_format))
+    if marker := find_format_marker(number_format):
+        marked_number = MarkedNumber(number)
+        marked_number.marker = marker
+        return marked_number
     return number
 
 
