@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import select
 
+from stowline.media.models import Media
 from tests.factories.media import create_image
 from tests.factories.tickets import open_ticket
 
@@ -41,6 +43,18 @@ async def test_refused_photo_keeps_the_reply(ticket_page):
     )
 
     assert (page.response.status_code, page.get_value("Reply")) == (422, "See this.")
+
+
+async def test_photo_of_a_refused_reply_is_left_for_the_cleanup_job(
+    ticket_page, helpdesk_agent, begin_transaction
+):
+    files = [("file", ("a.png", create_image())), ("file", ("b.png", b"text"))]
+
+    await ticket_page.submit("Send reply", files=files)
+
+    async with begin_transaction() as session:
+        site_ids = select(Media.site_id).where(Media.created_by == helpdesk_agent.id)
+        assert list(await session.scalars(site_ids)) == [None]
 
 
 async def test_empty_reply_is_refused(ticket_page):

@@ -66,12 +66,15 @@ async def store_photos(context: Context, form: Form) -> list[str]:
         form.errors["file"] = f"Choose at most {MAXIMUM_IMAGE_COUNT} photos."
         return []
     media_directory = context.settings.media_directory
-    return [
-        await store_image(
+    keys = []
+    for file in files:
+        key = await store_image(
             context.session, actor=context.actor, file=file, media_directory=media_directory
         )
-        for file in files
-    ]
+        # If the reply is refused, the cleanup job needs this row to find and delete the files.
+        await context.session.commit()
+        keys.append(key)
+    return keys
 
 
 @router.post("/{ticket_id}/messages")
