@@ -54,6 +54,12 @@ def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     return session_factory
 
 
+async def release_connection(session: AsyncSession) -> None:
+    """Return the connection to the pool before slow work. `session` must only have read so far."""
+    # Unlike a rollback, a commit leaves the loaded objects readable.
+    await session.commit()
+
+
 async def open_request_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     async with get_session_factory(connection)() as session:
         try:

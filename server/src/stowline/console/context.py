@@ -15,7 +15,7 @@ from stowline.auth.sessions import authenticate_token
 from stowline.console.forms import Form
 from stowline.console.rendering import render_page
 from stowline.console.security import create_csrf_token, get_cookie
-from stowline.database import DatabaseSession
+from stowline.database import DatabaseSession, release_connection
 from stowline.orders.models import Order, OrderStatus
 from stowline.organizations.models import Organization
 from stowline.settings import AppSettings, Settings
@@ -75,6 +75,8 @@ async def get_staff_context(
 ) -> Context:
     actor = await authenticate_token(session, token=get_cookie(request), settings=settings)
     require_role(actor, *CONSOLE_ROLES)
+    # The request's body is read next, and an upload can take minutes.
+    await release_connection(session)
     return Context(request, session, settings, actor)
 
 

@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator, Iterable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
+from functools import cached_property
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request, UploadFile
@@ -38,8 +39,17 @@ class Form:
     def from_values(cls, values: Iterable[tuple[str, object]]) -> "Form":
         return cls(FormData([(name, str(value)) for name, value in values if value is not None]))
 
+    @cached_property
+    def texts_by_name(self) -> dict[str, list[str]]:
+        """`FormData.getlist` scans every field, which takes seconds over a long invoice."""
+        texts: dict[str, list[str]] = {}
+        for name, value in self.data.multi_items():
+            if isinstance(value, str):
+                texts.setdefault(name, []).append(value)
+        return texts
+
     def get_texts(self, name: str) -> list[str]:
-        return [value for value in self.data.getlist(name) if isinstance(value, str)]
+        return self.texts_by_name.get(name, [])
 
     def get_text(self, name: str) -> str:
         return next(iter(self.get_texts(name)), "")

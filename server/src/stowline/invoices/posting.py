@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.catalog.models import Supplier
+from stowline.catalog.suppliers import get_supplier
 from stowline.errors import ConflictError, InvalidInputError, NotFoundError
 from stowline.invoices.models import Invoice, InvoiceCharge, InvoiceLine, InvoiceStatus
 from stowline.invoices.schemas import InvoiceInput
@@ -31,12 +31,6 @@ async def read_pdf(file: UploadFile) -> bytes:
             "unsupported_file_type", f"file must be a PDF, got signature {content[:8]!r}"
         )
     return content
-
-
-async def require_supplier(session: AsyncSession, *, actor: Actor, supplier_id: UUID) -> None:
-    supplier = await session.get(Supplier, supplier_id)
-    if supplier is None or supplier.organization_id != actor.organization_id:
-        raise NotFoundError("supplier", supplier_id)
 
 
 async def get_site_order(session: AsyncSession, *, site_id: UUID, order_id: UUID) -> Order:
@@ -126,7 +120,7 @@ async def post_invoice(
 ) -> UUID:
     """The invoice is in its order's currency, or without an order in the site's."""
     site = await get_organization_site(session, actor=actor, site_id=invoice.site_id)
-    await require_supplier(session, actor=actor, supplier_id=invoice.supplier_id)
+    await get_supplier(session, actor=actor, supplier_id=invoice.supplier_id)
     currency = site.currency
     if invoice.order_id is not None:
         order = await get_site_order(session, site_id=site.id, order_id=invoice.order_id)

@@ -1,9 +1,13 @@
+import asyncio
+
 from fastapi import APIRouter, Response
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.dependencies import PathSiteId
-from stowline.database import DatabaseSession
-from stowline.labels.service import render_site_labels
-from stowline.labels.sheets import Paper
+from stowline.database import DatabaseSession, release_connection
+from stowline.labels.pdf import render_labels
+from stowline.labels.service import list_labels
+from stowline.labels.sheets import LABEL_SHEETS, Paper
 from stowline.schemas import ShortText
 from stowline.sites.models import Site
 
@@ -12,6 +16,19 @@ router = APIRouter(tags=["labels"])
 
 class PdfResponse(Response):
     media_type = "application/pdf"
+
+
+async def create_labels_response(
+    session: AsyncSession, *, site: Site, building: str | None, module: str | None, paper: Paper
+) -> PdfResponse:
+    labels = await list_labels(session, site=site, building=building, module=module)
+    await release_connection(session)
+    pdf = await asyncio.to_thread(
+        render_labels, labels, sheet=LABEL_SHEETS[paper], title=f"Bin labels for {site.name}"
+    )
+    return PdfResponse(
+        pdf, headers={"Content-Disposition": 'attachment; filename="bin-labels.pdf"'}
+    )
 
 
 @router.get("/sites/{site_id}/labels", response_class=PdfResponse)
@@ -24,9 +41,6 @@ async def get_labels(
 ) -> PdfResponse:
     """Render a label for each storage unit of the site, or of one building or module."""
     site = await session.get_one(Site, site_id)
-    pdf = await render_site_labels(
+    return await create_labels_response(
         session, site=site, building=building, module=module, paper=paper
-    )
-    return PdfResponse(
-        pdf, headers={"Content-Disposition": 'attachment; filename="bin-labels.pdf"'}
     )

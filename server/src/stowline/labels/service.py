@@ -1,12 +1,9 @@
-import asyncio
-
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.catalog.models import Product, StorageUnit
 from stowline.errors import InvalidInputError
-from stowline.labels.pdf import Label, render_labels
-from stowline.labels.sheets import LABEL_SHEETS, Paper
+from stowline.labels.pdf import Label
 from stowline.sites.models import Site
 
 MAXIMUM_LABEL_COUNT = 5_000
@@ -27,10 +24,10 @@ SELECT_LABELS = (
 )
 
 
-async def render_site_labels(
-    session: AsyncSession, *, site: Site, building: str | None, module: str | None, paper: Paper
-) -> bytes:
-    """Return a PDF for the site's storage units, or for those of one building or module."""
+async def list_labels(
+    session: AsyncSession, *, site: Site, building: str | None, module: str | None
+) -> list[Label]:
+    """Return a label for each storage unit of the site, or of one building or module."""
     statement = SELECT_LABELS.where(StorageUnit.site_id == site.id)
     if building:
         statement = statement.where(StorageUnit.building == building)
@@ -47,6 +44,4 @@ async def render_site_labels(
             "too_many_labels",
             f"A PDF holds at most {MAXIMUM_LABEL_COUNT} labels; set building or module",
         )
-    return await asyncio.to_thread(
-        render_labels, labels, sheet=LABEL_SHEETS[paper], title=f"Bin labels for {site.name}"
-    )
+    return labels

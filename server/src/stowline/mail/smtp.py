@@ -4,6 +4,7 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from urllib.parse import urlsplit
@@ -14,6 +15,8 @@ from stowline.settings import Settings
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
+# A stalled SMTP server would otherwise fill the default pool, which writes the uploaded files.
+SMTP_EXECUTOR = ThreadPoolExecutor(max_workers=16, thread_name_prefix="smtp")
 
 
 def create_message(*, recipient: str, subject: str, text: str, settings: Settings) -> EmailMessage:
@@ -50,7 +53,9 @@ def deliver_message(message: EmailMessage, settings: Settings) -> None:
 
 async def send_message(message: EmailMessage, *, settings: Settings) -> None:
     try:
-        await asyncio.to_thread(deliver_message, message, settings)
+        await asyncio.get_running_loop().run_in_executor(
+            SMTP_EXECUTOR, deliver_message, message, settings
+        )
     except OSError as error:
         logger.warning("SMTP server %s did not accept a message: %r", settings.smtp_host, error)
         raise UnavailableError(

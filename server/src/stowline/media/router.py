@@ -2,7 +2,7 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from stowline.auth.dependencies import CurrentUser
-from stowline.database import DatabaseSession
+from stowline.database import DatabaseSession, release_connection
 from stowline.media import service
 from stowline.media.schemas import MediaKey, UploadedMedia
 from stowline.settings import AppSettings
@@ -15,6 +15,7 @@ async def upload_media(
     file: UploadFile, actor: CurrentUser, session: DatabaseSession, settings: AppSettings
 ) -> UploadedMedia:
     """Store a JPEG or PNG image of up to 10 MiB. It is deleted after 7 days unless attached."""
+    await release_connection(session)
     key = await service.store_image(
         session, actor=actor, file=file, media_directory=settings.media_directory
     )

@@ -2,7 +2,7 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from stowline.auth.dependencies import HelpdeskAgent
-from stowline.database import DatabaseSession
+from stowline.database import DatabaseSession, release_connection
 from stowline.media import service, workspace_access
 from stowline.media.schemas import MediaKey, UploadedMedia
 from stowline.settings import AppSettings
@@ -15,6 +15,7 @@ async def upload_workspace_media(
     file: UploadFile, actor: HelpdeskAgent, session: DatabaseSession, settings: AppSettings
 ) -> UploadedMedia:
     """Store an image for a ticket reply."""
+    await release_connection(session)
     key = await service.store_image(
         session, actor=actor, file=file, media_directory=settings.media_directory
     )

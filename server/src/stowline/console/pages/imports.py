@@ -73,8 +73,6 @@ async def run_import(
         is_dry_run=is_dry_run,
         **options.model_dump(),
     )
-    # Returns the connection to the pool for as long as the child process works.
-    await context.session.commit()
     try:
         outcome = await import_in_child_process(
             request, settings=context.settings, problems_path=upload.problems_path

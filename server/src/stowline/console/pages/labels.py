@@ -5,8 +5,8 @@ from sqlalchemy import func, select
 
 from stowline.catalog.models import StorageUnit
 from stowline.console.context import AdministratorContext
-from stowline.labels.router import PdfResponse
-from stowline.labels.service import MAXIMUM_LABEL_COUNT, render_site_labels
+from stowline.labels.router import create_labels_response
+from stowline.labels.service import MAXIMUM_LABEL_COUNT
 from stowline.labels.sheets import Paper
 from stowline.schemas import ShortText
 from stowline.sites.service import get_organization_site
@@ -45,9 +45,6 @@ async def download_labels(
     module: ShortText | None = None,
 ) -> Response:
     site = await get_organization_site(context.session, actor=context.actor, site_id=site_id)
-    pdf = await render_site_labels(
+    return await create_labels_response(
         context.session, site=site, building=building, module=module, paper=paper
-    )
-    return PdfResponse(
-        pdf, headers={"Content-Disposition": 'attachment; filename="bin-labels.pdf"'}
     )
