@@ -1,12 +1,15 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { build, type Connect, createServer, type InlineConfig, preview } from 'vite';
+import { type Connect, createServer, type InlineConfig, preview } from 'vite';
 import { INBOX_PATH, type PreviewSettings, SETTINGS_PATH } from '../preview/settings';
 import { PROJECT_DIRECTORY } from './paths';
 import { LOOPBACK_ADDRESS } from './ports';
 
 const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/preview');
+const CONFIG_PATH = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mts');
+const VITE_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/.bin/vite');
 const DIGEST_PATH = path.join(BUILD_DIRECTORY, 'sources.sha256');
 const SOURCE_DIRECTORIES = ['assets', 'src', 'dev/preview'];
 const SOURCE_FILES = [
@@ -17,10 +20,10 @@ const SOURCE_FILES = [
 ];
 
 const BASE_CONFIG: InlineConfig = {
-  configFile: path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mts'),
+  configFile: CONFIG_PATH,
   logLevel: 'warn',
   clearScreen: false,
-  build: { outDir: BUILD_DIRECTORY, emptyOutDir: true },
+  build: { outDir: BUILD_DIRECTORY },
 };
 
 interface PreviewOptions {
@@ -59,6 +62,12 @@ function calculateSourceDigest(): string {
   return hash.digest('hex');
 }
 
+/** Runs in its own process: tsx rewrites the helper functions that Vite copies into a bundle. */
+function buildPreview(): void {
+  const options = ['--config', CONFIG_PATH, '--outDir', BUILD_DIRECTORY, '--logLevel', 'warn'];
+  execFileSync(VITE_PATH, ['build', '--emptyOutDir', ...options], { stdio: 'inherit' });
+}
+
 /** Serves the sources, and reloads the page when they change. */
 export async function startLivePreview(options: PreviewOptions) {
   const server = await createServer(createServerConfig(options));
@@ -70,7 +79,7 @@ export async function startLivePreview(options: PreviewOptions) {
 export async function startBuiltPreview(options: PreviewOptions) {
   const digest = calculateSourceDigest();
   if (!existsSync(DIGEST_PATH) || readFileSync(DIGEST_PATH, 'utf8') !== digest) {
-    await build(BASE_CONFIG);
+    buildPreview();
     writeFileSync(DIGEST_PATH, digest);
   }
   const server = await preview(createServerConfig(options));
