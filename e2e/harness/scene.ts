@@ -10,7 +10,13 @@ const MAXIMUM_CAPTURE_COUNT = 6;
 
 type SceneFixtures = Pick<
   Fixtures,
-  'backend' | 'createWarehouse' | 'openDevice' | 'readSignInCode' | 'seed' | 'sizeName'
+  | 'backend'
+  | 'consoleProblems'
+  | 'createWarehouse'
+  | 'openDevice'
+  | 'readSignInCode'
+  | 'seed'
+  | 'sizeName'
 >;
 
 /** Captures until two images in a row are equal, so that no transition is caught halfway. */
@@ -36,24 +42,38 @@ export function scene(
   name: string,
   arrange: (fixtures: SceneFixtures) => Promise<{ page: Page }>,
 ): void {
-  test(name, async ({ backend, createWarehouse, openDevice, readSignInCode, seed, sizeName }) => {
-    const { page } = await arrange({
+  test(
+    name,
+    async ({
       backend,
+      consoleProblems,
       createWarehouse,
       openDevice,
       readSignInCode,
       seed,
       sizeName,
-    });
-    // A finger leaves no hover state behind.
-    await page.mouse.move(0, 0);
-    for (const theme of THEMES) {
-      await page.emulateMedia({ colorScheme: theme });
-      await captureStableImage(
-        page,
-        path.join(OUTPUT_DIRECTORY, `${name}.${sizeName}.${theme}.png`),
-      );
-      expect.soft(await findSeriousViolations(page), `axe violations, ${theme} theme`).toEqual([]);
-    }
-  });
+    }) => {
+      const { page } = await arrange({
+        backend,
+        consoleProblems,
+        createWarehouse,
+        openDevice,
+        readSignInCode,
+        seed,
+        sizeName,
+      });
+      // A finger leaves no hover state behind.
+      await page.mouse.move(0, 0);
+      for (const theme of THEMES) {
+        await page.emulateMedia({ colorScheme: theme });
+        await captureStableImage(
+          page,
+          path.join(OUTPUT_DIRECTORY, `${name}.${sizeName}.${theme}.png`),
+        );
+        expect
+          .soft(await findSeriousViolations(page), `axe violations, ${theme} theme`)
+          .toEqual([]);
+      }
+    },
+  );
 }

@@ -1,6 +1,7 @@
 import { scene } from '../harness/scene';
 
 const CATALOG_PATH = /\/catalog$/;
+const THREE_HOURS_MS = 3 * 60 * 60 * 1000;
 
 scene('home', async ({ openDevice, seed }) => {
   const device = await openDevice({ user: seed.buyer });
@@ -33,6 +34,26 @@ scene('home-long-names', async ({ createWarehouse, openDevice }) => {
   });
   const device = await openDevice({ user: buyer });
   await device.page.getByRole('button', { name: /Invoices, \d/ }).waitFor();
+  return device;
+});
+
+scene('home-wrong-clock', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse({ site: { blanketPoRemaining: '100' } });
+  const device = await openDevice({ user: buyer });
+  await device.page.clock.setSystemTime(Date.now() + THREE_HOURS_MS);
+  await device.restart();
+  await device.page.getByText("This device's clock is wrong").waitFor();
+  return device;
+});
+
+scene('crash', async ({ consoleProblems, createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse();
+  const device = await openDevice({ user: buyer });
+  // This route throws without its parameters.
+  await device.navigate('ProductDetail');
+  await device.page.getByText('This screen stopped working').waitFor();
+  // React logs each error that a boundary catches.
+  consoleProblems.length = 0;
   return device;
 });
 

@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
@@ -17,12 +18,16 @@ export function ActionBar({ label, value, notice, children }: ActionBarProps) {
   const { floatingShadow } = useTheme();
   const bottomInset = useBottomInset();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const isShortWindow = useIsShortWindow();
   const hasSummary = label !== undefined || value !== undefined;
   return (
     <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
-      <View className="items-center px-3 pb-3" style={{ marginBottom: bottomInset }}>
+      <View
+        className={`items-center px-3 ${isShortWindow ? 'pb-1' : 'pb-3'}`}
+        style={{ marginBottom: bottomInset }}
+      >
         <View
-          className="w-full max-w-content gap-2 rounded-bar border border-card-border bg-card p-3"
+          className={`w-full max-w-content gap-2 border border-card-border bg-card ${isShortWindow ? 'rounded-card p-1' : 'rounded-bar p-3'}`}
           style={floatingShadow}
         >
           {notice}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/tokens';
 import { TINT_CLASSES } from '../theme/toneClasses';
 import { announce } from './announce';
@@ -17,6 +18,7 @@ interface BannerProps {
 }
 
 export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }: BannerProps) {
+  const isLargeText = useIsLargeText();
   const isError = tone === 'danger';
 
   useEffect(() => {
@@ -28,25 +30,27 @@ export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }
   return (
     <View
       role={isError ? 'alert' : undefined}
-      className={`flex-row items-center gap-3 rounded-2xl px-4 py-3 ${TINT_CLASSES[tone]}`}
+      className={`gap-3 rounded-2xl px-4 py-3 ${isLargeText ? '' : 'flex-row items-center'} ${TINT_CLASSES[tone]}`}
     >
-      <Icon name={icon} color={tone} />
-      <View className="flex-1 gap-0.5">
-        {title && (
-          <Text variant="strong" color={tone}>
-            {title}
+      <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
+        <Icon name={icon} color={tone} />
+        <View className="flex-1 gap-0.5">
+          {title && (
+            <Text variant="strong" color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="caption" color="text">
+            {message}
           </Text>
-        )}
-        <Text variant="caption" color="text">
-          {message}
-        </Text>
+        </View>
       </View>
       {action && (
         <Pressable
           role="button"
           aria-label={action.label}
           onPress={() => action.onPress()}
-          className="-my-1 -mr-1 min-h-12 min-w-12 max-w-[40%] items-center justify-center rounded-xl bg-card px-3 active:opacity-70"
+          className={`min-h-12 min-w-12 items-center justify-center rounded-xl bg-card px-3 active:opacity-70 ${isLargeText ? 'py-2' : '-my-1 -mr-1 max-w-[40%]'}`}
         >
           <Text variant="captionStrong" color={tone} className="text-center">
             {action.label}

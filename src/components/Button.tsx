@@ -60,7 +60,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${surfaceClass} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
+      {!isLoading && icon && <Icon isInline name={icon} size={20} color={color} />}
       <Text variant={textVariant} color={color} className="shrink text-center">
         {label}
       </Text>

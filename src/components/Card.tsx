@@ -36,6 +36,8 @@ export function Card({
     <Pressable
       role="button"
       aria-label={accessibleName}
+      // ARIA has no selected state for a button, but VoiceOver and TalkBack do.
+      accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       className={`${cardClass} active:bg-raised`}
     >

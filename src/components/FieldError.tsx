@@ -8,7 +8,7 @@ export function FieldError({ message }: { message: string }) {
   useEffect(() => announce(message), [message]);
   return (
     <View role="alert" className="flex-row gap-1.5">
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <Icon isInline name="alert-circle-outline" size={18} color="danger" />
       <Text variant="caption" color="danger" className="flex-1">
         {message}
       </Text>

@@ -34,7 +34,7 @@ export function FilterChips<Value extends string | null>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              className="min-h-12 justify-center active:opacity-70"
+              className="min-h-12 justify-center py-1 active:opacity-70"
             >
               <View className={`rounded-full border px-4 py-2 ${surfaceClass}`}>
                 <Text variant="captionStrong" color={isSelected ? 'onFill' : 'neutral'}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { FilterBar } from './FilterBar';
 import { FilterChips } from './FilterChips';
 import { PagedList } from './PagedList';
 import { QueryView } from './QueryView';
@@ -80,19 +81,23 @@ export function FilteredList<Item extends { id: string }, Status extends string>
 
   return (
     <View className="flex-1">
-      <View className="px-4 pb-1 pt-4">
-        <SearchBar
-          label={`Search ${itemName}`}
-          placeholder={searchPlaceholder}
-          value={filter.search}
-          onChangeText={search => onFilterChange({ ...filter, search })}
-        />
-      </View>
-      <FilterChips<Status | null>
-        label="Status"
-        options={[{ value: null, label: 'All' }, ...statusOptions]}
-        value={filter.status}
-        onChange={status => onFilterChange({ ...filter, status })}
+      <FilterBar
+        searchBar={
+          <SearchBar
+            label={`Search ${itemName}`}
+            placeholder={searchPlaceholder}
+            value={filter.search}
+            onChangeText={search => onFilterChange({ ...filter, search })}
+          />
+        }
+        chips={
+          <FilterChips<Status | null>
+            label="Status"
+            options={[{ value: null, label: 'All' }, ...statusOptions]}
+            value={filter.status}
+            onChange={status => onFilterChange({ ...filter, status })}
+          />
+        }
       />
       {/* The list scrolls by itself; the offline and error states may not fit a small phone. */}
       {query.currentData ? (

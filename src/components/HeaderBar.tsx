@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useSideInsets } from '../hooks/useSideInsets';
 import { COMPACT_FONT_SCALE, Text } from './Text';
 
@@ -14,6 +15,7 @@ interface HeaderBarProps extends PropsWithChildren {
 export function HeaderBar({ title, subtitle, leading, children }: HeaderBarProps) {
   const { top } = useSafeAreaInsets();
   const sideInsets = useSideInsets();
+  const heightClass = useIsShortWindow() ? 'min-h-12' : 'min-h-[60px]';
   const textProps = {
     color: 'onFill',
     numberOfLines: 1,
@@ -21,7 +23,7 @@ export function HeaderBar({ title, subtitle, leading, children }: HeaderBarProps
   } as const;
   return (
     <View className="bg-primary-fill" style={{ ...sideInsets, paddingTop: top }}>
-      <View className="min-h-[60px] flex-row items-center px-1">
+      <View className={`flex-row items-center px-1 ${heightClass}`}>
         {leading}
         <View className={`flex-1 pr-2 ${leading ? 'pl-1' : 'pl-3'}`}>
           <Text role="heading" variant="heading" adjustsFontSizeToFit {...textProps}>

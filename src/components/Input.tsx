@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../theme/useTheme';
+import { MAXIMUM_FONT_SCALE } from './Text';
 
 const FONT_SIZE = 16;
 
@@ -16,6 +17,7 @@ export function Input({ style, ...props }: InputProps) {
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       style={[{ color: colors.text, fontSize: FONT_SIZE }, style]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { Tone } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +14,7 @@ interface ListRowProps {
   tone?: Tone;
   /** Takes the place of the icon. */
   leading?: ReactNode;
+  /** Shown at the end of the row, or below the text when that is large. */
   trailing?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
@@ -38,17 +40,23 @@ export function ListRow({
   variant = 'card',
   'aria-label': accessibleName,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3.5">
       {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={isLargeText ? undefined : 3}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
+        {trailing && isLargeText ? (
+          <View className="mt-1 items-start gap-1">{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View className="max-w-[45%] items-end gap-1">{trailing}</View> : null}
+      {trailing && !isLargeText ? (
+        <View className="max-w-[45%] items-end gap-1">{trailing}</View>
+      ) : null}
       {hasChevron && <Icon name="chevron-right" />}
     </View>
   );

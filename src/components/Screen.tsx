@@ -20,7 +20,7 @@ function OfflineStrip() {
   }
   return (
     <View className="flex-row items-center justify-center gap-1.5 bg-warning-tint px-4 py-1.5">
-      <Icon name="cloud-off-outline" size={16} color="warning" />
+      <Icon isInline name="cloud-off-outline" size={16} color="warning" />
       <Text variant="chip" color="warning" className="shrink">
         Working offline
       </Text>

@@ -37,6 +37,7 @@ export function SearchBar({
           aria-label={label}
           value={value}
           placeholder={placeholder}
+          numberOfLines={1}
           maxLength={MAXIMUM_QUERY_LENGTH}
           autoCapitalize="none"
           autoCorrect={false}

@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
           >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
+            {option.icon && <Icon isInline name={option.icon} size={18} color={color} />}
             <Text variant="captionStrong" color={color}>
               {option.label}
             </Text>

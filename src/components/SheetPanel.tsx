@@ -1,9 +1,11 @@
 import { type PropsWithChildren, type ReactNode, type RefObject, useEffect } from 'react';
 import { Pressable, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
@@ -66,6 +68,11 @@ export function SheetPanel({
 }: SheetProps) {
   const insets = useSafeAreaInsets();
   const { dragGesture, scrimStyle, panelStyle } = useSheetMotion(isOpen, onClose);
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  // Otherwise the title, the footer and the keyboard would leave no room for the focused field.
+  const isFooterScrolling = isKeyboardVisible && (isShortWindow || isLargeText);
   return (
     <View aria-hidden={!isOpen} className={`flex-1 ${isOpen ? '' : 'pointer-events-none'}`}>
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
@@ -79,7 +86,7 @@ export function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + 24 }]}
+        style={[styles.container, { paddingTop: insets.top + (isShortWindow ? 8 : 24) }]}
       >
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
@@ -89,10 +96,16 @@ export function SheetPanel({
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pb-1 pl-5 pr-2">
-                <View className="my-2.5 mr-3 h-1 w-10 self-center rounded-full bg-input-border" />
+                <View
+                  className={`mr-3 h-1 w-10 self-center rounded-full bg-input-border ${isShortWindow ? 'mt-1.5' : 'my-2.5'}`}
+                />
                 <View className="flex-row items-start gap-2">
                   <View className="flex-1 gap-0.5 pt-2.5">
-                    <Text role="heading" variant="title" numberOfLines={3}>
+                    <Text
+                      role="heading"
+                      variant={isShortWindow ? 'heading' : 'title'}
+                      numberOfLines={isShortWindow ? 1 : 3}
+                    >
                       {title}
                     </Text>
                     {subtitle && <Text variant="caption">{subtitle}</Text>}
@@ -101,8 +114,13 @@ export function SheetPanel({
                 </View>
               </View>
             </GestureDetector>
-            <SheetScrollView ref={scrollRef}>{children}</SheetScrollView>
-            {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
+            <SheetScrollView ref={scrollRef}>
+              {children}
+              {isFooterScrolling && footer}
+            </SheetScrollView>
+            {footer && !isFooterScrolling && (
+              <View className={`gap-2 px-5 pt-2 ${isShortWindow ? 'pb-1' : 'pb-4'}`}>{footer}</View>
+            )}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -6,7 +6,7 @@ import { type SheetContentProps, SheetPanel } from './SheetPanel';
 export function SheetScreen(props: SheetContentProps) {
   const navigation = useNavigation();
   return (
-    <View role="dialog" aria-label={props.title} className="flex-1">
+    <View role="dialog" accessibilityViewIsModal aria-label={props.title} className="flex-1">
       <SheetPanel {...props} isOpen onClose={() => navigation.goBack()} />
     </View>
   );

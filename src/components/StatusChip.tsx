@@ -17,7 +17,7 @@ export function StatusChip({ label, icon, tone }: StatusAppearance) {
       <View
         className={`shrink flex-row items-center gap-1 rounded-2xl py-1 pl-2 pr-2.5 ${TINT_CLASSES[tone]}`}
       >
-        <Icon name={icon} size={14} color={tone} />
+        <Icon isInline name={icon} size={14} color={tone} />
         <Text variant="chip" color={tone} className="shrink">
           {label}
         </Text>

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { ColorName } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
-export const TEXT_STYLES = StyleSheet.create({
+const TEXT_STYLES = StyleSheet.create({
   display: { fontSize: 26, lineHeight: 32, fontWeight: '900', fontVariant: ['tabular-nums'] },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '900' },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '800' },
@@ -22,11 +22,23 @@ export const TEXT_STYLES = StyleSheet.create({
   },
 });
 
+type TextVariant = keyof typeof TEXT_STYLES;
+
+export const MAXIMUM_FONT_SCALE = 2;
+
+// Large type grows less than body text, as in both platforms' own text styles.
+const HEADLINE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.6,
+  heading: 1.8,
+  number: 1.8,
+};
+
 /** The largest text scale in bars and badges, which cannot grow with their text. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TEXT_STYLES;
+  variant?: TextVariant;
   color?: ColorName;
 }
 
@@ -35,6 +47,7 @@ export function Text({ variant = 'body', color, style, ...props }: TextProps) {
   const defaultColor = variant === 'caption' || variant === 'label' ? 'secondaryText' : 'text';
   return (
     <NativeText
+      maxFontSizeMultiplier={HEADLINE_FONT_SCALES[variant] ?? MAXIMUM_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}
       {...props}
     />

@@ -41,12 +41,7 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
   }
 
   return (
-    <View
-      role="navigation"
-      aria-hidden={!isTablet && !isOpen}
-      className="flex-1 bg-card"
-      style={{ paddingLeft: insets.left }}
-    >
+    <View role="navigation" aria-hidden={!isTablet && !isOpen} className="flex-1 bg-card">
       <ScrollView
         bounces={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
@@ -57,7 +52,10 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
         ) : (
           <PhoneDrawerProfile onChangeSite={() => openRoute('SiteSelector')} />
         )}
-        <View className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'}`}>
+        <View
+          className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'}`}
+          style={{ marginLeft: insets.left }}
+        >
           {DESTINATIONS.map(({ routeName, label, icon }) => (
             <DrawerItem
               key={routeName}

@@ -1,5 +1,9 @@
 import { Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
+import { COMPACT_FONT_SCALE } from '../components/Text';
+
+// The longest label still fits the drawer's fixed width beside its badge.
+const MAXIMUM_LABEL_SCALE = 1.6;
 
 interface DrawerItemProps {
   label: string;
@@ -26,6 +30,8 @@ export function DrawerItem({
     <Pressable
       role="link"
       aria-label={label}
+      accessibilityState={{ selected: isActive }}
+      accessibilityValue={badgeCount > 0 ? { text: `${badgeCount} unread` } : undefined}
       onPress={onPress}
       className={`min-h-12 items-center rounded-2xl active:bg-raised ${layoutClass} ${surfaceClass}`}
     >
@@ -35,6 +41,7 @@ export function DrawerItem({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={isRail ? COMPACT_FONT_SCALE : MAXIMUM_LABEL_SCALE}
         className={isRail ? '' : 'flex-1'}
       >
         {label}

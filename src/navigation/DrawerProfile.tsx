@@ -15,7 +15,7 @@ export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
     return null;
   }
   return (
-    <View className="bg-primary-fill" style={{ paddingTop: insets.top }}>
+    <View className="bg-primary-fill" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
       <View className="items-start gap-1 px-5 pb-2 pt-4">
         <View className="w-full flex-row items-center gap-3">
           <Avatar name={user.displayName} size="large" />
@@ -23,7 +23,7 @@ export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
             <Text variant="heading" color="onFill" numberOfLines={2}>
               {user.displayName}
             </Text>
-            <Text variant="caption" color="onFill" numberOfLines={1}>
+            <Text variant="caption" color="onFill" numberOfLines={2}>
               {user.organizationName}
             </Text>
           </View>

@@ -1,6 +1,7 @@
 import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { useTheme } from '../theme/useTheme';
 import { DrawerContent } from './DrawerContent';
@@ -25,6 +26,7 @@ function renderRail(props: DrawerContentComponentProps) {
 export function RootDrawer() {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const isRail = isTablet && width < MINIMUM_WIDTH_FOR_FULL_DRAWER;
   return (
@@ -33,7 +35,10 @@ export function RootDrawer() {
       screenOptions={({ route }) => ({
         headerShown: false,
         drawerType: isTablet ? 'permanent' : 'front',
-        drawerStyle: { width: isRail ? RAIL_WIDTH : DRAWER_WIDTH, overflow: 'hidden' },
+        drawerStyle: {
+          width: (isRail ? RAIL_WIDTH : DRAWER_WIDTH) + insets.left,
+          overflow: 'hidden',
+        },
         overlayColor: colors.scrim,
         // Above the tabs, a swipe from the edge means "back".
         swipeEnabled: (getFocusedRouteNameFromRoute(route) ?? 'Tabs') === 'Tabs',

@@ -3,11 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
 import { COMPACT_FONT_SCALE } from '../components/Text';
 import { formatCount } from '../domain/formatQuantity';
 import { useCartLineCount } from '../features/cart/cartHooks';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { TabParameters } from './routes';
 
 type TabName = keyof TabParameters;
@@ -20,6 +21,12 @@ const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
   Shipments: { active: 'truck', inactive: 'truck-outline' },
 };
 
+// iOS ignores the tab roles. With the tab bar trait, VoiceOver says "Cart, tab, 3 of 5".
+const TAB_BAR_ROLE =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar' } as const)
+    : ({ role: 'tablist' } as const);
+
 interface TabButtonProps {
   name: TabName;
   isActive: boolean;
@@ -29,6 +36,9 @@ interface TabButtonProps {
 
 function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
   const color = isActive ? 'primary' : 'secondaryText';
+  const layoutClass = useIsShortWindow()
+    ? 'max-w-40 flex-row justify-center gap-1'
+    : 'max-w-32 gap-0.5 pb-1.5 pt-2';
   return (
     <Pressable
       role="tab"
@@ -36,7 +46,7 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
       aria-selected={isActive}
       accessibilityHint={productCount > 0 ? formatCount(productCount, 'product') : undefined}
       onPress={onPress}
-      className="max-w-32 flex-1 items-center gap-0.5 pb-1.5 pt-2 active:opacity-70"
+      className={`min-h-12 flex-1 items-center active:opacity-70 ${layoutClass}`}
     >
       <View
         className={`h-8 w-14 items-center justify-center rounded-2xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
@@ -71,7 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       className="flex-row justify-center border-t border-card-border bg-card"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}

@@ -1,8 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import { ErrorState, FilterChips, ListSkeleton, PagedList, SearchBar } from '../../components';
+import {
+  ErrorState,
+  FilterBar,
+  FilterChips,
+  ListSkeleton,
+  PagedList,
+  SearchBar,
+} from '../../components';
 import { CatalogNotice } from '../../components/CatalogNotice';
 import { useSuppliers } from '../../features/catalog/catalogHooks';
 import { useProductSearch } from '../../features/catalog/useProductSearch';
@@ -50,25 +56,29 @@ export function ProductList({ selectedProductId, onSelect }: ProductListProps) {
 
   return (
     <>
-      <View className="px-4 pb-1 pt-4">
-        <SearchBar
-          value={term}
-          onChangeText={setTerm}
-          label="Search products"
-          placeholder="Part number, maker or name"
-        />
-      </View>
-      {suppliers.length > 1 && (
-        <FilterChips
-          label="Supplier"
-          value={supplierId}
-          onChange={setSupplierId}
-          options={[
-            { value: null, label: 'All suppliers' },
-            ...suppliers.map(supplier => ({ value: supplier.id, label: supplier.name })),
-          ]}
-        />
-      )}
+      <FilterBar
+        searchBar={
+          <SearchBar
+            value={term}
+            onChangeText={setTerm}
+            label="Search products"
+            placeholder="Part number, maker or name"
+          />
+        }
+        chips={
+          suppliers.length > 1 && (
+            <FilterChips
+              label="Supplier"
+              value={supplierId}
+              onChange={setSupplierId}
+              options={[
+                { value: null, label: 'All suppliers' },
+                ...suppliers.map(supplier => ({ value: supplier.id, label: supplier.name })),
+              ]}
+            />
+          )
+        }
+      />
       <PagedList
         ref={listRef}
         items={search.products}

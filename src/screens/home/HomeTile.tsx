@@ -1,10 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, type IconName, IconSquare, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Tone } from '../../theme/tokens';
-
-const LARGEST_FONT_SCALE_FOR_COLUMNS = 1.3;
 
 interface HomeTileProps {
   label: string;
@@ -18,9 +17,8 @@ interface HomeTileProps {
 }
 
 export function HomeTile({ label, icon, tone, count, caption, onPress }: HomeTileProps) {
-  const { fontScale } = useWindowDimensions();
   const columnClass = useIsTablet() ? 'basis-[30%]' : 'basis-[45%]';
-  const widthClass = fontScale > LARGEST_FONT_SCALE_FOR_COLUMNS ? 'basis-full' : columnClass;
+  const widthClass = useIsLargeText() ? 'basis-full' : columnClass;
   const countText = count === undefined ? '–' : formatQuantity(count);
   return (
     <Card

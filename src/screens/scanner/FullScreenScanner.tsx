@@ -38,6 +38,7 @@ export function FullScreenScanner({ title, prompt, onScan, action }: FullScreenS
     <KeyboardAvoidingView
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}

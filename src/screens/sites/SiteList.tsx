@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
-  Icon,
   ListRow,
   ListSkeleton,
   PagedList,
@@ -40,13 +39,8 @@ function SiteRow({ site, isCurrent, onPress }: SiteRowProps) {
       title={site.name}
       subtitle={`${site.code} · ${site.city}`}
       isSelected={isCurrent}
-      trailing={
-        isCurrent ? (
-          <StatusChip label="Current" icon="check" tone="primary" />
-        ) : (
-          <Icon name="chevron-right" />
-        )
-      }
+      trailing={isCurrent && <StatusChip label="Current" icon="check" tone="primary" />}
+      hasChevron={!isCurrent}
       onPress={onPress}
     />
   );
