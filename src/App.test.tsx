@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../dev/testing/renderApp';
 import { setWindowSize } from '../dev/testing/setWindowSize';
 
@@ -35,4 +35,30 @@ it('offers a way back to Home when a screen throws', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Back to Home' }));
 
   expect(await screen.findByRole('heading', { name: 'Ashburn Campus' })).toBeOnTheScreen();
+});
+
+it('starts on a second attempt when the saved state could not be read', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const app = await renderApp();
+  jest
+    .spyOn(app.device.services.storage, 'getAllKeys')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+  await app.restart();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('heading', { name: 'Ashburn Campus' })).toBeOnTheScreen();
+});
+
+it('closes an open confirmation when the session expires', async () => {
+  const app = await renderApp();
+  await app.navigate('Settings');
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out?');
+
+  app.server.setError('getCatalogPage', 401, 'unauthorized');
+  fireEvent.press(screen.getByText('Sync now', { includeHiddenElements: true }));
+
+  await screen.findByText('Your session has ended', { includeHiddenElements: true });
+  await waitFor(() => expect(screen.queryByText('Sign out?')).toBeNull());
 });

@@ -10,17 +10,20 @@ import { ServicesContext, useServices } from './context/ServicesContext';
 import { StoreProvider } from './context/StoreProvider';
 import { WedgeScannerProvider } from './context/WedgeScannerContext';
 import { selectThemePreference } from './features/preferences/preferencesSlice';
+import { selectUser } from './features/session/sessionSlice';
 import { useAppSelector } from './hooks/useAppSelector';
 import { AppNavigator } from './navigation/AppNavigator';
 import { TargetProvider } from './navigation/links/TargetProvider';
 import type { Services } from './platform/services';
 import { CrashScreen } from './screens/crash/CrashScreen';
+import { LaunchFailureScreen } from './screens/crash/LaunchFailureScreen';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 /** Mounts once the saved state is restored, so the first frame is the right screen and theme. */
 function RestoredApp() {
   const services = useServices();
   const themePreference = useAppSelector(selectThemePreference);
+  const isSignedIn = useAppSelector(selectUser) !== null;
 
   useEffect(() => {
     services.hideLaunchScreen();
@@ -28,10 +31,9 @@ function RestoredApp() {
 
   return (
     <ThemeProvider preference={themePreference}>
-      <StatusBar barStyle="light-content" />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <ToastProvider>
-          <ConfirmationProvider>
+        <ToastProvider isSignedIn={isSignedIn}>
+          <ConfirmationProvider isSignedIn={isSignedIn}>
             <WedgeScannerProvider>
               <TargetProvider>
                 <AppNavigator />
@@ -47,12 +49,15 @@ function RestoredApp() {
 export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
+      <StatusBar barStyle="light-content" />
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <StoreProvider services={services}>
-              <RestoredApp />
-            </StoreProvider>
+            <ErrorBoundary FallbackComponent={LaunchFailureScreen}>
+              <StoreProvider services={services}>
+                <RestoredApp />
+              </StoreProvider>
+            </ErrorBoundary>
           </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -57,8 +57,9 @@ scene('scanner-panel', async ({ createWarehouse, openDevice }) => {
   const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
   const device = await openDevice({ user: warehouse.buyer });
   await device.navigate('Receive', { shipmentId: shipment.id });
+  await expect(device.page.getByRole('button', { name: 'Turn torch on' })).toBeVisible();
   await device.scan('OM4-LC-15M');
-  await expect(device.page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await expect(device.page.getByText('+1 OM4-LC-15M')).toBeVisible();
   return device;
 });
 

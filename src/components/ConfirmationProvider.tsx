@@ -1,11 +1,16 @@
-import { type PropsWithChildren, useCallback, useRef, useState } from 'react';
+import { type PropsWithChildren, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmationContext, type ConfirmationRequest } from '../hooks/useConfirmation';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-export function ConfirmationProvider({ children }: PropsWithChildren) {
+interface ConfirmationProviderProps extends PropsWithChildren {
+  /** An open request is cancelled when the session ends. */
+  isSignedIn: boolean;
+}
+
+export function ConfirmationProvider({ isSignedIn, children }: ConfirmationProviderProps) {
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const resolveAnswer = useRef<(isConfirmed: boolean) => void>(null);
@@ -21,10 +26,16 @@ export function ConfirmationProvider({ children }: PropsWithChildren) {
     });
   }, []);
 
-  function submitAnswer(isConfirmed: boolean) {
+  const submitAnswer = useCallback((isConfirmed: boolean) => {
     setIsOpen(false);
     resolveAnswer.current?.(isConfirmed);
-  }
+  }, []);
+
+  useEffect(() => {
+    if (!isSignedIn) {
+      submitAnswer(false);
+    }
+  }, [isSignedIn, submitAnswer]);
 
   return (
     <ConfirmationContext value={requestConfirmation}>

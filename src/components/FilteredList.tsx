@@ -73,6 +73,7 @@ export function FilteredList<Item extends { id: string }, Status extends string>
           empty={<EmptyState {...(isFiltered ? noMatchState : emptyState)} />}
           onRefresh={query.refetch}
           onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+          isFetching={query.isFetching}
           isLoadingMore={query.isFetchingNextPage}
         />
       )}

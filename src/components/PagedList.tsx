@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   empty?: ReactElement;
   onRefresh?(): unknown;
   onEndReached?(): void;
+  /** Delays `onEndReached` while true, because a query drops a page request during a fetch. */
+  isFetching?: boolean;
   isLoadingMore?: boolean;
   /** Keeps a focused field in a row above the keyboard. */
   hasInputs?: boolean;
@@ -39,6 +41,7 @@ export function PagedList<Item>({
   empty,
   onRefresh,
   onEndReached,
+  isFetching = false,
   isLoadingMore = false,
   hasInputs = false,
   ref,
@@ -46,6 +49,16 @@ export function PagedList<Item>({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  // FlashList reports its end only once, so the report is kept until it can be acted on.
+  const [isEndReached, setIsEndReached] = useState(false);
+
+  useEffect(() => {
+    if (isEndReached && !isFetching) {
+      setIsEndReached(false);
+      onEndReached?.();
+    }
+  }, [isEndReached, isFetching, onEndReached]);
+
   return (
     <FlashList
       ref={ref}
@@ -69,7 +82,7 @@ export function PagedList<Item>({
         </View>
       }
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onEndReached={onEndReached && (() => setIsEndReached(true))}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

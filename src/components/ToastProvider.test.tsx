@@ -1,9 +1,14 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 import { type ToastRequest, useToast } from '../hooks/useToast';
 import { ToastProvider } from './ToastProvider';
 
+function SignedInProvider({ children }: PropsWithChildren) {
+  return <ToastProvider isSignedIn>{children}</ToastProvider>;
+}
+
 function showToasts(...requests: ToastRequest[]) {
-  const { result } = renderHook(useToast, { wrapper: ToastProvider });
+  const { result } = renderHook(useToast, { wrapper: SignedInProvider });
   act(() => requests.forEach(result.current));
 }
 

@@ -8,8 +8,13 @@ import { Toast } from './Toast';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
+interface ToastProviderProps extends PropsWithChildren {
+  /** A toast, whose action belongs to the user, is dismissed when the session ends. */
+  isSignedIn: boolean;
+}
+
 /** Shows one toast at a time; a new one replaces the last. */
-export function ToastProvider({ children }: PropsWithChildren) {
+export function ToastProvider({ isSignedIn, children }: ToastProviderProps) {
   const [request, setRequest] = useState<ToastRequest | null>(null);
 
   const showToast = useCallback((nextRequest: ToastRequest) => {
@@ -19,6 +24,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
         : nextRequest,
     );
   }, []);
+
+  useEffect(() => {
+    if (!isSignedIn) {
+      setRequest(null);
+    }
+  }, [isSignedIn]);
 
   useEffect(() => {
     if (request === null) {

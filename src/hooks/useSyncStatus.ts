@@ -2,6 +2,7 @@ import type { StatusAppearance } from '../components';
 import { formatRecentTime } from '../domain/formatDate';
 import { useCatalogStatus } from '../features/catalog/useCatalogStatus';
 import { selectIsOffline } from '../features/connectivity/connectivitySlice';
+import { selectHasSendableEntries } from '../features/queue/queueSelectors';
 import { useAppSelector } from './useAppSelector';
 import { useUnsentWorkText } from './useUnsentWorkText';
 
@@ -9,14 +10,22 @@ import { useUnsentWorkText } from './useUnsentWorkText';
 export function useSyncStatus(): StatusAppearance {
   const isOffline = useAppSelector(selectIsOffline);
   const unsentWork = useUnsentWorkText();
+  const isSending = useAppSelector(selectHasSendableEntries);
   const { syncedAt, error, isStale } = useCatalogStatus();
 
   if (isOffline) {
     const label = unsentWork ? `Offline – ${unsentWork} queued` : 'Offline – using saved data';
     return { label, icon: 'cloud-off-outline', tone: 'warning' };
   }
-  if (unsentWork) {
+  if (unsentWork && isSending) {
     return { label: `Sending ${unsentWork}`, icon: 'cloud-upload-outline', tone: 'info' };
+  }
+  if (unsentWork) {
+    return {
+      label: `${unsentWork} waiting for your review`,
+      icon: 'alert-outline',
+      tone: 'warning',
+    };
   }
   if (error) {
     return { label: "Catalog couldn't sync", icon: 'cloud-alert-outline', tone: 'danger' };

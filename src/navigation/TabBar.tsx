@@ -37,7 +37,7 @@ interface TabButtonProps {
 function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
   const color = isActive ? 'primary' : 'secondaryText';
   const layoutClass = useIsShortWindow()
-    ? 'max-w-40 flex-row justify-center gap-1'
+    ? 'max-w-40 flex-row justify-center gap-1.5'
     : 'max-w-32 gap-0.5 pb-1.5 pt-2';
   return (
     <Pressable

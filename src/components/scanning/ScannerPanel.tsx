@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useCamera } from '../../hooks/scanning/useCamera';
 import type { Scanner } from '../../hooks/scanning/useScanner';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import type { EmptyStateProps } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { IconSquare } from '../IconSquare';
 import { Text } from '../Text';
@@ -19,6 +21,18 @@ import { ScanResultRow } from './ScanResultRow';
 // Of the window's height. On a tablet the panel stands beside the list.
 const CAMERA_HEIGHT_FRACTIONS = { phone: 0.2, tablet: 0.4 };
 const MINIMUM_CAMERA_HEIGHT = 124;
+
+function CameraAdvice({ message, action }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
+      <Text variant="caption" className={isLargeText ? '' : 'flex-1'}>
+        {message}
+      </Text>
+      {action && <Button {...action} variant="secondary" size="medium" />}
+    </View>
+  );
+}
 
 interface ScannerPanelProps {
   scanner: Scanner;
@@ -93,21 +107,7 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
       )}
       {isEntryShown && (
         <View className="gap-2 px-3 pb-3">
-          {problem && (
-            <View className="flex-row items-center gap-3">
-              <Text variant="caption" className="flex-1">
-                {problem.message}
-              </Text>
-              {problem.action && (
-                <Button
-                  {...problem.action}
-                  variant="secondary"
-                  size="medium"
-                  className="max-w-[50%]"
-                />
-              )}
-            </View>
-          )}
+          {problem && <CameraAdvice {...problem} />}
           <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
         </View>
       )}

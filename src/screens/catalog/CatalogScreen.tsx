@@ -1,32 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Screen, SplitView } from '../../components';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSplitSelection } from '../../hooks/useSplitSelection';
 import { ProductDetail } from './ProductDetail';
 import { ProductList } from './ProductList';
 
 export function CatalogScreen() {
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-
-  const openProduct = useCallback(
-    (productId: string) => {
-      if (isTablet) {
-        setSelectedId(productId);
-      } else {
-        navigation.navigate('ProductDetail', { productId });
-      }
-    },
-    [isTablet, navigation],
+  // The memoized rows need a stable handler.
+  const openProductScreen = useCallback(
+    (productId: string) => navigation.navigate('ProductDetail', { productId }),
+    [navigation],
   );
+  const { selectedId, onSelect } = useSplitSelection(openProductScreen);
 
   return (
     <Screen title="Catalog">
       <SplitView
-        list={
-          <ProductList selectedProductId={isTablet ? selectedId : null} onSelect={openProduct} />
-        }
+        list={<ProductList selectedProductId={selectedId} onSelect={onSelect} />}
         detail={selectedId && <ProductDetail key={selectedId} productId={selectedId} />}
         placeholder={{
           icon: 'package-variant-closed',

@@ -1,21 +1,29 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { format } from 'date-fns';
-import { openCart, submitCart } from '../../../dev/testing/cartScenarios';
-import { createProduct, createSite } from '../../../dev/testing/factories';
+import {
+  bin,
+  openCart,
+  optic,
+  submitCart,
+  TEAMMATE_EDIT,
+} from '../../../dev/testing/cartScenarios';
+import { createCartAllocation, createProduct, createSite } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createShipment } from '../../../dev/testing/shipmentFactories';
 import type { SiteSummary } from '../../services/generated';
 
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+const THREE_HOURS_MS = 3 * 60 * 60 * 1000;
+
+const EMPTY_SUMMARY = {
+  openOrderCount: 0,
+  openInvoiceCount: 0,
+  openTicketCount: 0,
+  unreadTicketCount: 0,
+};
 
 function renderWithSummary(counts: Partial<SiteSummary>) {
-  const summary = {
-    openOrderCount: 0,
-    openInvoiceCount: 0,
-    openTicketCount: 0,
-    unreadTicketCount: 0,
-    ...counts,
-  };
+  const summary = { ...EMPTY_SUMMARY, ...counts };
   return renderApp({ arrange: ({ server }) => server.setResponse('getSiteSummary', summary) });
 }
 
@@ -59,6 +67,33 @@ it('warns when the catalog is more than 7 days old', async () => {
   await app.restart();
   expect(await screen.findByText('Catalog is out of date')).toBeOnTheScreen();
   clock.mockRestore();
+});
+
+it("warns when the device's clock differs from the server's", async () => {
+  const headers = { Date: new Date(Date.now() + THREE_HOURS_MS).toUTCString() };
+  await renderApp({
+    arrange: ({ server }) =>
+      server.setHandler('getSiteSummary', () => Response.json(EMPTY_SUMMARY, { headers })),
+  });
+  expect(await screen.findByText("This device's clock is wrong")).toBeOnTheScreen();
+});
+
+it('warns when an edit could not be saved on the device', async () => {
+  const app = await openCart();
+  jest.spyOn(app.device.services.storage, 'setMany').mockRejectedValue(new Error('disk is full'));
+  await app.user.press(screen.getByLabelText(/^Increase Quantity/));
+  await app.openTab('Home');
+  expect(await screen.findByText("This device's storage is full")).toBeOnTheScreen();
+});
+
+it('asks for a review while a cart conflict is open', async () => {
+  const app = await openCart();
+  const conflicts = [createCartAllocation(optic, bin, { ...TEAMMATE_EDIT, quantity: 40 })];
+  app.records.cartAllocations = conflicts;
+  app.server.setError('updateCart', 409, 'cart_conflict', { conflicts });
+  await app.user.press(screen.getByLabelText(/^Increase Quantity/));
+  await app.openTab('Home');
+  expect(await screen.findByText(/ waiting for your review$/)).toBeOnTheScreen();
 });
 
 it('counts the orders that are queued offline', async () => {

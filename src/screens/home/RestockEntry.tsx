@@ -3,24 +3,29 @@ import { View } from 'react-native';
 import { Button, Card, ListRow } from '../../components';
 import { formatCount } from '../../domain/formatQuantity';
 import { useLowUnitCount } from '../../features/stock/lowStockHooks';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
-/** The buyer's main job. The card overlaps the bottom of SiteStatus. */
+function formatLowUnitCount(count: number | undefined): string {
+  if (count === undefined) {
+    return 'Checking…';
+  }
+  return count === 0 ? 'Nothing is below target' : `${formatCount(count, 'unit')} below target`;
+}
+
+/** The buyer's main job. In portrait, the card overlaps the bottom of SiteStatus. */
 export function RestockEntry() {
   const navigation = useNavigation();
   const lowUnitCount = useLowUnitCount();
+  const marginClass = useIsShortWindow() ? 'mt-3' : '-mt-10';
   return (
-    <View className="-mt-10 w-full max-w-content self-center px-4">
+    <View className={`w-full max-w-content self-center px-4 ${marginClass}`}>
       <Card hasPadding={false}>
         <ListRow
           variant="plain"
           icon={lowUnitCount === 0 ? 'gauge-full' : 'gauge-low'}
           tone={lowUnitCount === 0 ? 'success' : 'warning'}
           title="Low stock"
-          subtitle={
-            lowUnitCount === undefined
-              ? 'Checking…'
-              : `${formatCount(lowUnitCount, 'unit')} below target`
-          }
+          subtitle={formatLowUnitCount(lowUnitCount)}
           hasChevron
           onPress={() => navigation.navigate('LowStock')}
         />

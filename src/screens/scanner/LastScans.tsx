@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '../../components';
 import { ScanResultRow } from '../../components/scanning/ScanResultRow';
 import type { Scanner } from '../../hooks/scanning/useScanner';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 interface LastScansProps {
   scanner: Scanner;
@@ -10,6 +11,7 @@ interface LastScansProps {
 }
 
 export function LastScans({ scanner, isCompact }: LastScansProps) {
+  const compactClass = useIsLargeText() ? 'max-h-64' : 'max-h-44';
   return (
     <View className="shrink grow gap-1">
       <Text role="heading" variant="label">
@@ -17,8 +19,8 @@ export function LastScans({ scanner, isCompact }: LastScansProps) {
       </Text>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        className={isCompact ? 'max-h-44' : ''}
-        contentContainerClassName="gap-1"
+        className={isCompact ? compactClass : ''}
+        contentContainerClassName="gap-2"
       >
         {scanner.records.length === 0 && (
           <Text color="secondaryText" className="pt-1">

@@ -2,6 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 import { Text } from '../../components';
 import { StowlineMark } from '../../components/StowlineMark';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTheme } from '../../theme/useTheme';
 
 const WINDOW_HEIGHT_FRACTION = 0.36;
@@ -53,20 +54,25 @@ function ShelfPattern() {
 
 export function Brand() {
   const { height } = useWindowDimensions();
+  const isCompact = useIsShortWindow();
   return (
     <View
       className="justify-center bg-primary-fill"
-      style={{ minHeight: height * WINDOW_HEIGHT_FRACTION }}
+      style={{ minHeight: isCompact ? 0 : height * WINDOW_HEIGHT_FRACTION }}
     >
       <ShelfPattern />
-      <View className="items-center gap-1 px-6 pb-16 pt-4">
-        <StowlineMark size={72} />
+      <View
+        className={`items-center justify-center gap-1 px-6 pb-16 pt-4 ${isCompact ? 'flex-row' : ''}`}
+      >
+        <StowlineMark size={isCompact ? 40 : 72} />
         <Text role="heading" variant="display" color="onFill">
           Stowline
         </Text>
-        <Text color="onFill" className="text-center">
-          Restock, order and receive parts
-        </Text>
+        {!isCompact && (
+          <Text color="onFill" className="text-center">
+            Restock, order and receive parts
+          </Text>
+        )}
       </View>
     </View>
   );
