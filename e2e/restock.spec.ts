@@ -1,8 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { listOrders } from '../dev/fixtures/orders';
+import { receiveShipment, shipToUnits } from '../dev/fixtures/shipments';
 import type { Warehouse, WarehouseDefinition } from '../dev/fixtures/warehouse';
-import type { Cart, Order, PageOrderSummary, Shipment } from '../src/services/generated';
+import type { Cart, Order } from '../src/services/generated';
 import { decodePdfBarcodes } from './harness/decodePdfBarcodes';
 import type { Device } from './harness/Device';
+import { submitCart } from './harness/ordering';
 import { expect, test } from './harness/test';
 
 const INDEXES = Array.from({ length: 40 }, (_, index) => index);
@@ -27,41 +29,11 @@ async function scanAisle(device: Device, { units }: Warehouse) {
   }
 }
 
-async function listOrders({ buyer, site }: Warehouse) {
-  return (await buyer.api.get<PageOrderSummary>(`/orders?siteId=${site.id}`)).items;
-}
-
-async function orderAndReceiveShortages({ buyer, administrator, site, units }: Warehouse) {
-  const order = await buyer.api.post<Order>('/orders', {
-    clientRequestId: randomUUID(),
-    siteId: site.id,
-    allocations: units.map(unit => ({
-      productId: unit.productId,
-      storageUnitId: unit.id,
-      quantity: unit.restockTarget - unit.onHand,
-      baseVersion: 0,
-      unitPrice: '10.00',
-    })),
-  });
-  await administrator.api.post(`/workspace/orders/${order.id}/approve`);
-  const shipment = await administrator.api.post<Shipment>(
-    `/workspace/orders/${order.id}/shipments`,
-    {
-      carrier: 'UPS',
-      trackingNumber: '1Z999AA10123456784',
-      eta: '2027-03-01',
-      lines: order.lines.map(line => ({ productId: line.productId, expectedQty: line.quantity })),
-    },
-  );
-  await buyer.api.post(`/shipments/${shipment.id}/receive`, {
-    clientRequestId: randomUUID(),
-    receivedAt: new Date(),
-    lines: shipment.lines.map(line => ({
-      shipmentLineId: line.id,
-      quantity: line.expectedQty,
-      baseReceivedQty: 0,
-    })),
-  });
+async function orderAndReceiveShortages(warehouse: Warehouse) {
+  const shortages = warehouse.units.map(unit => [unit.barcode, unit.restockTarget - unit.onHand]);
+  const shipment = await shipToUnits(warehouse, Object.fromEntries(shortages));
+  const counts = shipment.lines.map(line => ({ quantity: line.expectedQty }));
+  await receiveShipment(warehouse.buyer, shipment, ...counts);
 }
 
 test('40 bins scanned offline become one order with 40 allocations', async ({
@@ -78,8 +50,7 @@ test('40 bins scanned offline become one order with 40 allocations', async ({
   await scanAisle(device, warehouse);
   await device.setOffline(false);
   await page.getByRole('button', { name: 'Review cart' }).click();
-  await page.getByRole('button', { name: 'Submit order' }).click();
-  await page.getByRole('button', { name: /^Place order/ }).click();
+  await submitCart(page);
 
   await expect.poll(() => listOrders(warehouse)).toMatchObject([{ status: 'pending' }]);
   const [{ id }] = await listOrders(warehouse);

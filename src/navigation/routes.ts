@@ -2,10 +2,17 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TicketPrefill } from '../domain/ticketPrefill';
 
+/** An allocation of a failed or withdrawn order that did not go back into the cart. */
+export interface LeftOutItem {
+  productName: string;
+  unitCode: string;
+  reason: string;
+}
+
 export type TabParameters = {
   Home: undefined;
   Catalog: undefined;
-  Cart: undefined;
+  Cart: { leftOutItems: LeftOutItem[] } | undefined;
   Orders: { submittedOrderId: string } | undefined;
   Shipments: undefined;
 };

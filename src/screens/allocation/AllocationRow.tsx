@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Card, IconButton, StatusChip, Stepper, Text } from '../../components';
+import { StockLevel } from '../../components/stock/StockLevel';
 import { isAvailable, MAXIMUM_QUANTITY, type LineAllocation } from '../../domain/cartRules';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import { StockAdvice } from './StockAdvice';
-import { StockLevel } from './StockLevel';
 import type { RowFocus } from './useAllocationRows';
 
 interface AllocationRowProps {

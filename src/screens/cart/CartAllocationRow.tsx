@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { Avatar, Icon, Stepper, Text, type IconName } from '../../components';
+import { Avatar, Icon, Text, type IconName } from '../../components';
 import { announce } from '../../components/announce';
-import { isAvailable, MAXIMUM_QUANTITY } from '../../domain/cartRules';
+import { CartStepper } from '../../components/cart/CartStepper';
+import { isAvailable } from '../../domain/cartRules';
+import { getProductName, getUnitCode } from '../../domain/catalogNames';
 import { formatUnitArea } from '../../domain/storageUnit';
 import { useTeammateEdit } from '../../features/cart/cartHooks';
 import type { CartLine, CartLineAllocation } from '../../features/cart/cartSelectors';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { getProductName, getUnitCode } from './cartTexts';
-import { useCartEditing } from './useCartEditing';
 
 const FLASH_FADE_MS = 400;
 // Online, an edit is sent within this time, and its mark would only flicker.
@@ -55,8 +56,6 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
   // A row in conflict shows the user's quantity, not the teammate's.
   const editorName = hasConflict ? null : teammateName;
   const isUnsent = useDebouncedValue(isPending, PENDING_MARK_DELAY_MS) && isPending;
-  // A teammate's edit during typing must become a conflict, not be overwritten unseen.
-  const quantityAtFocus = useRef<number | null>(null);
   const unitCode = getUnitCode(storageUnit);
   const label = `${getProductName(product)} in ${unitCode}`;
 
@@ -72,9 +71,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
     }
   }, [editorName]);
 
-  function changeQuantity(nextQuantity: number) {
-    const seenQuantity = quantityAtFocus.current ?? undefined;
-    quantityAtFocus.current = null;
+  function changeQuantity(nextQuantity: number, seenQuantity: number | undefined) {
     const edit = { productId, storageUnitId, quantity: nextQuantity, seenQuantity };
     return nextQuantity > 0
       ? applyEdits([edit])
@@ -100,14 +97,10 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
         </View>
         {storageUnit && <Text variant="caption">{formatUnitArea(storageUnit)}</Text>}
       </View>
-      <Stepper
+      <CartStepper
         label={`Quantity of ${label}`}
-        value={quantity}
-        maximum={MAXIMUM_QUANTITY}
-        commitOn="blur"
+        quantity={quantity}
         isDisabled={hasConflict || !isAvailable(product)}
-        onFocus={() => (quantityAtFocus.current = quantity)}
-        onBlur={() => (quantityAtFocus.current = null)}
         onChange={changeQuantity}
       />
     </View>

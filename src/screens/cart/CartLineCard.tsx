@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Divider, IconButton, Text } from '../../components';
+import { ProductHeading } from '../../components/cart/ProductHeading';
 import {
   calculateCartLineAmount,
   isAvailable,
   sumQuantities,
   validateCartLine,
 } from '../../domain/cartRules';
+import { getProductName } from '../../domain/catalogNames';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
 import { useCartLine } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
-import { ProductHeading } from '../allocation/ProductHeading';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import { CartAllocationRow } from './CartAllocationRow';
 import { CartLineFix } from './CartLineFix';
-import { getProductName } from './cartTexts';
-import { useCartEditing } from './useCartEditing';
 
 interface CartLineCardProps {
   productId: string;
@@ -55,6 +55,11 @@ export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProp
         </View>
         <IconButton icon="trash-can-outline" label={`Remove ${name}`} onPress={removeLine} />
       </View>
+      {problem && (
+        <View className="px-4 pb-2 pt-1">
+          <CartLineFix key={productId} line={line} problem={problem} onRemoveLine={removeLine} />
+        </View>
+      )}
       {allocations.map(allocation => (
         // The list recycles cards; the key keeps typed text from moving to another product.
         <CartAllocationRow
@@ -63,14 +68,7 @@ export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProp
           allocation={allocation}
         />
       ))}
-      <View className="px-4 pt-2">
-        {problem && (
-          <View className="pb-3">
-            <CartLineFix key={productId} line={line} problem={problem} onRemoveLine={removeLine} />
-          </View>
-        )}
-        {isAvailable(product) && <Divider />}
-      </View>
+      <View className="px-4 pt-2">{isAvailable(product) && <Divider />}</View>
       {isAvailable(product) && (
         <View className="flex-row flex-wrap items-center justify-between pr-4">
           <Button

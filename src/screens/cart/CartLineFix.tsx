@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { Banner } from '../../components';
+import { MoqBanner } from '../../components/cart/MoqBanner';
+import { UnitPickerSheet } from '../../components/stock/UnitPickerSheet';
 import { getMoqTopUp, type CartLineProblem } from '../../domain/cartRules';
 import { formatQuantity } from '../../domain/formatQuantity';
 import type { CartLine } from '../../features/cart/cartSelectors';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import type { StorageUnit } from '../../services/generated';
-import { UnitPickerSheet } from '../allocation/UnitPickerSheet';
-import { useCartEditing } from './useCartEditing';
 
 function MoqFix({ line, moq }: { line: CartLine; moq: number }) {
   const { applyEdits } = useCartEditing();
@@ -18,13 +19,7 @@ function MoqFix({ line, moq }: { line: CartLine; moq: number }) {
     }
   }
 
-  return (
-    <Banner
-      tone="warning"
-      message={`The minimum order is ${formatQuantity(moq)}.`}
-      action={{ label: `Top up to ${formatQuantity(moq)}`, onPress: topUpLine }}
-    />
-  );
+  return <MoqBanner moq={moq} onTopUp={topUpLine} />;
 }
 
 function RemovedUnitFix({ line, storageUnitId }: { line: CartLine; storageUnitId: string }) {

@@ -147,7 +147,7 @@ describe('an unfinished line', () => {
   it('is left out when the ready lines are ordered', async () => {
     const { user, server } = await openCart(CABLE_BELOW_MOQ);
 
-    await user.press(screen.getByText('Order only 1 ready line'));
+    await user.press(screen.getByText('Order the rest'));
     await user.press(await screen.findByText('Place order · $100.00'));
 
     await waitFor(() =>

@@ -1,6 +1,7 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   Banner,
@@ -19,10 +20,13 @@ import {
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useIsTablet } from '../../hooks/useIsTablet';
+import type { TabParameters } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
+import { CARD_GAP } from '../../theme/tokens';
 import { CartLineCard } from './CartLineCard';
 import { CartSubmitBar } from './CartSubmitBar';
 import { CartSummary } from './CartSummary';
+import { LeftOutCard } from './LeftOutCard';
 
 function ConflictBanner() {
   const navigation = useNavigation();
@@ -43,10 +47,16 @@ function ConflictBanner() {
   );
 }
 
-function EmptyCart({ onRefresh }: { onRefresh(): unknown }) {
+interface CartContentProps {
+  header: ReactNode;
+  onRefresh(): unknown;
+}
+
+function EmptyCart({ header, onRefresh }: CartContentProps) {
   const openTab = useOpenTab();
   return (
     <ScrollContent onRefresh={onRefresh}>
+      {header}
       <EmptyState
         icon="cart-outline"
         title="The cart is empty"
@@ -57,14 +67,15 @@ function EmptyCart({ onRefresh }: { onRefresh(): unknown }) {
   );
 }
 
-function CartLines({ productIds, onRefresh }: { productIds: string[]; onRefresh(): unknown }) {
+function CartLines({ productIds, header, onRefresh }: CartContentProps & { productIds: string[] }) {
   const isTablet = useIsTablet();
   const listRef = useRef<FlashListRef<string>>(null);
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
 
   function showLine(productId: string) {
     setHighlightedId(productId);
-    void listRef.current?.scrollToIndex({ index: productIds.indexOf(productId), animated: true });
+    const index = productIds.indexOf(productId);
+    void listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP, animated: true });
   }
 
   return (
@@ -77,6 +88,7 @@ function CartLines({ productIds, onRefresh }: { productIds: string[]; onRefresh(
           renderItem={productId => (
             <CartLineCard productId={productId} isHighlighted={productId === highlightedId} />
           )}
+          header={header}
           footer={isTablet ? undefined : <CartSummary />}
           onRefresh={onRefresh}
           hasInputs
@@ -94,20 +106,27 @@ function CartLines({ productIds, onRefresh }: { productIds: string[]; onRefresh(
   );
 }
 
-export function CartScreen() {
+export function CartScreen({ navigation, route }: BottomTabScreenProps<TabParameters, 'Cart'>) {
   const dispatch = useAppDispatch();
   const productIds = useCartProductIds();
   const isLoading = useIsCartLoading();
   const refreshCart = () => dispatch(refreshSite());
+  const leftOutItems = route.params?.leftOutItems ?? [];
+  const header = leftOutItems.length > 0 && (
+    <LeftOutCard
+      items={leftOutItems}
+      onDismiss={() => navigation.setParams({ leftOutItems: [] })}
+    />
+  );
 
   function renderContent() {
     if (isLoading) {
       return <ListSkeleton />;
     }
     return productIds.length === 0 ? (
-      <EmptyCart onRefresh={refreshCart} />
+      <EmptyCart header={header} onRefresh={refreshCart} />
     ) : (
-      <CartLines productIds={productIds} onRefresh={refreshCart} />
+      <CartLines productIds={productIds} header={header} onRefresh={refreshCart} />
     );
   }
 

@@ -1,12 +1,12 @@
 import { Pressable, View } from 'react-native';
 import { Banner, Card, Icon, Stepper, Text } from '../../components';
 import { MAXIMUM_QUANTITY } from '../../domain/cartRules';
+import { getProductName, getUnitCode } from '../../domain/catalogNames';
 import { formatRecentTime } from '../../domain/formatDate';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { formatUnitLocation } from '../../domain/storageUnit';
 import type { CartConflict } from '../../features/cart/cartSelectors';
 import { useProduct, useStorageUnit } from '../../features/catalog/catalogHooks';
-import { getProductName, getUnitCode } from './cartTexts';
 import { getChosenQuantity, type ConflictChoice } from './conflictChoices';
 
 function formatSideQuantity(quantity: number): string {

@@ -4,7 +4,7 @@ import { CostSummary } from '../../components/CostSummary';
 import { DeliveryDetails } from '../../components/DeliveryDetails';
 import { useServices } from '../../context/ServicesContext';
 import { calculateCartCosts, getBlanketPoExcess } from '../../domain/cartRules';
-import { formatCount } from '../../domain/formatQuantity';
+import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
 import type { CartLine } from '../../features/cart/cartSelectors';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
@@ -13,20 +13,28 @@ import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { MAXIMUM_ALLOCATION_COUNT } from '../../sync/cartSequence';
+import { limitOrderLines } from './limitOrderLines';
 
 interface SubmitSheetProps {
   isOpen: boolean;
-  lines: CartLine[];
+  readyLines: CartLine[];
   skippedLineCount: number;
   onClose(): void;
 }
 
-export function SubmitSheet({ isOpen, lines, skippedLineCount, onClose }: SubmitSheetProps) {
+function countAllocations(lines: CartLine[]): number {
+  return lines.reduce((count, line) => count + line.allocations.length, 0);
+}
+
+export function SubmitSheet({ isOpen, readyLines, skippedLineCount, onClose }: SubmitSheetProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { haptics } = useServices();
   const site = useCurrentSite();
   const isOffline = useAppSelector(selectIsOffline);
+  const lines = limitOrderLines(readyLines, MAXIMUM_ALLOCATION_COUNT);
+  const deferredCount = countAllocations(readyLines) - countAllocations(lines);
 
   const [placeOrder, isPlacing] = useAsyncAction(async () => {
     const submittedOrderId = await dispatch(submitOrder(lines)).finally(onClose);
@@ -51,6 +59,13 @@ export function SubmitSheet({ isOpen, lines, skippedLineCount, onClose }: Submit
         />
       }
     >
+      {deferredCount > 0 && (
+        <Banner
+          tone="warning"
+          title="This cart needs more than one order"
+          message={`An order holds up to ${formatCount(MAXIMUM_ALLOCATION_COUNT, 'item')}. Place this one, then submit the cart again for the other ${formatQuantity(deferredCount)}.`}
+        />
+      )}
       {excess && (
         <Banner
           tone="warning"

@@ -12,11 +12,10 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { ExportPdfButton } from './ExportPdfButton';
-import { createReturnToast } from './orderTexts';
 import { ReorderButton } from './ReorderButton';
+import { useShowReturnedOrder } from './useShowReturnedOrder';
 
 interface ActionProps {
   order: OrderView;
@@ -33,9 +32,8 @@ function ButtonBar({ children }: PropsWithChildren) {
 
 function QueuedOrderActions({ order, onClose }: ActionProps) {
   const dispatch = useAppDispatch();
-  const openTab = useOpenTab();
   const confirm = useConfirmation();
-  const showToast = useToast();
+  const showReturnedOrder = useShowReturnedOrder(order);
 
   const [withdraw] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
@@ -45,9 +43,8 @@ function QueuedOrderActions({ order, onClose }: ActionProps) {
       cancelLabel: 'Keep it queued',
     });
     if (isConfirmed) {
-      showToast(createReturnToast(await dispatch(withdrawOrder(order.clientRequestId))));
+      showReturnedOrder(await dispatch(withdrawOrder(order.clientRequestId)));
       onClose?.();
-      openTab('Cart');
     }
   });
 
@@ -62,14 +59,13 @@ function FailedOrderActions({ order, onClose }: ActionProps) {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const confirm = useConfirmation();
-  const showToast = useToast();
+  const showReturnedOrder = useShowReturnedOrder(order);
   // Only the device that submitted the order keeps it among the things that need attention.
   const canDismiss = useAppSelector(selectFailedOrders).some(({ id }) => id === order.id);
 
   const [returnToCart, isReturning] = useAsyncAction(async () => {
-    showToast(createReturnToast(await dispatch(returnOrderToCart(order))));
+    showReturnedOrder(await dispatch(returnOrderToCart(order)));
     onClose?.();
-    openTab('Cart');
   });
 
   const [dismiss] = useAsyncAction(async () => {

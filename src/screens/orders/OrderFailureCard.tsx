@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Card, Divider, Icon, ListRow, Text } from '../../components';
+import { getProductName } from '../../domain/catalogNames';
 import { formatOrderProblem, listDistinctProblems } from '../../domain/orderProblems';
 import type { OrderView } from '../../features/orders/orderViews';
 import type { OrderProblem } from '../../services/generated';
@@ -14,7 +15,7 @@ function ProblemRow({ problem, order }: { problem: OrderProblem; order: OrderVie
   return (
     <ListRow
       variant="plain"
-      title={line?.name ?? 'Removed product'}
+      title={getProductName(line)}
       hasChevron={orderId !== null}
       onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
     >

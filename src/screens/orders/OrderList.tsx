@@ -10,11 +10,9 @@ import {
 } from '../../components';
 import { ORDER_STATUSES, type DisplayedOrderStatus } from '../../domain/orderStatus';
 import { useOrders } from '../../features/orders/useOrders';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { OrderRow } from './OrderRow';
-
-const SEARCH_DELAY_MS = 250;
 
 type OrderFilter = DisplayedOrderStatus | 'all';
 
@@ -43,7 +41,7 @@ interface OrderListProps {
 export function OrderList({ selectedId, onSelect }: OrderListProps) {
   const [filter, setFilter] = useState<OrderFilter>('all');
   const [term, setTerm] = useState('');
-  const search = useDebouncedValue(term.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedSearch(term);
   // A new array would give new `orders`, and the list reports its end again for each new array.
   const statuses = useMemo(() => (filter === 'all' ? [] : [filter]), [filter]);
   const { orders, isLoading, isFetching, error, refetch, isLoadingMore, loadMore } = useOrders({
@@ -77,7 +75,7 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
   );
   return (
     <View className="flex-1">
-      <View className="gap-2 pt-4">
+      <View className="gap-1 pt-4">
         <View className="px-4">
           <SearchBar
             label="Search orders"

@@ -3,10 +3,10 @@ import { formatCount } from '../../domain/formatQuantity';
 import { planReorder } from '../../domain/reorder';
 import { useCartLines } from '../../features/cart/cartHooks';
 import { useProductsById, useStorageUnitsById } from '../../features/catalog/catalogHooks';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import type { OrderLine } from '../../services/generated';
-import { useCartEditing } from '../cart/useCartEditing';
 
 function formatOutcome(plan: ReturnType<typeof planReorder>): string {
   const { additions, inCartCount, unavailableCount } = plan;

@@ -1,38 +1,44 @@
 import { View } from 'react-native';
-import { Banner, Button, Card, IconButton, Stepper, Text } from '../../components';
-import { MAXIMUM_QUANTITY } from '../../domain/cartRules';
-import { formatQuantity } from '../../domain/formatQuantity';
+import { Button, Card, Icon, IconButton, Text } from '../../components';
+import { CartStepper } from '../../components/cart/CartStepper';
+import { MoqBanner } from '../../components/cart/MoqBanner';
+import { OnOrderChip } from '../../components/stock/OnOrderChip';
+import { StockLevel } from '../../components/stock/StockLevel';
 import { formatUnitArea } from '../../domain/storageUnit';
 import { useCartQuantity } from '../../features/cart/cartHooks';
 import { useStorageUnit } from '../../features/catalog/catalogHooks';
 import type { RestockPlan } from '../../features/stock/stockThunks';
 import { useRestockPlan } from '../../features/stock/useRestockPlan';
 import type { StorageUnit } from '../../services/generated';
-import { StockLevel } from '../allocation/StockLevel';
-import { useCartEditing } from '../cart/useCartEditing';
-import { OnOrderChip } from '../stock/OnOrderChip';
 
 interface RestockCardProps {
   scannedUnit: StorageUnit;
   isFocused: boolean;
+  onEdit(edit: RestockPlan['edit']): void;
+  onQuantityFocusChange(isFocused: boolean): void;
   onCount(unit: StorageUnit): void;
   onChooseProduct(unit: StorageUnit): void;
   onUndo(): void;
 }
 
-function QuantityControls({
-  unit,
-  plan,
-  onCount,
-}: {
+interface QuantityControlsProps extends Pick<
+  RestockCardProps,
+  'onEdit' | 'onQuantityFocusChange' | 'onCount'
+> {
   unit: StorageUnit;
   plan: RestockPlan;
-  onCount(): void;
-}) {
-  const { applyEdits } = useCartEditing();
+}
+
+function QuantityControls(props: QuantityControlsProps) {
+  const { unit, plan, onEdit, onQuantityFocusChange, onCount } = props;
   const { product, edit } = plan;
+  const cartQuantity = edit.seenQuantity;
   const missingQuantity = product.moq - useCartQuantity(product.id);
-  const setQuantity = (quantity: number) => applyEdits([{ ...edit, quantity }]);
+
+  function changeQuantity(quantity: number, seenQuantity = cartQuantity) {
+    onEdit({ ...edit, quantity, seenQuantity });
+  }
+
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -42,24 +48,22 @@ function QuantityControls({
           icon="tally-mark-5"
           variant="outline"
           size="medium"
-          onPress={onCount}
+          onPress={() => onCount(unit)}
         />
-        <Stepper
-          label={`Quantity for ${unit.unitCode}`}
-          value={edit.seenQuantity}
-          maximum={MAXIMUM_QUANTITY}
-          commitOn="blur"
-          onChange={setQuantity}
-        />
+        <View className="flex-row items-center gap-2">
+          <Icon name="cart-outline" color="primary" />
+          <CartStepper
+            label={`Quantity for ${unit.unitCode}`}
+            quantity={cartQuantity}
+            onChange={changeQuantity}
+            onFocusChange={onQuantityFocusChange}
+          />
+        </View>
       </View>
-      {edit.seenQuantity > 0 && missingQuantity > 0 && (
-        <Banner
-          tone="warning"
-          message={`The minimum order is ${formatQuantity(product.moq)}.`}
-          action={{
-            label: `Add ${formatQuantity(missingQuantity)}`,
-            onPress: () => setQuantity(edit.seenQuantity + missingQuantity),
-          }}
+      {cartQuantity > 0 && missingQuantity > 0 && (
+        <MoqBanner
+          moq={product.moq}
+          onTopUp={() => changeQuantity(cartQuantity + missingQuantity)}
         />
       )}
     </>
@@ -69,9 +73,9 @@ function QuantityControls({
 export function RestockCard({
   scannedUnit,
   isFocused,
-  onCount,
   onChooseProduct,
   onUndo,
+  ...controlProps
 }: RestockCardProps) {
   const unit = useStorageUnit(scannedUnit.id) ?? scannedUnit;
   const plan = useRestockPlan(unit);
@@ -92,7 +96,7 @@ export function RestockCard({
         <StockLevel unit={unit} />
         {plan && <OnOrderChip plan={plan} />}
       </View>
-      {plan && <QuantityControls unit={unit} plan={plan} onCount={() => onCount(unit)} />}
+      {plan && <QuantityControls unit={unit} plan={plan} {...controlProps} />}
       {plan === null && (
         <Button
           label="Choose part"

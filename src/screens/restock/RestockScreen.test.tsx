@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { publishCart, TEAMMATE_EDIT } from '../../../dev/testing/cartScenarios';
 import type { ServerRecords } from '../../../dev/testing/createTestServer';
 import {
   createCartAllocation,
@@ -20,9 +21,9 @@ async function scanUnit({ device }: TestApp) {
   await act(async () => device.wedge.emitScan(unit.barcode));
 }
 
-async function openAndScan(records: Partial<ServerRecords> = {}) {
+async function openAndScan(records: Partial<ServerRecords> = {}, { isOnline = false } = {}) {
   const app = await renderApp({ products: [product], storageUnits: [unit], ...records });
-  await act(async () => app.device.setOnline(false));
+  await act(async () => app.device.setOnline(isOnline));
   await app.navigate('Restock');
   await scanUnit(app);
   await screen.findByLabelText('Undo B-01');
@@ -104,7 +105,68 @@ it('adds the shortage once a part is chosen for a unit without one', async () =>
 it('tops a line up to its minimum order in one tap', async () => {
   const { user } = await openAndScan({ products: [{ ...product, moq: 40 }] });
 
-  await user.press(await screen.findByText('Add 8'));
+  await user.press(await screen.findByText('Top up to 40'));
 
   await expectQuantity('40');
+});
+
+it('restores the quantity from before the run when an edit is undone', async () => {
+  const app = await openAndScan({
+    cartAllocations: [createCartAllocation(product, unit, { quantity: 5 })],
+  });
+  await app.user.press(screen.getByLabelText('Increase Quantity for B-01'));
+  await expectQuantity('6');
+
+  await app.user.press(screen.getByLabelText('Undo B-01'));
+
+  await screen.findByText('Walk the aisle');
+  await app.openTab('Cart');
+  expect(await screen.findByLabelText('Quantity of Patch cable in B-01')).toHaveDisplayValue('5');
+});
+
+describe("a teammate's edit", () => {
+  async function scanUnitInCart() {
+    const cartAllocations = [createCartAllocation(product, unit, { quantity: 5 })];
+    return openAndScan({ cartAllocations }, { isOnline: true });
+  }
+
+  async function publishRemoval(app: TestApp) {
+    const removal = createCartAllocation(product, unit, { ...TEAMMATE_EDIT, quantity: 0 });
+    await publishCart(app, [removal]);
+    await screen.findByText('Cart · 0 parts');
+  }
+
+  it('survives Undo of a scan that added nothing', async () => {
+    const app = await scanUnitInCart();
+    await publishRemoval(app);
+
+    await app.user.press(screen.getByLabelText('Undo B-01'));
+
+    await screen.findByText('Walk the aisle');
+    await app.openTab('Cart');
+    expect(await screen.findByText('The cart is empty')).toBeOnTheScreen();
+  });
+
+  it('becomes a conflict if it arrives while the quantity is being typed', async () => {
+    const app = await scanUnitInCart();
+    fireEvent(screen.getByLabelText('Quantity for B-01'), 'focus');
+    fireEvent.changeText(screen.getByLabelText('Quantity for B-01'), '7');
+    await publishRemoval(app);
+
+    fireEvent(screen.getByLabelText('Quantity for B-01'), 'blur');
+
+    await app.openTab('Cart');
+    expect(await screen.findByText('1 conflict')).toBeOnTheScreen();
+  });
+});
+
+it('reports a choice of part that the server refused', async () => {
+  const storageUnits = [{ ...unit, productId: null }];
+  const { user, server } = await openAndScan({ storageUnits }, { isOnline: true });
+  server.setError('assignUnitProduct', 404, 'storage_unit_not_found');
+
+  await user.press(screen.getByLabelText('Choose the part for B-01'));
+  await user.press(await screen.findByText('Patch cable'));
+
+  expect(await screen.findByText('Your choice of part for B-01 was not saved')).toBeOnTheScreen();
 });

@@ -1,32 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { EmptyState, IconButton, PagedList, Screen } from '../../components';
+import { ScannerLayout } from '../../components/scanning/ScannerLayout';
 import { ScannerPanel } from '../../components/scanning/ScannerPanel';
-import { recountAndRestock } from '../../features/stock/stockThunks';
+import { CountSheet } from '../../components/stock/CountSheet';
+import { ProductPickerSheet } from '../../components/stock/ProductPickerSheet';
+import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
 import { useScanner } from '../../hooks/scanning/useScanner';
 import { useStorageUnitScanHandler } from '../../hooks/scanning/useStorageUnitScanHandler';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import type { StorageUnit } from '../../services/generated';
-import { GUTTER } from '../../theme/tokens';
-import { CountSheet } from '../stock/CountSheet';
-import { ProductPickerSheet } from '../stock/ProductPickerSheet';
+import { CARD_GAP } from '../../theme/tokens';
 import { RestockBar } from './RestockBar';
 import { RestockCard } from './RestockCard';
-import { useRestockRun, type ScannedUnit } from './useRestockRun';
+import { useRestockRun } from './useRestockRun';
 
 export function RestockScreen() {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const listRef = useRef<FlashListRef<ScannedUnit>>(null);
+  const listRef = useRef<FlashListRef<StorageUnit>>(null);
   const run = useRestockRun(index =>
-    listRef.current?.scrollToIndex({ index, viewOffset: -GUTTER }),
+    listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP }),
   );
-  const [undoScan] = useAsyncAction(run.undoScan);
+  const [isQuantityFocused, setIsQuantityFocused] = useState(false);
   // The unit outlasts `kind`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState<{ unit: StorageUnit; kind?: 'count' | 'product' }>();
   const scanner = useScanner(useStorageUnitScanHandler(run.scanUnit), { isEnabled: !sheet?.kind });
@@ -39,43 +34,45 @@ export function RestockScreen() {
         <IconButton icon="gauge-low" label="Low stock" variant="header" onPress={openLowStock} />
       }
     >
-      <View className={`flex-1 ${isTablet ? 'flex-row' : ''}`}>
-        <View className={`px-4 pt-4 ${isTablet ? 'w-2/5 border-r border-card-border' : ''}`}>
-          <ScannerPanel scanner={scanner} prompt="Scan a bin label" />
-        </View>
-        <View className="flex-1">
-          <PagedList
-            ref={listRef}
-            hasInputs
-            items={run.rows}
-            getKey={row => row.unit.id}
-            renderItem={row => (
-              <RestockCard
-                key={row.unit.id}
-                scannedUnit={row.unit}
-                isFocused={row.unit.id === run.focusedUnitId}
-                onCount={unit => setSheet({ unit, kind: 'count' })}
-                onChooseProduct={unit => setSheet({ unit, kind: 'product' })}
-                onUndo={() => undoScan(row)}
-              />
-            )}
-            empty={
-              <EmptyState
-                icon="qrcode-scan"
-                title="Walk the aisle"
-                message="Scan each bin. What it needs to reach its target goes into the cart."
-              />
-            }
-          />
-          {run.rows.length > 0 && <RestockBar />}
-        </View>
-      </View>
+      <ScannerLayout
+        panel={<ScannerPanel scanner={scanner} prompt="Scan a bin label" />}
+        isQuantityFocused={isQuantityFocused}
+      >
+        <PagedList
+          ref={listRef}
+          hasInputs
+          items={run.units}
+          getKey={unit => unit.id}
+          header={<RefusedUnitChanges />}
+          renderItem={scannedUnit => (
+            <RestockCard
+              // The list recycles cards; the key keeps typed text from moving to another unit.
+              key={scannedUnit.id}
+              scannedUnit={scannedUnit}
+              isFocused={scannedUnit.id === run.focusedUnitId}
+              onEdit={run.editQuantity}
+              onQuantityFocusChange={setIsQuantityFocused}
+              onCount={unit => setSheet({ unit, kind: 'count' })}
+              onChooseProduct={unit => setSheet({ unit, kind: 'product' })}
+              onUndo={() => run.undoScan(scannedUnit)}
+            />
+          )}
+          empty={
+            <EmptyState
+              icon="qrcode-scan"
+              title="Walk the aisle"
+              message="Scan each bin. What it needs to reach its target goes into the cart."
+            />
+          }
+        />
+        {run.units.length > 0 && <RestockBar />}
+      </ScannerLayout>
       {sheet && (
         <>
           <CountSheet
             isOpen={sheet.kind === 'count'}
             unit={sheet.unit}
-            onSave={quantity => dispatch(recountAndRestock(sheet.unit, quantity))}
+            onSave={quantity => run.countUnit(sheet.unit, quantity)}
             onClose={() => setSheet({ unit: sheet.unit })}
           />
           <ProductPickerSheet

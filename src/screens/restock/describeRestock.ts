@@ -4,7 +4,14 @@ import type { ScanResult } from '../../hooks/scanning/scanResult';
 import type { StorageUnit } from '../../services/generated';
 
 /** Reports the first scan of a unit, given its plan from before the scan. */
-export function describeRestock({ unitCode }: StorageUnit, plan: RestockPlan): ScanResult {
+export function describeRestock({ unitCode }: StorageUnit, plan?: RestockPlan): ScanResult {
+  if (!plan) {
+    return {
+      status: 'warning',
+      title: `${unitCode} has no part yet`,
+      detail: 'Choose its part to restock it',
+    };
+  }
   const { quantity, seenQuantity } = plan.edit;
   if (seenQuantity > 0) {
     const detail = `${formatQuantity(seenQuantity)} already in the cart`;

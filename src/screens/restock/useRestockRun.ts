@@ -1,52 +1,56 @@
 import { useRef, useState } from 'react';
-import { editCart } from '../../features/cart/cartThunks';
-import { assignProduct, loadRestockPlans, restockUnit } from '../../features/stock/stockThunks';
+import {
+  assignProduct,
+  isAddable,
+  loadRestockPlans,
+  recountAndRestock,
+  restockUnit,
+} from '../../features/stock/stockThunks';
 import type { ScanResult } from '../../hooks/scanning/scanResult';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import type { StorageUnit } from '../../services/generated';
+import type { AllocationEdit } from '../../sync/cartEdits';
 import { describeRestock } from './describeRestock';
 
-export interface ScannedUnit {
-  /** As it was when it was scanned. */
-  unit: StorageUnit;
-  /** The unit's cart quantity before the scan, which Undo restores. */
-  previousQuantity: number;
-}
-
-/** The units scanned since the screen opened, newest first. */
+/** The units scanned since the screen opened, newest first, each as it was when it was scanned. */
 export function useRestockRun(onUnitScanned: (index: number) => void) {
   const dispatch = useAppDispatch();
-  const [rows, setRows] = useState<ScannedUnit[]>([]);
+  const { applyEdits } = useCartEditing();
+  const [units, setUnits] = useState<StorageUnit[]>([]);
   const [focusedUnitId, setFocusedUnitId] = useState<string>();
   // A scan can be handled before the previous one has rendered.
-  const latestRows = useRef(rows);
+  const latestUnits = useRef(units);
+  // By unit. Undo leaves an allocation alone unless this run has changed it.
+  const undoEdits = useRef(new Map<string, AllocationEdit>());
 
-  function saveRows(nextRows: ScannedUnit[]) {
-    latestRows.current = nextRows;
-    setRows(nextRows);
+  function saveUnits(nextUnits: StorageUnit[]) {
+    latestUnits.current = nextUnits;
+    setUnits(nextUnits);
   }
 
-  function removeRow(unit: StorageUnit) {
-    saveRows(latestRows.current.filter(row => row.unit.id !== unit.id));
+  function listOtherUnits(unit: StorageUnit) {
+    return latestUnits.current.filter(other => other.id !== unit.id);
+  }
+
+  function recordEdit(edit: Required<AllocationEdit>) {
+    const quantity = undoEdits.current.get(edit.storageUnitId)?.quantity ?? edit.seenQuantity;
+    undoEdits.current.set(edit.storageUnitId, { ...edit, quantity, seenQuantity: edit.quantity });
   }
 
   async function addUnit(unit: StorageUnit): Promise<ScanResult> {
     const plan = await dispatch(restockUnit(unit));
-    removeRow(unit);
-    saveRows([{ unit, previousQuantity: plan?.edit.seenQuantity ?? 0 }, ...latestRows.current]);
+    if (plan && isAddable(plan)) {
+      recordEdit(plan.edit);
+    }
+    saveUnits([unit, ...listOtherUnits(unit)]);
     onUnitScanned(0);
-    return plan
-      ? describeRestock(unit, plan)
-      : {
-          status: 'warning',
-          title: `${unit.unitCode} has no part yet`,
-          detail: 'Choose one below',
-        };
+    return describeRestock(unit, plan);
   }
 
   function scanUnit(unit: StorageUnit): ScanResult | Promise<ScanResult> {
     setFocusedUnitId(unit.id);
-    const index = latestRows.current.findIndex(row => row.unit.id === unit.id);
+    const index = latestUnits.current.findIndex(other => other.id === unit.id);
     if (index === -1) {
       return addUnit(unit);
     }
@@ -59,11 +63,25 @@ export function useRestockRun(onUnitScanned: (index: number) => void) {
     await addUnit({ ...unit, productId });
   }
 
-  async function undoScan({ unit, previousQuantity }: ScannedUnit) {
-    const plans = await dispatch(loadRestockPlans([unit]));
-    await dispatch(editCart(plans.map(plan => ({ ...plan.edit, quantity: previousQuantity }))));
-    removeRow(unit);
+  async function editQuantity(edit: Required<AllocationEdit>) {
+    if (await applyEdits([edit])) {
+      recordEdit(edit);
+    }
   }
 
-  return { rows, focusedUnitId, scanUnit, chooseProduct, undoScan };
+  async function countUnit(unit: StorageUnit, onHand: number) {
+    const plans = await dispatch(loadRestockPlans([{ ...unit, onHand }]));
+    await dispatch(recountAndRestock(unit, onHand));
+    plans.forEach(plan => recordEdit(plan.edit));
+  }
+
+  async function undoScan(unit: StorageUnit) {
+    const edit = undoEdits.current.get(unit.id);
+    if (edit === undefined || (await applyEdits([edit]))) {
+      undoEdits.current.delete(unit.id);
+      saveUnits(listOtherUnits(unit));
+    }
+  }
+
+  return { units, focusedUnitId, scanUnit, chooseProduct, editQuantity, countUnit, undoScan };
 }

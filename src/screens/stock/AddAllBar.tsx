@@ -3,12 +3,14 @@ import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import { isAddable, loadRestockPlans } from '../../features/stock/stockThunks';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useCartEditing } from '../../hooks/useCartEditing';
 import { useToast } from '../../hooks/useToast';
+import { useOpenTab } from '../../navigation/useOpenTab';
 import type { StorageUnit } from '../../services/generated';
-import { useCartEditing } from '../cart/useCartEditing';
 
 export function AddAllBar({ units }: { units: StorageUnit[] }) {
   const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
   const showToast = useToast();
   const { applyEditsWithUndo } = useCartEditing();
 
@@ -21,6 +23,7 @@ export function AddAllBar({ units }: { units: StorageUnit[] }) {
       return;
     }
     await applyEditsWithUndo(edits, `Added stock for ${formatCount(edits.length, 'unit')}`);
+    openTab('Cart');
   });
 
   return (

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState, FilterChips, PagedList, SectionTitle } from '../../components';
+import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
 import { compareNames } from '../../domain/compareNames';
 import { groupLowUnits } from '../../domain/restock';
 import { refreshSite } from '../../features/sync/refreshSite';
@@ -53,6 +54,7 @@ export function LowStockList({ units, selectedUnitId, onSelect }: LowStockListPr
         items={items}
         getKey={item => (typeof item === 'string' ? item : item.id)}
         getItemType={item => typeof item}
+        header={<RefusedUnitChanges />}
         renderItem={item =>
           typeof item === 'string' ? (
             <SectionTitle title={item} />

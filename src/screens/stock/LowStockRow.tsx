@@ -1,9 +1,10 @@
 import { View } from 'react-native';
-import { ListRow, Meter, StatusChip, Text } from '../../components';
+import { ListRow, StatusChip, Text } from '../../components';
+import { OnOrderChip } from '../../components/stock/OnOrderChip';
+import { StockMeter } from '../../components/stock/StockMeter';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { useRestockPlan } from '../../features/stock/useRestockPlan';
 import type { StorageUnit } from '../../services/generated';
-import { OnOrderChip } from './OnOrderChip';
 
 interface LowStockRowProps {
   unit: StorageUnit;
@@ -27,12 +28,7 @@ export function LowStockRow({ unit, isSelected, onPress }: LowStockRowProps) {
             {formatQuantity(unit.onHand)}
             <Text variant="caption"> / {formatQuantity(unit.restockTarget)}</Text>
           </Text>
-          <Meter
-            label={`Stock in ${unit.unitCode}`}
-            value={unit.onHand}
-            maximum={unit.restockTarget}
-            tone="warning"
-          />
+          <StockMeter unit={unit} />
         </View>
       }
     >

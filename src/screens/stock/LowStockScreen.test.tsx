@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createProduct, createStorageUnit } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import type { StorageUnit } from '../../services/generated';
 
 const product = createProduct({ partNumber: 'PN' });
 
-function createUnit(unitCode, values) {
+function createUnit(unitCode: string, values: Partial<StorageUnit>) {
   return createStorageUnit({ unitCode, productId: product.id, restockTarget: 50, ...values });
 }
 
-async function openLowStock(...storageUnits) {
+async function openLowStock(...storageUnits: StorageUnit[]) {
   const app = await renderApp({ products: [product], storageUnits });
   await app.navigate('LowStock');
   return app;
@@ -38,4 +39,12 @@ it('adds only the shortages that are not on order', async () => {
   expect(server.getRequests('updateCart')[0].body.changes).toMatchObject([
     { storageUnitId: lowUnit.id, quantity: 32 },
   ]);
+});
+
+it('opens the cart after adding the shortages', async () => {
+  const { user } = await openLowStock(createUnit('B-01', { onHand: 18 }));
+
+  await user.press(await screen.findByText('Add all to cart'));
+
+  expect(await screen.findByLabelText(/^Quantity of .* in B-01/)).toHaveDisplayValue('32');
 });

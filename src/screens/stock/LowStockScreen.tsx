@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErrorState, IconButton, ListSkeleton, Screen, SplitView } from '../../components';
 import { useLowUnits } from '../../features/stock/lowStockHooks';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSplitSelection } from '../../hooks/useSplitSelection';
 import { getErrorMessage } from '../../services/errorMessages';
 import { LabelsSheet } from './LabelsSheet';
 import { LowStockList } from './LowStockList';
@@ -10,18 +10,11 @@ import { UnitDetail } from './UnitDetail';
 
 export function LowStockScreen() {
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   const { data, error, refetch } = useLowUnits();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { selectedId, onSelect } = useSplitSelection(storageUnitId =>
+    navigation.navigate('UnitDetail', { storageUnitId }),
+  );
   const [isLabelsSheetOpen, setIsLabelsSheetOpen] = useState(false);
-
-  function openUnit(storageUnitId: string) {
-    if (isTablet) {
-      setSelectedId(storageUnitId);
-    } else {
-      navigation.navigate('UnitDetail', { storageUnitId });
-    }
-  }
 
   function renderList() {
     if (error) {
@@ -30,13 +23,7 @@ export function LowStockScreen() {
     if (data === undefined) {
       return <ListSkeleton />;
     }
-    return (
-      <LowStockList
-        units={data}
-        selectedUnitId={isTablet ? selectedId : null}
-        onSelect={openUnit}
-      />
-    );
+    return <LowStockList units={data} selectedUnitId={selectedId} onSelect={onSelect} />;
   }
 
   return (
@@ -56,7 +43,7 @@ export function LowStockScreen() {
         detail={selectedId && <UnitDetail key={selectedId} storageUnitId={selectedId} />}
         placeholder={{
           icon: 'tray-full',
-          title: 'Choose a unit',
+          title: 'Select a unit',
           message: 'Its level, open orders and history appear here.',
         }}
       />

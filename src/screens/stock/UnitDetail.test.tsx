@@ -41,7 +41,7 @@ it('reports a count that the server refused', async () => {
 
   await saveCount(app, '7');
 
-  expect(await screen.findByText('Your count of 7 was not saved')).toBeOnTheScreen();
+  expect(await screen.findByText('Your count of 7 for B-01 was not saved')).toBeOnTheScreen();
 });
 
 it('sends the part that was chosen for the unit', async () => {

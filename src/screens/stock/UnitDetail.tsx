@@ -12,6 +12,9 @@ import {
   SectionTitle,
 } from '../../components';
 import { getProductIcon } from '../../components/getProductIcon';
+import { CountSheet } from '../../components/stock/CountSheet';
+import { ProductPickerSheet } from '../../components/stock/ProductPickerSheet';
+import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
 import { isAvailable } from '../../domain/cartRules';
 import { useStorageUnit } from '../../features/catalog/catalogHooks';
 import { assignProduct, recordCount } from '../../features/stock/stockThunks';
@@ -19,9 +22,7 @@ import { useRestockPlan } from '../../features/stock/useRestockPlan';
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import type { StorageUnit } from '../../services/generated';
-import { CountSheet } from './CountSheet';
 import { LabelsSheet } from './LabelsSheet';
-import { ProductPickerSheet } from './ProductPickerSheet';
 import { UnitActivity } from './UnitActivity';
 import { UnitSummary } from './UnitSummary';
 
@@ -36,6 +37,7 @@ function UnitContent({ unit }: { unit: StorageUnit }) {
   return (
     <>
       <ScrollContent onRefresh={() => dispatch(refreshSite())}>
+        <RefusedUnitChanges storageUnitId={unit.id} />
         <UnitSummary unit={unit} onOrderQuantity={plan?.onOrderQuantity ?? 0} />
         <SectionTitle
           title="Stocked with"

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Card, IconSquare, Meter, Statistic, Text } from '../../components';
+import { Card, IconSquare, Statistic, Text } from '../../components';
+import { getStockTone, StockMeter } from '../../components/stock/StockMeter';
 import { formatQuantity } from '../../domain/formatQuantity';
 import {
   formatUnitArea,
@@ -16,7 +17,6 @@ interface UnitSummaryProps {
 export function UnitSummary({ unit, onOrderQuantity }: UnitSummaryProps) {
   const kind = STORAGE_UNIT_KINDS[unit.kind];
   const shortage = getRecommendedQuantity(unit);
-  const tone = shortage === 0 ? 'success' : 'warning';
   return (
     <>
       <Card className="gap-3">
@@ -31,14 +31,9 @@ export function UnitSummary({ unit, onOrderQuantity }: UnitSummaryProps) {
             </Text>
           </View>
         </View>
-        <Meter
-          label="On hand against target"
-          value={unit.onHand}
-          maximum={unit.restockTarget}
-          tone={tone}
-        />
+        <StockMeter unit={unit} />
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="captionStrong" color={tone}>
+          <Text variant="captionStrong" color={getStockTone(unit)}>
             {shortage === 0 ? 'At target' : `${formatQuantity(shortage)} below target`}
           </Text>
           <Text variant="caption">Label {unit.barcode}</Text>

@@ -1,6 +1,6 @@
-import { StatusChip } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import type { RestockPlan } from '../../features/stock/stockThunks';
+import { StatusChip } from '../StatusChip';
 
 export function OnOrderChip({ plan }: { plan: RestockPlan }) {
   if (plan.onOrderQuantity === 0) {

@@ -1,14 +1,5 @@
 import type { LineContent, CartLineProblem } from '../../domain/cartRules';
 import { formatQuantity } from '../../domain/formatQuantity';
-import type { Product, StorageUnit } from '../../services/generated';
-
-export function getProductName(product: Product | null | undefined): string {
-  return product?.name ?? 'Removed product';
-}
-
-export function getUnitCode(unit: StorageUnit | null | undefined): string {
-  return unit?.unitCode ?? 'Removed unit';
-}
 
 /** Why the line keeps the cart from being submitted. */
 export function formatSubmitBlocker({ product }: LineContent, problem: CartLineProblem): string {

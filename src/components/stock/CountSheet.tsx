@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Sheet, Stepper } from '../../components';
 import { MAXIMUM_QUANTITY } from '../../domain/cartRules';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { StorageUnit } from '../../services/generated';
-import { StockLevel } from '../allocation/StockLevel';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Stepper } from '../Stepper';
+import { StockLevel } from './StockLevel';
 
 interface CountSheetProps {
   isOpen: boolean;

@@ -1,7 +1,7 @@
-import { editCart } from '../../features/cart/cartThunks';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useToast } from '../../hooks/useToast';
-import { getErrorMessage } from '../../services/errorMessages';
+import { editCart } from '../features/cart/cartThunks';
+import { getErrorMessage } from '../services/errorMessages';
+import { useAppDispatch } from './useAppDispatch';
+import { useToast } from './useToast';
 
 type CartEdits = Parameters<typeof editCart>[0];
 

@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { ListRow, SearchBar, Sheet, Text } from '../../components';
-import { getProductIcon } from '../../components/getProductIcon';
 import { formatUnitPrice } from '../../domain/money';
 import { useProductSearch } from '../../features/catalog/useProductSearch';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { StorageUnit } from '../../services/generated';
+import { getProductIcon } from '../getProductIcon';
+import { ListRow } from '../ListRow';
+import { SearchBar } from '../SearchBar';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 
 const SHOWN_PRODUCT_COUNT = 15;
 

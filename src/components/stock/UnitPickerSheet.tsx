@@ -1,20 +1,18 @@
 import { Fragment, useState } from 'react';
-import {
-  Button,
-  Card,
-  Divider,
-  EmptyState,
-  ListRow,
-  SearchBar,
-  Sheet,
-  Skeleton,
-  Text,
-  type IconName,
-} from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import { useBuildings, useModules, useModuleUnits } from '../../features/catalog/catalogHooks';
 import type { StorageUnit } from '../../services/generated';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { EmptyState } from '../EmptyState';
+import type { IconName } from '../Icon';
+import { ListRow } from '../ListRow';
+import { SearchBar } from '../SearchBar';
+import { Sheet } from '../Sheet';
+import { Skeleton } from '../Skeleton';
+import { Text } from '../Text';
 
 const MINIMUM_SEARCHABLE_COUNT = 9;
 // A sheet's content is not virtualized, and a module can hold thousands of units.

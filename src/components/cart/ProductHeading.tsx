@@ -1,10 +1,11 @@
 import { View } from 'react-native';
-import { IconSquare, Text } from '../../components';
-import { getProductIcon } from '../../components/getProductIcon';
+import { getProductName } from '../../domain/catalogNames';
 import { formatUnitPrice } from '../../domain/money';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import type { Product } from '../../services/generated';
-import { getProductName } from '../cart/cartTexts';
+import { getProductIcon } from '../getProductIcon';
+import { IconSquare } from '../IconSquare';
+import { Text } from '../Text';
 
 export function ProductHeading({ product }: { product: Product | null }) {
   const { currency } = useCurrentSite();

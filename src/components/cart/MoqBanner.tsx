@@ -1,0 +1,12 @@
+import { formatQuantity } from '../../domain/formatQuantity';
+import { Banner } from '../Banner';
+
+export function MoqBanner({ moq, onTopUp }: { moq: number; onTopUp(): void }) {
+  return (
+    <Banner
+      tone="warning"
+      message={`The minimum order is ${formatQuantity(moq)}.`}
+      action={{ label: `Top up to ${formatQuantity(moq)}`, onPress: onTopUp }}
+    />
+  );
+}
