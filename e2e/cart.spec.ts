@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { setCartQuantities } from '../dev/fixtures/orders';
-import { getButton, openCart, openTab, OPTIC_WAREHOUSE } from './harness/ordering';
+import { getButton, openCart, openOpticCart, openTab, OPTIC_WAREHOUSE } from './harness/ordering';
 import { expect, test } from './harness/test';
 
 const getSheetQuantity = (page: Page, unitCode: string) =>
@@ -50,9 +50,7 @@ test("acceptance check 6: a teammate's change appears within 3 seconds", async (
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
-  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
-  const buyer = await openCart(openDevice, warehouse.buyer);
+  const { warehouse, device: buyer } = await openOpticCart(createWarehouse, openDevice);
   const teammate = await openCart(openDevice, warehouse.teammate);
 
   await typeCartQuantity(teammate.page, 35);
@@ -65,9 +63,7 @@ test('acceptance check 7: an offline edit against a teammate offers mine and the
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
-  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
-  const buyer = await openCart(openDevice, warehouse.buyer);
+  const { warehouse, device: buyer } = await openOpticCart(createWarehouse, openDevice);
   const teammate = await openCart(openDevice, warehouse.teammate);
   await buyer.setOffline(true);
   await typeCartQuantity(buyer.page, 12);
@@ -90,9 +86,7 @@ test('a cold start without a network shows the cart with its unsent edit', async
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
-  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
-  const device = await openCart(openDevice, warehouse.buyer);
+  const { device } = await openOpticCart(createWarehouse, openDevice);
   await device.setOffline(true);
   await typeCartQuantity(device.page, 12);
   await expect(device.page.getByText('Not sent')).toBeVisible();

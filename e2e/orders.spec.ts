@@ -1,7 +1,14 @@
 import { listOrders, placeOrder, setCartQuantities } from '../dev/fixtures/orders';
 import { shipOrder } from '../dev/fixtures/shipments';
 import { importCatalog } from '../dev/fixtures/warehouse';
-import { getButton, openCart, openTab, OPTIC_WAREHOUSE, submitCart } from './harness/ordering';
+import {
+  getButton,
+  openCart,
+  openOpticCart,
+  openTab,
+  OPTIC_WAREHOUSE,
+  submitCart,
+} from './harness/ordering';
 import { expect, test } from './harness/test';
 
 test('a buyer signs in, finds a part, allocates it and sees the order Pending', async ({
@@ -32,9 +39,7 @@ test('acceptance check 5: an order queued offline becomes Pending exactly once',
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
-  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
-  const device = await openCart(openDevice, warehouse.buyer);
+  const { warehouse, device } = await openOpticCart(createWarehouse, openDevice);
   await device.setOffline(true);
   await submitCart(device.page);
   await expect(getButton(device.page, /Queued.*Optic/)).toBeVisible();
@@ -70,9 +75,7 @@ test('an order that fails on a price rise shows both prices and returns to the c
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
-  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
-  const device = await openCart(openDevice, warehouse.buyer);
+  const { warehouse, device } = await openOpticCart(createWarehouse, openDevice);
   const { page } = device;
   await device.setOffline(true);
   await submitCart(page);

@@ -4,7 +4,7 @@ import type { Warehouse, WarehouseDefinition } from '../dev/fixtures/warehouse';
 import type { Cart, Order } from '../src/services/generated';
 import { decodePdfBarcodes } from './harness/decodePdfBarcodes';
 import type { Device } from './harness/Device';
-import { submitCart } from './harness/ordering';
+import { openTab, submitCart } from './harness/ordering';
 import { expect, test } from './harness/test';
 
 const INDEXES = Array.from({ length: 40 }, (_, index) => index);
@@ -94,6 +94,34 @@ test('a count made offline reaches a teammate', async ({ createWarehouse, openDe
   await device.setOffline(false);
 
   await expect(teammateDevice.page.getByText('43 below target')).toBeVisible();
+});
+
+test('more low units than one order holds are ordered in two', async ({
+  createWarehouse,
+  openDevice,
+}) => {
+  test.slow();
+  const partNumbers = Array.from({ length: 402 }, (_, index) => `PART-${index}`);
+  const warehouse = await createWarehouse({
+    products: partNumbers.map(partNumber => ({ partNumber })),
+    units: partNumbers.flatMap(partNumber => Array.from({ length: 5 }, () => ({ partNumber }))),
+  });
+  const device = await openDevice({ user: warehouse.buyer });
+  const { page } = device;
+  await device.navigate('LowStock');
+  await page.getByRole('button', { name: 'Add all to cart' }).click();
+
+  await submitCart(page);
+  await expect(page.getByRole('button', { name: /, Pending, / })).toBeVisible();
+  await openTab(page, 'Cart');
+  await submitCart(page);
+
+  await expect
+    .poll(() => listOrders(warehouse))
+    .toMatchObject([
+      { status: 'pending', lineCount: 2 },
+      { status: 'pending', lineCount: 400 },
+    ]);
 });
 
 for (const paper of ['Letter', 'A4']) {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { setCartQuantities } from '../../dev/fixtures/orders';
 import type { TestUser, WarehouseDefinition } from '../../dev/fixtures/warehouse';
 import { expect, type Fixtures } from './test';
 
@@ -23,6 +24,16 @@ export async function openCart(openDevice: Fixtures['openDevice'], user: TestUse
   await openTab(device.page, 'Cart');
   await expect(getButton(device.page, 'Submit order')).toBeVisible();
   return device;
+}
+
+/** Opens the buyer's cart in an `OPTIC_WAREHOUSE`, with 20 for U-1 in it. */
+export async function openOpticCart(
+  createWarehouse: Fixtures['createWarehouse'],
+  openDevice: Fixtures['openDevice'],
+) {
+  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
+  await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
+  return { warehouse, device: await openCart(openDevice, warehouse.buyer) };
 }
 
 export async function submitCart(page: Page): Promise<void> {

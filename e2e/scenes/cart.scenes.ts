@@ -1,6 +1,6 @@
 import { placeOrder, setCartQuantities, type UnitQuantities } from '../../dev/fixtures/orders';
 import { importCatalog } from '../../dev/fixtures/warehouse';
-import { getButton, openCart, openTab } from '../harness/ordering';
+import { getButton, openCart, openTab, submitCart } from '../harness/ordering';
 import { scene } from '../harness/scene';
 import { expect, type Fixtures } from '../harness/test';
 import { BUYER_WAREHOUSE, LONG_PRODUCT, OPTIC } from './buyerWarehouse';
@@ -73,6 +73,18 @@ scene('cart-submit-over-blanket-po', async fixtures => {
   const { device, page } = await arrangeCart(fixtures, { ...READY_CART, LONG: 2 });
   await getButton(page, 'Submit order').click();
   await expect(page.getByText(/over the blanket PO/)).toBeVisible();
+  return device;
+});
+
+scene('cart-left-out-items', async fixtures => {
+  const { warehouse, device, page } = await arrangeCart(fixtures);
+  await device.setOffline(true);
+  await submitCart(page);
+  await getButton(page, /^New order/).click();
+  await placeOrder(warehouse, warehouse.teammate, { NUT: 500 });
+  await device.setOffline(false);
+  await getButton(page, 'Return to cart').click();
+  await expect(page.getByText('1 item not returned')).toBeVisible();
   return device;
 });
 

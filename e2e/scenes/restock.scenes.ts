@@ -1,8 +1,7 @@
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
 import { expect } from '../harness/test';
-
-const LONG_NAME = 'OM4 LC-LC duplex patch cable, bend-insensitive, low smoke zero halogen, 15 m';
+import { LONG_PRODUCT } from './buyerWarehouse';
 
 async function scanUnit(device: Device, unit: { barcode: string; unitCode: string }) {
   await device.scan(unit.barcode);
@@ -27,7 +26,7 @@ scene('restock-content', async ({ openDevice, seed }) => {
 
 scene('restock-offline-problems', async ({ openDevice, createWarehouse }) => {
   const { buyer, units } = await createWarehouse({
-    products: [{ partNumber: 'OM4', name: LONG_NAME, moq: 100, unitPrice: '12480.50' }],
+    products: [{ partNumber: 'OM4', name: LONG_PRODUCT.name, moq: 100, unitPrice: '12480.50' }],
     units: [{}, { partNumber: 'OM4', module: 'Cold aisle containment, north row' }],
   });
   const device = await openDevice({ user: buyer });
@@ -36,6 +35,13 @@ scene('restock-offline-problems', async ({ openDevice, createWarehouse }) => {
   for (const unit of units) {
     await scanUnit(device, unit);
   }
+  return device;
+});
+
+scene('restock-camera-denied', async ({ openDevice, seed }) => {
+  const device = await openDevice({ user: seed.buyer, isCameraAllowed: false });
+  await device.navigate('Restock');
+  await scanUnit(device, seed.getUnit('ASH-1-0001'));
   return device;
 });
 
@@ -48,10 +54,15 @@ scene('restock-count', async ({ openDevice, seed }) => {
   return device;
 });
 
-scene('low-stock-content', async ({ openDevice, seed }) => {
+scene('low-stock-content', async ({ openDevice, seed, sizeName }) => {
   const device = await openDevice({ user: seed.buyer });
   await device.navigate('LowStock');
-  await expect(device.page.getByText(/\d on order/).first()).toBeAttached();
+  const orderedRow = device.page.getByRole('button', { name: /\d on order/ }).first();
+  await expect(orderedRow).toBeAttached();
+  if (sizeName.startsWith('tablet')) {
+    await orderedRow.click();
+    await expect(device.page.getByText('Open orders')).toBeVisible();
+  }
   return device;
 });
 
