@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
@@ -50,15 +50,6 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
   });
   const isUnknown = orders.length === 0 && (isLoading || error !== undefined);
 
-  // The list reports its end once, possibly while it shows saved orders and cannot load a page.
-  const [isEndReached, setIsEndReached] = useState(false);
-  useEffect(() => {
-    if (isEndReached && !isFetching) {
-      setIsEndReached(false);
-      loadMore();
-    }
-  }, [isEndReached, isFetching, loadMore]);
-
   function clearFilters() {
     setFilter('all');
     setTerm('');
@@ -108,7 +99,8 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
             )}
             empty={filter === 'all' && search === '' ? <NoOrders /> : noMatches}
             onRefresh={refetch}
-            onEndReached={() => setIsEndReached(true)}
+            onEndReached={loadMore}
+            isFetching={isFetching}
             isLoadingMore={isLoadingMore}
           />
         )}
