@@ -1,3 +1,5 @@
+from contextvars import ContextVar
+
 import pytest
 from sqlalchemy import event
 
@@ -6,6 +8,8 @@ from tests.factories.shipments import receive_shipment
 from tests.routes.operations import OPERATIONS
 
 READS = [item for item in OPERATIONS if item.method == "GET" and "security" in item.definition]
+# The periodic jobs share the engine, and run in contexts of their own.
+IS_MEASURED = ContextVar("is_measured", default=False)
 
 
 @pytest.fixture
@@ -17,11 +21,14 @@ async def count_queries(app):
         statements = []
 
         def record_statement(statement, **_arguments):
-            statements.append(statement)
+            if IS_MEASURED.get():
+                statements.append(statement)
 
         event.listen(engine, "before_cursor_execute", record_statement, named=True)
+        IS_MEASURED.set(True)
         await request
         event.remove(engine, "before_cursor_execute", record_statement)
+        assert statements
         return len(statements)
 
     return count_request_queries
