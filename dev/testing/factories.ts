@@ -35,6 +35,7 @@ export function createSite(overrides: Partial<Site> = {}): Site {
   return {
     id: SITE_ID,
     orgId: ORGANIZATION_ID,
+    historyId: 'original',
     code: 'IAD1',
     name: 'Ashburn Campus',
     city: 'Ashburn',

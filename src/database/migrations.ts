@@ -38,7 +38,7 @@ export const CATALOG_MIGRATIONS: string[][] = [
     'CREATE INDEX storage_units_location ON storage_units (building, module) WHERE NOT is_deleted',
     'CREATE INDEX storage_units_barcode ON storage_units (barcode COLLATE NOCASE)',
     'CREATE INDEX storage_units_product ON storage_units (product_id)',
-    'CREATE TABLE sync_state (next_since TEXT, synced_at TEXT)',
+    'CREATE TABLE sync_state (history_id TEXT, next_since TEXT, synced_at TEXT)',
     'INSERT INTO sync_state DEFAULT VALUES',
   ],
 ];

@@ -1,21 +1,11 @@
-import type { CartAllocation, CartUpdateResult, SubmittedOrder } from '../services/generated';
+import type { CartAllocation, SubmittedOrder } from '../services/generated';
 import { addConflict } from './cartEdits';
 import { getQueuedChanges, listCartEntries, rebaseCartEntries } from './cartSequence';
 import { createEntryId, type QueueEntry } from './queueEntry';
 import type { Records } from './records';
-import {
-  getAllocationKey,
-  mergeAllocations,
-  mergeCart,
-  type AllocationReference,
-} from './serverCart';
+import { getAllocationKey, mergeAllocations, type AllocationReference } from './serverCart';
 
 // Each function runs in the write that takes the answered entry out of its sequence.
-
-export function applyAcceptedUpdate(records: Records, siteId: string, result: CartUpdateResult) {
-  mergeCart(records, siteId, result);
-  rebaseCartEntries(records, siteId, result.writtenVersions);
-}
 
 export function applyAcceptedOrder(records: Records, order: SubmittedOrder): void {
   const tombstones = order.writtenVersions.map((written): CartAllocation => ({

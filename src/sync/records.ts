@@ -19,6 +19,8 @@ export interface Records {
   cartTombstones: Record<string, Record<string, CartAllocation>>;
   /** By site. */
   cartRevisions: Record<string, number>;
+  /** The `historyId` that the site had when its cart and saved queries were fetched, by site. */
+  historyIds: Record<string, string>;
   /** By `getAllocationKey`. */
   cartConflicts: Record<string, ConflictingEdit>;
   /** Failed orders whose lines went back to the cart, by `clientRequestId`. */
@@ -38,6 +40,7 @@ export function createEmptyRecords(): Records {
     cartAllocations: {},
     cartTombstones: {},
     cartRevisions: {},
+    historyIds: {},
     cartConflicts: {},
     returnedOrders: {},
     drafts: {},

@@ -66,7 +66,12 @@ export function mergeAllocations(records: Records, siteId: string, allocations: 
   }
 }
 
-export function mergeCart(records: Records, siteId: string, cart: Cart): void {
+/** `cart` holds the changes after `sinceRevision`, or the whole cart if that is undefined. */
+export function mergeCart(records: Records, siteId: string, cart: Cart, sinceRevision = 0): void {
   mergeAllocations(records, siteId, cart.allocations);
-  records.cartRevisions[siteId] = Math.max(cart.revision, records.cartRevisions[siteId] ?? 0);
+  const savedRevision = records.cartRevisions[siteId] ?? 0;
+  // If the saved copy was discarded during the request, `cart` does not complete it.
+  if (sinceRevision <= savedRevision) {
+    records.cartRevisions[siteId] = Math.max(cart.revision, savedRevision);
+  }
 }

@@ -2,10 +2,11 @@ import { MAXIMUM_QUANTITY } from '../../domain/cartRules';
 import { zCart } from '../../services/generated/zod.gen';
 import type { AppThunk } from '../../store';
 import { applyCartEdits, applyResolutions, type AllocationEdit } from '../../sync/cartEdits';
+import { discardOutdatedRecords } from '../../sync/discardOutdatedRecords';
 import { mergeCart } from '../../sync/serverCart';
 import { updateRecords } from '../records/updateRecords';
 import { getAccount } from '../session/account';
-import { requireCurrentSite } from '../sites/sitesSlice';
+import { requireCurrentSite, requireSite } from '../sites/sitesSlice';
 import type { CartConflict } from './cartSelectors';
 
 export interface ConflictResolution {
@@ -52,12 +53,15 @@ export function refreshCart(siteId?: string): AppThunk<Promise<void>> {
     const cartSiteId = siteId ?? requireCurrentSite(getState()).id;
     const client = getApiClient();
     await runCoalesced(`cart/${cartSiteId}`, async () => {
+      const site = requireSite(getState(), cartSiteId);
+      await recordStore.update(records => discardOutdatedRecords(records, site));
+      const sinceRevision = recordStore.getRecords().cartRevisions[cartSiteId];
       const cart = await client.request({
         path: `/sites/${cartSiteId}/cart`,
-        params: { sinceRevision: recordStore.getRecords().cartRevisions[cartSiteId] },
+        params: { sinceRevision },
         schema: zCart,
       });
-      await recordStore.update(records => mergeCart(records, cartSiteId, cart));
+      await recordStore.update(records => mergeCart(records, cartSiteId, cart, sinceRevision));
     });
   };
 }

@@ -1,7 +1,8 @@
 import { isRejection, toFailure } from '../../services/AppError';
 import { zCartConflictDetails, zCartUpdateResult } from '../../services/generated/zod.gen';
-import { applyAcceptedUpdate, applyRefusedUpdate } from '../../sync/cartAnswers';
-import { mergeAllocations } from '../../sync/serverCart';
+import { applyRefusedUpdate } from '../../sync/cartAnswers';
+import { rebaseCartEntries } from '../../sync/cartSequence';
+import { mergeAllocations, mergeCart } from '../../sync/serverCart';
 import type { QueueHandler } from '../queue/QueueHandler';
 import { selectRecords } from '../records/recordsSlice';
 
@@ -11,15 +12,19 @@ export const cartUpdateHandler: QueueHandler<'cartUpdate'> = {
 
   async send(entry, { client, getState }) {
     const { id, siteId, payload } = entry;
+    const sinceRevision = selectRecords(getState()).cartRevisions[siteId];
     try {
       const result = await client.request({
         path: `/sites/${siteId}/cart`,
         method: 'PUT',
-        params: { sinceRevision: selectRecords(getState()).cartRevisions[siteId] },
+        params: { sinceRevision },
         body: { clientRequestId: id, changes: payload.changes },
         schema: zCartUpdateResult,
       });
-      return records => applyAcceptedUpdate(records, siteId, result);
+      return records => {
+        mergeCart(records, siteId, result, sinceRevision);
+        rebaseCartEntries(records, siteId, result.writtenVersions);
+      };
     } catch (error) {
       if (!isRejection(error)) {
         throw error;

@@ -1,9 +1,10 @@
 import { getCatalogSyncState } from '../../database/catalogPages';
+import { discardOutdatedCatalog } from '../../database/discardOutdatedCatalog';
 import { toFailure } from '../../services/AppError';
 import type { AppThunk } from '../../store';
 import { pullCatalog } from '../../sync/pullCatalog';
 import { getAccount } from '../session/account';
-import { requireCurrentSite } from '../sites/sitesSlice';
+import { requireCurrentSite, requireSite } from '../sites/sitesSlice';
 import { pageSaved, syncEnded, syncStarted, syncTimeLoaded } from './catalogSlice';
 import { getCatalogDatabase } from './readCatalog';
 
@@ -25,14 +26,16 @@ export function syncCatalog(): AppThunk<Promise<void>> {
       const acceptedEntries = Object.values(recordStore.getRecords().queueEntries).filter(
         entry => entry.siteId === siteId && entry.status === 'accepted',
       );
-      await catalogDatabase.run(database =>
-        pullCatalog({
+      const { historyId } = requireSite(getState(), siteId);
+      await catalogDatabase.run(async database => {
+        await discardOutdatedCatalog(database, historyId);
+        await pullCatalog({
           client,
           database,
           siteId,
           onPageSaved: (page, progress) => dispatch(pageSaved({ siteId, page, progress })),
-        }),
-      );
+        });
+      });
       await recordStore.update(records =>
         acceptedEntries.forEach(entry => delete records.queueEntries[entry.id]),
       );

@@ -41,10 +41,14 @@ export function selectCurrentSite(state: RootState): Site | null {
 
 export const selectCurrentSiteId = (state: RootState) => selectCurrentSite(state)?.id ?? null;
 
-export function requireCurrentSite(state: RootState): Site {
-  const site = selectCurrentSite(state);
-  if (site === null) {
-    throw new AppError('site_not_found', 'No site is selected');
+export function requireSite(state: RootState, siteId: string | null): Site {
+  const site = selectSites(state).find(({ id }) => id === siteId);
+  if (site === undefined) {
+    throw new AppError('site_not_found', `siteId must name a permitted site, got ${siteId}`);
   }
   return site;
+}
+
+export function requireCurrentSite(state: RootState): Site {
+  return requireSite(state, selectCurrentSiteId(state));
 }

@@ -5,15 +5,16 @@ import { selectIsInForeground, selectIsOnline } from '../connectivity/connectivi
 import { drainQueue } from '../queue/drainQueue';
 import { selectQueueEntries } from '../queue/queueSelectors';
 import { selectToken } from '../session/sessionSlice';
-import { selectCurrentSiteId } from '../sites/sitesSlice';
+import { selectCurrentSite, selectCurrentSiteId } from '../sites/sitesSlice';
 import { observeStore } from './observeStore';
 import { startSiteSync } from './startSiteSync';
 import { BACKGROUND_SYNC_INTERVAL_MINUTES, syncInBackground } from './syncInBackground';
 
-/** Identifies the session and site to keep in sync. Null when signed out or in the background. */
+/** A change of this key starts the sync anew. Null when signed out or in the background. */
 function selectSyncKey(state: RootState): string | null {
   const token = selectToken(state);
-  return token && selectIsInForeground(state) ? `${token}/${selectCurrentSiteId(state)}` : null;
+  const site = selectCurrentSite(state);
+  return token && selectIsInForeground(state) ? `${token}/${site?.id}/${site?.historyId}` : null;
 }
 
 function selectAcceptedEntryIds(state: RootState): string {

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from stowline.model_base import CreationTime, Entity
 
@@ -27,6 +27,8 @@ class Site(Entity):
     currency: Mapped[str]
     tax_rate: Mapped[Decimal] = mapped_column(default=Decimal(0))
     freight_fee: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    # Not a column: `list_permitted_sites` computes it.
+    history_id: Mapped[str] = query_expression()
 
 
 class BlanketPoEntryKind(StrEnum):

@@ -18,6 +18,9 @@ class Site(ApiModel):
     currency: str
     tax_rate: Money = Field(description="A percentage of the subtotal")
     freight_fee: Money
+    history_id: str = Field(
+        description="Changes when the database is restored. Revisions and cursors are then invalid"
+    )
 
 
 class SiteSummary(ApiModel):

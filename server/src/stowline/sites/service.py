@@ -1,8 +1,9 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import String, any_, bindparam, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import with_expression
 
 from stowline.auth.actor import Actor
 from stowline.cart.models import Cart
@@ -10,7 +11,19 @@ from stowline.catalog.models import CatalogClock
 from stowline.errors import NotFoundError
 from stowline.sites.models import Site
 
-SELECT_SITES = select(Site).where(Site.id == any_(bindparam("site_ids"))).order_by(Site.name)
+# A dump restores into another cluster or a table with another OID, and a point-in-time recovery or
+# a failover starts another timeline. No stored value would do, because a backup would include it.
+HISTORY_ID = literal_column(
+    "(SELECT concat_ws('-', system_identifier, timeline_id, 'sites'::regclass::oid)"
+    " FROM pg_control_system(), pg_control_checkpoint())",
+    String,
+)
+SELECT_SITES = (
+    select(Site)
+    .where(Site.id == any_(bindparam("site_ids")))
+    .order_by(Site.name)
+    .options(with_expression(Site.history_id, HISTORY_ID))
+)
 
 
 async def add_site(session: AsyncSession, *, site: Site) -> None:
