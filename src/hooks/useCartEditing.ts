@@ -1,4 +1,5 @@
 import { editCart } from '../features/cart/cartThunks';
+import { useCurrentSite } from '../features/sites/useCurrentSite';
 import { getErrorMessage } from '../services/errorMessages';
 import { useAppDispatch } from './useAppDispatch';
 import { useToast } from './useToast';
@@ -9,10 +10,12 @@ type CartEdits = Parameters<typeof editCart>[0];
 export function useCartEditing() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  // The toast with Undo can outlast a site switch.
+  const siteId = useCurrentSite().id;
 
   async function applyEdits(edits: CartEdits): Promise<boolean> {
     try {
-      await dispatch(editCart(edits));
+      await dispatch(editCart(edits, siteId));
       return true;
     } catch (error) {
       showToast({ tone: 'danger', message: getErrorMessage(error) });
