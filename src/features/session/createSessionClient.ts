@@ -3,7 +3,7 @@ import type { AppThunk } from '../../store';
 import { clockOffsetMeasured, reachabilityChanged } from '../connectivity/connectivitySlice';
 import { selectServerUrl } from '../preferences/preferencesSlice';
 import { selectToken } from './sessionSlice';
-import { endSession } from './sessionThunks';
+import { expireSession } from './sessionThunks';
 
 /** Returns a client that is bound to the present session and server, and fails once either changes. */
 export function createSessionClient(): AppThunk<ApiClient> {
@@ -19,7 +19,7 @@ export function createSessionClient(): AppThunk<ApiClient> {
         selectToken(getState()) === token && selectServerUrl(getState()) === serverUrl,
       onReachabilityChange: isReachable => dispatch(reachabilityChanged(isReachable)),
       onServerTime: serverTime => dispatch(clockOffsetMeasured(serverTime - Date.now())),
-      onUnauthorized: () => token !== null && dispatch(endSession({ isExpired: true })),
+      onUnauthorized: () => token !== null && dispatch(expireSession()),
     });
   };
 }

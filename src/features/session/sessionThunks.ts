@@ -34,6 +34,13 @@ export function endSession(reason: { isExpired: boolean }): AppThunk<Promise<voi
   };
 }
 
+/** Ends a session that the server refused. Its token is harmless if it stays in the keychain. */
+export function expireSession(): AppThunk {
+  return dispatch => {
+    void Promise.allSettled([dispatch(endSession({ isExpired: true }))]);
+  };
+}
+
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const session = await loadSession(services.secureStorage);

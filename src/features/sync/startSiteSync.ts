@@ -12,7 +12,7 @@ import {
 import { retryQueue } from '../queue/drainQueue';
 import { selectHasSendableEntries } from '../queue/queueSelectors';
 import { selectSession } from '../session/sessionSlice';
-import { endSession } from '../session/sessionThunks';
+import { expireSession } from '../session/sessionThunks';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { refreshSites } from '../sites/sitesThunks';
 import { observeStore } from './observeStore';
@@ -33,7 +33,7 @@ function connectToSite(): AppThunk<LiveConnection | null> {
       token: session.token,
       siteId,
       onEvent: event => dispatch(liveEventReceived(event)),
-      onUnauthorized: () => dispatch(endSession({ isExpired: true })),
+      onUnauthorized: () => dispatch(expireSession()),
       onSiteNotFound: () => dispatch(refreshSites()),
       // A proxy may block sockets only, so a request decides whether the device is offline.
       onInterrupted: () => !selectIsOffline(getState()) && dispatch(checkConnection()),
