@@ -76,6 +76,16 @@ async def test_shipment_leaves_out_a_line_set_to_zero(open_page, create_approved
     assert [line["shippedQuantity"] for line in order["lines"]] == [20, 0]
 
 
+async def test_shipment_form_sent_twice_is_stored_once(open_page, create_approved_order, buyer):
+    order = await create_approved_order(20)
+    page, [quantity_name] = await open_shipment_form(open_page, order)
+    await page.submit("Record shipment", **DELIVERY, **{quantity_name: "10"})
+
+    await page.submit("Record shipment", **DELIVERY, **{quantity_name: "10"})
+
+    assert len((await get_order(buyer, order["id"]))["shipments"]) == 1
+
+
 async def test_refused_shipment_keeps_the_input_and_the_status(
     open_page, create_approved_order, buyer
 ):
