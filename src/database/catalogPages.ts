@@ -3,7 +3,8 @@ import type { CatalogPage, Product } from '../services/generated';
 import { getIndexedWords, getSupplierToken, toSearchKey } from './searchText';
 
 // Each statement takes a whole page as one JSON array, which is about twice as fast as one
-// statement per row. SQLite needs "WHERE true" to parse ON CONFLICT after a SELECT.
+// statement per row. Objects are read with jsonb_each, because json_each converts `value` to text on
+// every access. SQLite needs "WHERE true" to parse ON CONFLICT after a SELECT.
 
 const UNINDEX_PRODUCTS = `
   DELETE FROM product_search WHERE rowid IN (
@@ -15,7 +16,7 @@ const UPSERT_PRODUCTS = `
   SELECT value ->> '$.product.id', value ->> '$.product.supplierId', value ->> '$.product.name',
     value ->> 'partKey', value ->> 'skuKey', value ->> '$.product.gtin',
     value ->> '$.product.deleted', value -> 'product'
-  FROM json_each(?) WHERE true
+  FROM jsonb_each(?) WHERE true
   ON CONFLICT (id) DO UPDATE SET supplier_id = excluded.supplier_id, name = excluded.name,
     part_key = excluded.part_key, sku_key = excluded.sku_key, gtin = excluded.gtin,
     is_deleted = excluded.is_deleted, data = excluded.data`;
@@ -23,18 +24,19 @@ const UPSERT_PRODUCTS = `
 const INDEX_PRODUCTS = `
   INSERT INTO product_search (rowid, words, supplier)
   SELECT row_id, value ->> 'words', value ->> 'supplier'
-  FROM json_each(?) CROSS JOIN products ON products.id = value ->> 'id'`;
+  FROM jsonb_each(?) CROSS JOIN products ON products.id = value ->> 'id'`;
 
 const UPSERT_SUPPLIERS = `
   INSERT OR REPLACE INTO suppliers (id, name)
-  SELECT value ->> 'id', value ->> 'name' FROM json_each(?)`;
+  SELECT value ->> 'id', value ->> 'name' FROM jsonb_each(?)`;
 
 const UPSERT_STORAGE_UNITS = `
   INSERT OR REPLACE INTO storage_units
     (id, product_id, building, module, barcode, on_hand, restock_target, is_deleted, data)
   SELECT value ->> 'id', value ->> 'productId', value ->> 'building', value ->> 'module',
-    value ->> 'barcode', value ->> 'onHand', value ->> 'restockTarget', value ->> 'deleted', value
-  FROM json_each(?)`;
+    value ->> 'barcode', value ->> 'onHand', value ->> 'restockTarget', value ->> 'deleted',
+    json(value)
+  FROM jsonb_each(?)`;
 
 const UPDATE_SYNC_STATE =
   'UPDATE sync_state SET next_since = ?, synced_at = coalesce(?, synced_at)';

@@ -7,13 +7,13 @@ const TRIGRAM_LENGTH = 3;
 const WORD_PADDING = ' '.repeat(TRIGRAM_LENGTH - 1);
 const SUPPLIER_TOKEN_LENGTH = 8;
 
-function splitAtSeparators(text: string): string[] {
-  return text.normalize('NFD').replace(DIACRITICS, '').toLowerCase().split(SEPARATORS);
+function removeCaseAndAccents(text: string): string {
+  return text.normalize('NFD').replace(DIACRITICS, '').toLowerCase();
 }
 
 /** Removes case, accents, spaces and punctuation: `C9300-48P` becomes `c930048p`. */
 export function toSearchKey(text: string): string {
-  return splitAtSeparators(text).join('');
+  return removeCaseAndAccents(text).split(SEPARATORS).join('');
 }
 
 /** Narrows a search inside the index. The query still compares the whole identifier. */
@@ -26,13 +26,14 @@ export function getSupplierToken(supplierId: string): string {
  * is padded: a short term, padded likewise, then matches the start of a word without a table scan.
  */
 export function getIndexedWords({ name, manufacturer, partNumber, supplierSku }: Product): string {
-  const words = [...`${name} ${manufacturer}`.split(/\s+/), partNumber, supplierSku ?? ''];
-  const keys = words.flatMap(word => {
-    const segments = splitAtSeparators(word);
-    const segmentStarts = segments.slice(1).map(segment => segment.slice(0, TRIGRAM_LENGTH - 1));
-    return [segments.join(''), ...segmentStarts];
-  });
-  return WORD_PADDING + [...new Set(keys)].join(WORD_PADDING);
+  const codes = [partNumber, supplierSku ?? ''].map(removeCaseAndAccents);
+  const keys = new Set<string>();
+  for (const word of [...removeCaseAndAccents(`${name} ${manufacturer}`).split(/\s+/), ...codes]) {
+    const segments = word.split(SEPARATORS);
+    keys.add(segments.join(''));
+    segments.slice(1).forEach(segment => keys.add(segment.slice(0, TRIGRAM_LENGTH - 1)));
+  }
+  return WORD_PADDING + [...keys].join(WORD_PADDING);
 }
 
 /** Returns the FTS5 expression that requires every word of `term`, or null if it has none. */
