@@ -1,11 +1,12 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import update
 
 from dev.seed.context import SeedContext
-from dev.seed.shipments import UNREAD_NOTIFICATION_AGE
 from stowline.notifications.models import Notification
+
+UNREAD_NOTIFICATION_AGE = timedelta(days=2)
 
 
 async def backdate_notifications(context: SeedContext, *, target_id: UUID, time: datetime) -> None:

@@ -1,13 +1,14 @@
 """Orders that have not shipped, and a cart that two people have filled."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import update
 
 from dev.seed.context import SeedContext
+from dev.seed.notifications import backdate_notifications
 from stowline.auth.actor import Actor
 from stowline.cart.allocations import lock_cart
 from stowline.cart.schemas import CartChange, CartUpdate
@@ -51,16 +52,14 @@ async def place_order(
     return await create_order(context.session, actor=actor, cart=cart, submission=submission)
 
 
-async def backdate_order(context: SeedContext, *, order_id: UUID, age: timedelta) -> None:
-    """Move the order and the events that it has so far into the past."""
-    await context.session.execute(
-        update(Order).where(Order.id == order_id).values(created_at=Order.created_at - age)
-    )
-    await context.session.execute(
-        update(OrderEvent)
-        .where(OrderEvent.order_id == order_id)
-        .values(created_at=OrderEvent.created_at - age)
-    )
+async def backdate_order(context: SeedContext, *, order_id: UUID, time: datetime) -> None:
+    """Move the order's records that are newer than `time` back to it."""
+    for statement in (
+        update(Order).where(Order.id == order_id, Order.created_at > time),
+        update(OrderEvent).where(OrderEvent.order_id == order_id, OrderEvent.created_at > time),
+    ):
+        await context.session.execute(statement.values(created_at=time))
+    await backdate_notifications(context, target_id=order_id, time=time)
 
 
 async def add_to_cart(context: SeedContext, *, actor: Actor, units: StockedUnits) -> None:
@@ -86,28 +85,29 @@ async def seed_orders(context: SeedContext) -> None:
     """Uses the main site's last 16 units."""
     session, administrator = context.session, context.administrator
     units = (await context.list_stocked_units(context.sites[0]))[-16:]
+    now = datetime.now(UTC)
 
     cancelled_id = await place_order(context, actor=context.teammate, units=units[0:2])
-    await backdate_order(context, order_id=cancelled_id, age=timedelta(hours=3))
+    await backdate_order(context, order_id=cancelled_id, time=now - timedelta(days=2, hours=3))
     reason = "Spares are being transferred from Dallas instead."
     await cancel_order(session, actor=administrator, order_id=cancelled_id, reason=reason)
-    await backdate_order(context, order_id=cancelled_id, age=timedelta(days=2))
+    await backdate_order(context, order_id=cancelled_id, time=now - timedelta(days=2))
 
     # The server rejects an order that was submitted at a price below the current one.
     failed_id = await place_order(
         context, actor=context.buyer, units=units[2:3], price_reduction=Decimal("0.80")
     )
-    await backdate_order(context, order_id=failed_id, age=timedelta(days=1, hours=4))
+    await backdate_order(context, order_id=failed_id, time=now - timedelta(days=1, hours=4))
 
     approved_id = await place_order(context, actor=context.buyer, units=units[3:8])
-    await backdate_order(context, order_id=approved_id, age=timedelta(hours=20))
+    await backdate_order(context, order_id=approved_id, time=now - timedelta(hours=23))
     await approve_order(
         session, actor=administrator, order_id=approved_id, approval=OrderApproval()
     )
-    await backdate_order(context, order_id=approved_id, age=timedelta(hours=3))
+    await backdate_order(context, order_id=approved_id, time=now - timedelta(hours=3))
 
     pending_id = await place_order(context, actor=context.teammate, units=units[8:13])
-    await backdate_order(context, order_id=pending_id, age=timedelta(minutes=50))
+    await backdate_order(context, order_id=pending_id, time=now - timedelta(minutes=50))
 
     await add_to_cart(context, actor=context.teammate, units=units[13:15])
     await add_to_cart(context, actor=context.buyer, units=units[15:])

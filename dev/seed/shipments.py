@@ -5,13 +5,12 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from dev.seed.context import SeedContext
-from dev.seed.orders import StockedUnits, place_order
+from dev.seed.notifications import backdate_notifications
+from dev.seed.orders import StockedUnits, backdate_order, place_order
 from stowline.catalog.models import Product, StorageUnit
-from stowline.notifications.models import Notification
-from stowline.orders.models import Order, OrderEvent
 from stowline.orders.workspace_schemas import OrderApproval
 from stowline.orders.workspace_service import approve_order
 from stowline.shipments import schemas
@@ -22,7 +21,6 @@ from stowline.shipments.workspace_service import create_shipment, mark_shipment_
 TRANSIT_TIME = timedelta(days=4)
 APPROVAL_TIME = timedelta(hours=5)
 PICKING_TIME = timedelta(days=1, hours=21)
-UNREAD_NOTIFICATION_AGE = timedelta(days=2)
 
 
 @dataclass(frozen=True)
@@ -64,25 +62,17 @@ def list_supplier_batches(units: StockedUnits) -> list[StockedUnits]:
     return batches
 
 
-async def set_creation_time(context: SeedContext, *, order_id: UUID, time: datetime) -> None:
-    """Move the order's records that are newer than `time` back to it."""
-    shipment_ids = select(Shipment.id).where(Shipment.order_id == order_id)
-    is_notification = (Notification.target_id == order_id) | Notification.target_id.in_(
-        shipment_ids
+async def backdate_shipment(
+    context: SeedContext, *, shipment: schemas.Shipment, time: datetime
+) -> None:
+    """Move the records of the shipment and its order that are newer than `time` back to it."""
+    await context.session.execute(
+        update(Shipment)
+        .where(Shipment.id == shipment.id, Shipment.created_at > time)
+        .values(created_at=time)
     )
-    is_read = datetime.now(UTC) - time > UNREAD_NOTIFICATION_AGE
-    for statement in (
-        update(Order).where(Order.id == order_id, Order.created_at > time),
-        update(OrderEvent).where(OrderEvent.order_id == order_id, OrderEvent.created_at > time),
-        update(Shipment).where(Shipment.order_id == order_id, Shipment.created_at > time),
-        update(Notification)
-        .where(Notification.site_id == context.sites[0].id)
-        .where(is_notification, Notification.created_at > time)
-        .values(read=is_read),
-    ):
-        await context.session.execute(
-            statement.values(created_at=time).execution_options(synchronize_session=False)
-        )
+    await backdate_notifications(context, target_id=shipment.id, time=time)
+    await backdate_order(context, order_id=shipment.order_id, time=time)
 
 
 async def ship_units(
@@ -93,9 +83,9 @@ async def ship_units(
     approved_at = shipped_at - PICKING_TIME
 
     order_id = await place_order(context, actor=context.buyer, units=units)
-    await set_creation_time(context, order_id=order_id, time=approved_at - APPROVAL_TIME)
+    await backdate_order(context, order_id=order_id, time=approved_at - APPROVAL_TIME)
     order = await approve_order(session, actor=actor, order_id=order_id, approval=OrderApproval())
-    await set_creation_time(context, order_id=order_id, time=approved_at)
+    await backdate_order(context, order_id=order_id, time=approved_at)
 
     values = schemas.ShipmentInput(
         carrier=delivery.carrier,
@@ -107,7 +97,7 @@ async def ship_units(
         ],
     )
     shipment = await create_shipment(session, actor=actor, order_id=order_id, values=values)
-    await set_creation_time(context, order_id=order_id, time=shipped_at)
+    await backdate_shipment(context, shipment=shipment, time=shipped_at)
     return shipment
 
 
@@ -134,7 +124,7 @@ async def receive_delivery(
     await receive_shipment(
         context.session, actor=context.teammate, shipment_id=shipment.id, values=values
     )
-    await set_creation_time(context, order_id=shipment.order_id, time=time)
+    await backdate_shipment(context, shipment=shipment, time=time)
 
 
 async def seed_shipments(context: SeedContext) -> None:
