@@ -1,8 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { declareQueryScenes } from '../harness/declareQueryScenes';
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
 import { postInvoice } from '../harness/support';
 import { expect } from '../harness/test';
+
+const LARGE_INVOICE = {
+  number: 'NA-EAST-2026-000481773-REV-B',
+  dueDate: '2026-04-01',
+  lines: [
+    {
+      description:
+        'Annual maintenance of the automated storage and retrieval system, all halls and modules',
+      quantity: 125_000,
+      unitPrice: '987.654321',
+    },
+  ],
+  charges: [{ label: 'Hazardous materials handling and liftgate surcharge', amount: '18250' }],
+};
 
 async function openInvoice(device: Device, name: RegExp) {
   await device.navigate('Invoices');
@@ -11,9 +26,10 @@ async function openInvoice(device: Device, name: RegExp) {
 }
 
 scene('invoices-list', async ({ openDevice, seed }) => {
+  await postInvoice(seed, seed.site, LARGE_INVOICE);
   const device = await openDevice({ user: seed.buyer });
   await device.navigate('Invoices');
-  await expect(device.page.getByText('Overdue', { exact: true })).toBeVisible();
+  await expect(device.page.getByText('Overdue', { exact: true }).first()).toBeVisible();
   return device;
 });
 
@@ -24,12 +40,14 @@ scene('invoices-empty', async ({ openDevice, createWarehouse }) => {
   return device;
 });
 
-scene('invoices-error', async ({ openDevice, seed }) => {
-  const device = await openDevice({ user: seed.buyer });
-  await device.failRequests(/^\/invoices/);
-  await device.navigate('Invoices');
-  await expect(device.page.getByText('Something went wrong')).toBeVisible();
-  return device;
+declareQueryScenes('invoices', {
+  path: /^\/invoices/,
+  open: device => device.navigate('Invoices'),
+});
+
+declareQueryScenes('invoice', {
+  path: /^\/invoices/,
+  open: device => device.navigate('InvoiceDetail', { invoiceId: randomUUID() }),
 });
 
 scene('invoice-flagged', async ({ openDevice, seed }) => {
@@ -48,14 +66,7 @@ scene('invoice-totals-offline', async ({ openDevice, seed }) => {
 });
 
 scene('invoice-large-amounts', async ({ openDevice, seed }) => {
-  const description =
-    'Annual maintenance of the automated storage and retrieval system, all halls and modules';
-  await postInvoice(seed, seed.site, {
-    number: 'NA-EAST-2026-000481773-REV-B',
-    dueDate: '2026-04-01',
-    lines: [{ description, quantity: 125_000, unitPrice: '987.654321' }],
-    charges: [{ label: 'Hazardous materials handling and liftgate surcharge', amount: '18250' }],
-  });
+  await postInvoice(seed, seed.site, LARGE_INVOICE);
   const device = await openDevice({ user: seed.buyer });
   await openInvoice(device, /NA-EAST/);
   return device;

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { receiveShipment, shipToUnits } from '../../dev/fixtures/shipments';
 import type { Warehouse } from '../../dev/fixtures/warehouse';
 import type { PageShipment, ShipmentStatus } from '../../src/services/generated';
+import { declareQueryScenes } from '../harness/declareQueryScenes';
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
+import { createPhoto } from '../harness/support';
 import { expect } from '../harness/test';
 
 const LONG_NAMES = {
@@ -47,6 +50,12 @@ async function openReceive(device: Device, shipmentId: string) {
   return waitForText(device, 'Submit receipt');
 }
 
+async function openLineDetails(device: Device) {
+  await getButton(device, /^Damage, note and photos/)
+    .first()
+    .click();
+}
+
 async function submitAllOffline(device: Device) {
   await device.setOffline(true);
   await getButton(device, 'Receive all').click();
@@ -56,7 +65,7 @@ async function submitAllOffline(device: Device) {
 
 scene('shipments', async ({ openDevice, seed, sizeName }) => {
   const device = await openShipments(await openDevice({ user: seed.teammate }));
-  if (sizeName === 'tablet') {
+  if (sizeName.startsWith('tablet')) {
     await getButton(device, /^Shipment .*Partially received/).click();
     await waitForText(device, 'Contents');
   }
@@ -74,18 +83,30 @@ scene('shipments-empty', async ({ openDevice, createWarehouse }) => {
   return waitForText(await openShipments(device), 'Nothing on its way');
 });
 
-scene('shipments-loading', async ({ openDevice, createWarehouse }) => {
-  const device = await openShipments(await openDevice({ user: (await createWarehouse()).buyer }));
-  await device.holdRequests(/^\/shipments/);
-  await device.page.getByRole('radio', { name: 'Received' }).click();
-  return device;
+declareQueryScenes('shipments', {
+  path: /^\/shipments/,
+  async open(device) {
+    await openShipments(device);
+    await device.page.getByRole('radio', { name: 'Received' }).click();
+  },
 });
 
-scene('shipments-error', async ({ openDevice, createWarehouse }) => {
-  const device = await openShipments(await openDevice({ user: (await createWarehouse()).buyer }));
-  await device.failRequests(/^\/shipments/);
-  await device.page.getByRole('radio', { name: 'Received' }).click();
-  return waitForText(device, 'Try again');
+scene('shipments-long-names', async ({ openDevice, createWarehouse }) => {
+  const warehouse = await createWarehouse(LONG_NAMES);
+  const shipment = await shipToUnits(warehouse, { 'BIN-1': 480_000, 'BIN-2': 20_000 });
+  await receiveShipment(warehouse.buyer, shipment, { quantity: 125_000 });
+  const device = await openShipments(await openDevice({ user: warehouse.teammate }));
+  return waitForText(device, 'Partially received');
+});
+
+declareQueryScenes('shipment', {
+  path: /^\/shipments/,
+  open: device => device.navigate('ShipmentDetail', { shipmentId: randomUUID() }),
+});
+
+declareQueryScenes('receive', {
+  path: /^\/shipments/,
+  open: device => device.navigate('Receive', { shipmentId: randomUUID() }),
 });
 
 scene('shipments-search-offline', async ({ openDevice, seed }) => {
@@ -110,7 +131,7 @@ scene('shipment-receipts', async ({ openDevice, seed }) => {
   return device;
 });
 
-scene('shipment-offline', async ({ openDevice, seed }) => {
+scene('shipment-unsent-receipt', async ({ openDevice, seed }) => {
   const { id } = await findShipment(seed, 'in_transit');
   const device = await openReceive(await openDevice({ user: seed.teammate }), id);
   await submitAllOffline(device);
@@ -170,11 +191,21 @@ scene('receive-note-required', async ({ openDevice, seed }) => {
 scene('receive-line-details', async ({ openDevice, seed }) => {
   const { id } = await findShipment(seed, 'arrived');
   const device = await openReceive(await openDevice({ user: seed.teammate }), id);
-  await getButton(device, /^Damage, note and photos/)
-    .first()
-    .click();
+  await openLineDetails(device);
   await getButton(device, 'Increase Damaged quantity').click();
   return waitForText(device, 'Close short');
+});
+
+scene('receive-damage', async ({ openDevice, seed }) => {
+  const { id } = await findShipment(seed, 'arrived');
+  const device = await openReceive(await openDevice({ user: seed.teammate }), id);
+  await getButton(device, 'Receive all').click();
+  await openLineDetails(device);
+  await getButton(device, 'Increase Damaged quantity').click();
+  const libraryButton = getButton(device, 'Choose photos from the library');
+  await device.pickPhotos(libraryButton, [await createPhoto('corner')]);
+  await expect(getButton(device, 'View photo 1')).toBeVisible();
+  return waitForText(device, /^Set good to/);
 });
 
 scene('receive-long-names', async ({ openDevice, createWarehouse }) => {

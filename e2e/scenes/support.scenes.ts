@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Warehouse } from '../../dev/fixtures/warehouse';
 import type { PageTicketSummary } from '../../src/services/generated';
+import { declareQueryScenes } from '../harness/declareQueryScenes';
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
 import { createPhoto, openTicket } from '../harness/support';
@@ -35,7 +37,7 @@ scene('support-list', async ({ openDevice, seed, sizeName }) => {
   await device.navigate('Support');
   const unreadTicket = device.page.getByRole('button', { name: /New reply/ });
   await expect(unreadTicket).toBeVisible();
-  if (sizeName === 'tablet') {
+  if (sizeName.startsWith('tablet')) {
     await unreadTicket.click();
     await expect(device.page.getByRole('img', { name: 'Photo 2' })).toBeAttached();
   }
@@ -49,20 +51,14 @@ scene('support-empty', async ({ openDevice, createWarehouse }) => {
   return device;
 });
 
-scene('support-loading', async ({ openDevice, seed }) => {
-  const device = await openDevice({ user: seed.buyer });
-  await device.holdRequests(/^\/tickets/);
-  await device.navigate('Support');
-  await expect(device.page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  return device;
+declareQueryScenes('support', {
+  path: /^\/tickets/,
+  open: device => device.navigate('Support'),
 });
 
-scene('support-offline', async ({ openDevice, seed }) => {
-  const device = await openDevice({ user: seed.buyer });
-  await device.setOffline(true);
-  await device.navigate('Support');
-  await expect(device.page.getByText('Available when online')).toBeVisible();
-  return device;
+declareQueryScenes('ticket', {
+  path: /^\/tickets/,
+  open: device => device.navigate('Ticket', { ticketId: randomUUID() }),
 });
 
 scene('ticket-thread', async ({ openDevice, seed }) => {
@@ -126,6 +122,14 @@ scene('ticket-new-uploading', async ({ openDevice, seed }) => {
   await device.page.getByRole('button', { name: 'Send ticket' }).click();
   const progress = device.page.getByRole('progressbar', { name: 'Uploading photo 2' });
   await expect(progress).toHaveAttribute('aria-valuenow', '100');
+  return device;
+});
+
+scene('ticket-new-offline', async ({ openDevice, createWarehouse }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.setOffline(true);
+  await device.navigate('NewTicket');
+  await expect(device.page.getByText('Available when online')).toBeVisible();
   return device;
 });
 

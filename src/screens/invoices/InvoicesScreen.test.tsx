@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createInvoice, createOverbilledLine } from '../../../dev/testing/supportFactories';
 
@@ -37,6 +38,16 @@ it('asks the server for the chosen status', async () => {
   await waitFor(() =>
     expect(server.getRequests('listInvoices').at(-1)?.query.get('status')).toBe('paid'),
   );
+});
+
+it('loads the next page at the end of the list', async () => {
+  const app = await renderApp();
+  const olderInvoice = createInvoice({ id: randomUUID(), number: 'GX-0001' });
+  app.server.setHandler('listInvoices', createPagedHandler([createInvoice(), olderInvoice]));
+
+  await app.navigate('Invoices');
+
+  expect(await screen.findByText('GX-0001')).toBeOnTheScreen();
 });
 
 it('is available only when online', async () => {

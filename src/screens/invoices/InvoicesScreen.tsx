@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { Screen, SplitView } from '../../components';
 import { FilteredList } from '../../components/FilteredList';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useListFilter } from '../../hooks/useListFilter';
+import { useSplitSelection } from '../../hooks/useSplitSelection';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { InvoiceStatus } from '../../services/generated';
 import { useListInvoicesInfiniteQuery } from '../../services/invoicesApi';
@@ -11,18 +10,11 @@ import { InvoiceDetail } from './InvoiceDetail';
 import { InvoiceRow } from './InvoiceRow';
 
 export function InvoicesScreen({ navigation }: StackScreenProps<'Invoices'>) {
-  const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<string>();
+  const { selectedId, onSelect } = useSplitSelection(invoiceId =>
+    navigation.navigate('InvoiceDetail', { invoiceId }),
+  );
   const { filter, setFilter, queryArgument } = useListFilter<InvoiceStatus>();
   const query = useListInvoicesInfiniteQuery(queryArgument);
-
-  function openInvoice(invoiceId: string) {
-    if (isTablet) {
-      setSelectedId(invoiceId);
-    } else {
-      navigation.navigate('InvoiceDetail', { invoiceId });
-    }
-  }
 
   const list = (
     <FilteredList
@@ -35,8 +27,8 @@ export function InvoicesScreen({ navigation }: StackScreenProps<'Invoices'>) {
       renderItem={invoice => (
         <InvoiceRow
           invoice={invoice}
-          isSelected={isTablet && invoice.id === selectedId}
-          onPress={() => openInvoice(invoice.id)}
+          isSelected={invoice.id === selectedId}
+          onPress={() => onSelect(invoice.id)}
         />
       )}
       emptyState={{

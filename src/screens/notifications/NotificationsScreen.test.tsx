@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { createSite } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import {
@@ -33,13 +34,33 @@ it('puts a heading above each day', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
-it('opens a tapped notification and marks it read', async () => {
+it('loads the next page at the end of the feed', async () => {
+  const app = await renderApp();
+  const getPage = createPagedHandler([
+    createNotification(),
+    createNotification({ title: 'Older' }),
+  ]);
+  app.server.setHandler('listNotifications', request => ({ ...getPage(request), unreadCount: 2 }));
+
+  await app.navigate('Notifications');
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+});
+
+it("opens a tapped notification's target", async () => {
+  const { user } = await renderFeed([createNotification()]);
+
+  await user.press(screen.getByText('New invoice GX-4471'));
+
+  expect(await findInvoiceDetail()).toBeOnTheScreen();
+});
+
+it('marks a tapped notification as read', async () => {
   const notification = createNotification();
   const { user } = await renderFeed([notification]);
 
   await user.press(screen.getByText(notification.title));
 
-  await findInvoiceDetail();
   await waitFor(() => expect(notification.read).toBe(true));
 });
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { Button, Divider, Sheet, Stepper, Text, TextField } from '../../components';
+import { Banner, Button, Divider, Sheet, Stepper, Text, TextField } from '../../components';
 import { PhotoAttachments } from '../../components/photos/PhotoAttachments';
-import { formatCount } from '../../domain/formatQuantity';
+import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import {
   applyCount,
   getMissingQuantity,
@@ -39,6 +39,28 @@ function QuantityRow({
   );
 }
 
+type CountProps = Pick<LineDetailsSheetProps, 'line' | 'count' | 'onChange'>;
+
+/** Damage is often found after every piece was counted as good. */
+function DoubleCountNotice({ line, count, onChange }: CountProps) {
+  const missingQuantity = getMissingQuantity(line);
+  const quantity = missingQuantity - count.damagedQuantity;
+  const excessQuantity = count.quantity - quantity;
+  if (quantity < 0 || excessQuantity <= 0 || count.quantity > missingQuantity) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      message={`Together, that's ${formatQuantity(excessQuantity)} more than expected.`}
+      action={{
+        label: `Set good to ${formatQuantity(quantity)}`,
+        onPress: () => onChange({ quantity }),
+      }}
+    />
+  );
+}
+
 /** Every change is saved to the draft at once, so closing the sheet loses nothing. */
 export function LineDetailsSheet({
   isOpen,
@@ -71,6 +93,7 @@ export function LineDetailsSheet({
           onChange={damagedQuantity => onChange({ damagedQuantity })}
         />
       </QuantityRow>
+      <DoubleCountNotice line={line} count={count} onChange={onChange} />
       {canCloseShort && (
         <CheckboxRow
           label="Close short"

@@ -14,6 +14,7 @@ import { useScanner } from '../../hooks/scanning/useScanner';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Shipment, ShipmentLine } from '../../services/generated';
+import { CARD_GAP } from '../../theme/tokens';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { ReceiveAllTitle } from './ReceiveAllTitle';
 import { ReceiveLineCard } from './ReceiveLineCard';
@@ -58,7 +59,8 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
 
   function revealLine(lineId: string) {
     setScannedLineId(lineId);
-    listRef.current?.scrollToIndex({ index: lines.findIndex(line => line.id === lineId) });
+    const index = lines.findIndex(line => line.id === lineId);
+    listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP });
   }
 
   function openDetails(line: ShipmentLine) {
@@ -95,6 +97,7 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
           header={<ReceiveAllTitle shipment={shipment} />}
           renderItem={line => (
             <ReceiveLineCard
+              // The key keeps a recycled cell from showing another line's typed text.
               key={line.id}
               line={line}
               count={getLineCount(draft, line)}

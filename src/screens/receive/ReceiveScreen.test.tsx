@@ -80,6 +80,17 @@ describe('counting', () => {
     await waitForQuantity(5);
   });
 
+  it('offers to take damaged pieces off a full count', async () => {
+    const { pressButton } = await openReceive();
+    await pressButton('Receive all');
+    await pressButton(/^Damage, note and photos/);
+    await pressButton('Increase Damaged quantity');
+
+    await pressButton('Set good to 19');
+
+    await waitFor(() => expect(screen.getByLabelText('Good quantity')).toHaveDisplayValue('19'));
+  });
+
   it('keeps the draft across a restart', async () => {
     const app = await openReceive();
     await app.enterQuantity(12);

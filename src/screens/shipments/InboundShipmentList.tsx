@@ -2,9 +2,10 @@ import { EmptyState, ListSkeleton, PagedList, QueryView, SectionTitle } from '..
 import { getArrivalGroup } from '../../domain/receiving/arrivalGroup';
 import { useOpenShipments } from '../../features/shipments/useOpenShipments';
 import { useNow } from '../../hooks/useNow';
+import type { SplitSelection } from '../../hooks/useSplitSelection';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import type { Shipment } from '../../services/generated';
-import { ShipmentRow, type ShipmentSelection } from './ShipmentRow';
+import { ShipmentRow } from './ShipmentRow';
 
 const REGROUP_INTERVAL_MS = 60_000;
 
@@ -29,7 +30,7 @@ function listItems(shipments: Shipment[], idsToReview: string[], now: number) {
   });
 }
 
-export function InboundShipmentList(selection: ShipmentSelection) {
+export function InboundShipmentList(selection: SplitSelection) {
   const { query, idsToReview } = useOpenShipments();
   const now = useNow(REGROUP_INTERVAL_MS);
   const openTab = useOpenTab();

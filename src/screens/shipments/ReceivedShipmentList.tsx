@@ -1,8 +1,9 @@
 import { EmptyState, ListSkeleton, PagedList, QueryView } from '../../components';
 import { useReceivedShipments } from '../../features/shipments/useReceivedShipments';
-import { ShipmentRow, type ShipmentSelection } from './ShipmentRow';
+import type { SplitSelection } from '../../hooks/useSplitSelection';
+import { ShipmentRow } from './ShipmentRow';
 
-export function ReceivedShipmentList(selection: ShipmentSelection) {
+export function ReceivedShipmentList(selection: SplitSelection) {
   const { query, loadMore, isLoadingMore } = useReceivedShipments();
   return (
     <QueryView query={query} skeleton={<ListSkeleton />}>

@@ -1,11 +1,10 @@
 import { Banner, EmptyState, ListSkeleton, PagedList } from '../../components';
 import { useShipmentSearch } from '../../features/shipments/useShipmentSearch';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { ShipmentRow, type ShipmentSelection } from './ShipmentRow';
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
+import type { SplitSelection } from '../../hooks/useSplitSelection';
+import { ShipmentRow } from './ShipmentRow';
 
-const SEARCH_DELAY_MS = 250;
-
-interface ShipmentSearchResultsProps extends ShipmentSelection {
+interface ShipmentSearchResultsProps extends SplitSelection {
   search: string;
   onClear(): void;
 }
@@ -15,7 +14,7 @@ export function ShipmentSearchResults({
   onClear,
   ...selection
 }: ShipmentSearchResultsProps) {
-  const sentSearch = useDebouncedValue(search, SEARCH_DELAY_MS);
+  const sentSearch = useDebouncedSearch(search);
   const { shipments, isSearching, isSavedOnly, loadMore } = useShipmentSearch(search, sentSearch);
   if (isSearching && shipments.length === 0) {
     return <ListSkeleton />;

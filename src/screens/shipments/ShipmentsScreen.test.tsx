@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addDays, format } from 'date-fns';
+import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { renderShipments } from '../../../dev/testing/renderShipments';
 import { createShipment } from '../../../dev/testing/shipmentFactories';
 import type { Shipment } from '../../services/generated';
@@ -46,6 +47,18 @@ it('lists received shipments apart', async () => {
   await user.press(await screen.findByRole('radio', { name: 'Received' }));
 
   expect(await findRow(shipment)).toBeOnTheScreen();
+});
+
+it('loads the next page of received shipments at the end of the list', async () => {
+  const olderShipment = createShipment({ status: 'received', number: 'IAD1-00002-S1' });
+  const { server, user } = await openShipments();
+  await screen.findByText('Nothing on its way');
+  const shipments = [createShipment({ status: 'received' }), olderShipment];
+  server.setHandler('listShipments', createPagedHandler(shipments));
+
+  await user.press(screen.getByRole('radio', { name: 'Received' }));
+
+  expect(await findRow(olderShipment)).toBeOnTheScreen();
 });
 
 it('adds a shipment that the server announces', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Screen, SearchBar, SegmentedControl, SplitView } from '../../components';
 import { ScanFeedback } from '../../components/scanning/ScanFeedback';
 import { useScanner } from '../../hooks/scanning/useScanner';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useSplitSelection } from '../../hooks/useSplitSelection';
 import { InboundShipmentList } from './InboundShipmentList';
 import { ReceivedShipmentList } from './ReceivedShipmentList';
 import { ShipmentDetail } from './ShipmentDetail';
@@ -20,22 +20,15 @@ type ShipmentView = (typeof VIEWS)[number]['value'];
 
 export function ShipmentsScreen() {
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   const [view, setView] = useState<ShipmentView>('inbound');
   const [searchText, setSearchText] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const scanner = useScanner(useShipmentScanHandler(openShipment));
-
-  function openShipment(shipmentId: string) {
-    if (isTablet) {
-      setSelectedId(shipmentId);
-    } else {
-      navigation.navigate('ShipmentDetail', { shipmentId });
-    }
-  }
+  const selection = useSplitSelection(shipmentId =>
+    navigation.navigate('ShipmentDetail', { shipmentId }),
+  );
+  const { selectedId } = selection;
+  const scanner = useScanner(useShipmentScanHandler(selection.onSelect));
 
   const search = searchText.trim();
-  const selection = { selectedId: isTablet ? selectedId : null, onSelect: openShipment };
   const ViewList = view === 'inbound' ? InboundShipmentList : ReceivedShipmentList;
 
   const list = (

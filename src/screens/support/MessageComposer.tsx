@@ -90,7 +90,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
             maxLength={MAXIMUM_BODY_LENGTH}
             value={body}
             onChangeText={text => changeContent({ body: text })}
-            className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3 text-[16px]"
+            className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3"
           />
           {isSending ? (
             <ActivityIndicator aria-label="Sending" color={colors.primary} className="h-12 w-12" />

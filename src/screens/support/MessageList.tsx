@@ -11,9 +11,6 @@ import { MessageBubble } from './MessageBubble';
 import { RelatedRecords } from './RelatedRecords';
 import { TICKET_CATEGORIES } from './ticketAppearance';
 
-// The thread's header may cut off a longer subject, so the list repeats it in full.
-const HEADER_SUBJECT_LENGTH = 50;
-
 function DaySeparator({ timestamp }: { timestamp: string }) {
   return (
     <View className="flex-row items-center gap-3 py-1">
@@ -42,11 +39,6 @@ export function MessageList({ ticket, onRefresh }: { ticket: Ticket; onRefresh()
       className="flex-1"
       contentContainerClassName="w-full max-w-content gap-3 self-center p-4"
     >
-      {ticket.subject.length > HEADER_SUBJECT_LENGTH && (
-        <Text variant="strong" selectable className="text-center">
-          {ticket.subject}
-        </Text>
-      )}
       <Text variant="caption" className="text-center">
         {TICKET_CATEGORIES[ticket.category].label} · Opened by {ticket.createdByName}
       </Text>

@@ -28,9 +28,8 @@ const CATEGORY_OPTIONS = zTicketCategory.options.map(value => ({
 
 export function NewTicketScreen({ route }: StackScreenProps<'NewTicket'>) {
   const isOffline = useAppSelector(selectIsOffline);
-  const { control, hasDraft, upload, errorMessage, submitTicket, discardTicket } = useNewTicketForm(
-    route.params?.prefill,
-  );
+  const { control, setFocus, hasDraft, upload, errorMessage, submitTicket, discardTicket } =
+    useNewTicketForm(route.params?.prefill);
   const isSending = upload?.status === 'sending';
   const hasFailed = upload?.status === 'failed';
 
@@ -70,7 +69,9 @@ export function NewTicketScreen({ route }: StackScreenProps<'NewTicket'>) {
             name="subject"
             label="Subject"
             placeholder="What is it about?"
-            returnKeyType="done"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('body')}
             maxLength={MAXIMUM_SUBJECT_LENGTH}
             readOnly={isSending}
           />

@@ -11,9 +11,7 @@ import {
 import { formatShortDate } from '../../domain/formatDate';
 import { ORDER_STATUSES } from '../../domain/orderStatus';
 import { useOrders } from '../../features/orders/useOrders';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-
-const SEARCH_DELAY_MS = 250;
+import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 
 interface OrderChoicesProps {
   selectedId?: string;
@@ -22,7 +20,7 @@ interface OrderChoicesProps {
 
 export function OrderChoices({ selectedId, onChoose }: OrderChoicesProps) {
   const [search, setSearch] = useState('');
-  const query = useOrders({ search: useDebouncedValue(search.trim(), SEARCH_DELAY_MS) });
+  const query = useOrders({ search: useDebouncedSearch(search) });
   // An order without a number has not reached the server, so a ticket cannot name it.
   const orders = query.orders.flatMap(({ number, ...order }) =>
     number === null ? [] : [{ ...order, number }],

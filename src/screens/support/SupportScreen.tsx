@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionBar, Button, Screen, SplitView } from '../../components';
 import { FilteredList } from '../../components/FilteredList';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { useListFilter } from '../../hooks/useListFilter';
+import { useSplitSelection } from '../../hooks/useSplitSelection';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { TicketStatus } from '../../services/generated';
 import { useListTicketsInfiniteQuery } from '../../services/ticketsApi';
@@ -12,18 +11,11 @@ import { TicketRow } from './TicketRow';
 import { TicketThread } from './TicketThread';
 
 export function SupportScreen({ navigation }: StackScreenProps<'Support'>) {
-  const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<string>();
+  const { selectedId, onSelect } = useSplitSelection(ticketId =>
+    navigation.navigate('Ticket', { ticketId }),
+  );
   const { filter, setFilter, queryArgument } = useListFilter<TicketStatus>();
   const query = useListTicketsInfiniteQuery(queryArgument);
-
-  function openTicket(ticketId: string) {
-    if (isTablet) {
-      setSelectedId(ticketId);
-    } else {
-      navigation.navigate('Ticket', { ticketId });
-    }
-  }
 
   const list = (
     <View className="flex-1">
@@ -37,8 +29,8 @@ export function SupportScreen({ navigation }: StackScreenProps<'Support'>) {
         renderItem={ticket => (
           <TicketRow
             ticket={ticket}
-            isSelected={isTablet && ticket.id === selectedId}
-            onPress={() => openTicket(ticket.id)}
+            isSelected={ticket.id === selectedId}
+            onPress={() => onSelect(ticket.id)}
           />
         )}
         emptyState={{

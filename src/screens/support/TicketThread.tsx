@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { DetailSkeleton, QueryView, StatusChip, Text } from '../../components';
+import { DetailSkeleton, QueryView } from '../../components';
 import { announce } from '../../components/announce';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { Ticket } from '../../services/generated';
 import { useGetTicketQuery, useMarkTicketReadMutation } from '../../services/ticketsApi';
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
-import { TICKET_STATUSES } from './ticketAppearance';
+import { ThreadHeader } from './ThreadHeader';
 
 const NOT_FOUND = {
   title: 'This ticket is no longer available',
@@ -39,14 +39,7 @@ function Conversation({ ticket, onRefresh }: { ticket: Ticket; onRefresh(): unkn
       keyboardVerticalOffset={-bottomInset}
       style={styles.container}
     >
-      <View className="flex-row items-center gap-3 border-b border-card-border bg-card px-4 py-3">
-        <Text role="heading" variant="strong" numberOfLines={2} className="flex-1">
-          {ticket.subject}
-        </Text>
-        <View className="max-w-[45%]">
-          <StatusChip {...TICKET_STATUSES[ticket.status]} />
-        </View>
-      </View>
+      <ThreadHeader ticket={ticket} />
       <MessageList ticket={ticket} onRefresh={onRefresh} />
       <MessageComposer ticketId={ticket.id} />
     </KeyboardAvoidingView>

@@ -25,7 +25,7 @@ export function useNewTicketForm(prefill?: TicketPrefill) {
   const confirm = useConfirmation();
   const showToast = useToast();
   const draft = useMessageDraft(getNewTicketDraftName(prefill), ticketContentSchema);
-  const { control, handleSubmit, subscribe, getValues } = useForm<TicketContent>({
+  const { control, handleSubmit, subscribe, getValues, setFocus } = useForm<TicketContent>({
     resolver: zodResolver(ticketFormSchema),
     defaultValues: draft.savedContent ?? createTicketContent(prefill),
   });
@@ -78,6 +78,7 @@ export function useNewTicketForm(prefill?: TicketPrefill) {
 
   return {
     control,
+    setFocus,
     hasDraft: draft.savedContent !== undefined,
     upload: draft.upload,
     errorMessage: draft.errorMessage,

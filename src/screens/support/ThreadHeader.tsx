@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StatusChip, Text } from '../../components';
+import { COMPACT_FONT_SCALE } from '../../components/Text';
+import type { Ticket } from '../../services/generated';
+import { TICKET_STATUSES } from './ticketAppearance';
+
+/** Stays above the messages, and shrinks to one line while the keyboard is open. */
+export function ThreadHeader({ ticket }: { ticket: Ticket }) {
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 border-b border-card-border bg-card px-4 py-3">
+      <Text
+        role="heading"
+        variant="strong"
+        numberOfLines={isKeyboardVisible ? 1 : undefined}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink"
+      >
+        {ticket.subject}
+      </Text>
+      {!isKeyboardVisible && <StatusChip {...TICKET_STATUSES[ticket.status]} />}
+    </View>
+  );
+}
