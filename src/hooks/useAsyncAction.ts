@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
-import { getErrorMessage } from '../services/errorMessages';
-import { useToast } from './useToast';
+import { useErrorToast } from './useErrorToast';
 
 /** Runs a button's action once at a time, and shows its failure in a toast. */
 export function useAsyncAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
 ) {
-  const showToast = useToast();
+  const runWithErrorToast = useErrorToast();
   const [isRunning, setIsRunning] = useState(false);
   // A double tap arrives before the button has rendered as busy.
   const isLocked = useRef(false);
@@ -17,14 +16,9 @@ export function useAsyncAction<Parameters extends unknown[]>(
     }
     isLocked.current = true;
     setIsRunning(true);
-    try {
-      await action(...parameters);
-    } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
-    } finally {
-      isLocked.current = false;
-      setIsRunning(false);
-    }
+    await runWithErrorToast(() => action(...parameters));
+    isLocked.current = false;
+    setIsRunning(false);
   }
 
   return [runAction, isRunning] as const;

@@ -1,3 +1,5 @@
+import { useContext } from 'react';
+import { OverlayContext } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { MAXIMUM_ATTACHMENT_COUNT, type PhotoProblem, validatePhotos } from '../domain/attachments';
 import { deletePhotos } from '../features/media/deletePhotos';
@@ -27,6 +29,7 @@ const COPY_FAILURE_MESSAGE = "The photo couldn't be saved. Free up some storage 
 export function usePhotoPicker(attachmentCount: number): (source: PhotoSource) => Promise<Photo[]> {
   const { imagePicker, cameraScanner } = useServices();
   const showToast = useToast();
+  const setOverlayHidden = useContext(OverlayContext);
 
   async function acceptPhotos(photos: Photo[]) {
     const { accepted, refused } = validatePhotos(photos, attachmentCount);
@@ -43,7 +46,10 @@ export function usePhotoPicker(attachmentCount: number): (source: PhotoSource) =
 
   async function pickPhotos(source: PhotoSource) {
     const maximumCount = MAXIMUM_ATTACHMENT_COUNT - attachmentCount;
-    const result = await imagePicker.pickPhotos({ source, maximumCount });
+    setOverlayHidden?.(true);
+    const result = await imagePicker
+      .pickPhotos({ source, maximumCount })
+      .finally(() => setOverlayHidden?.(false));
     if (result.status === 'picked') {
       return acceptPhotos(result.photos);
     }

@@ -12,6 +12,7 @@ import { changeCount } from '../../features/shipments/receiptThunks';
 import { useReceiptDraft } from '../../features/shipments/useReceiptDraft';
 import { useScanner } from '../../hooks/scanning/useScanner';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Shipment, ShipmentLine } from '../../services/generated';
 import { CARD_GAP } from '../../theme/tokens';
@@ -19,7 +20,6 @@ import { LineDetailsSheet } from './LineDetailsSheet';
 import { ReceiveAllTitle } from './ReceiveAllTitle';
 import { ReceiveLineCard } from './ReceiveLineCard';
 import { SubmitReceiptBar } from './SubmitReceiptBar';
-import { useErrorToast } from './useErrorToast';
 import { useReceiveScanHandler } from './useReceiveScanHandler';
 
 interface ReceiveFormProps {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { TIMESTAMP } from '../../../dev/testing/factories';
 import { renderShipments } from '../../../dev/testing/renderShipments';
 import {
@@ -108,6 +109,18 @@ describe('counting', () => {
 
     expect(await findButton('Submit receipt')).toBeDisabled();
   });
+});
+
+it("keeps a line's sheet from covering the photo picker on iOS", async () => {
+  const { device, pressButton } = await openReceive();
+  device.services.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressButton(/^Damage, note and photos/);
+
+  await pressButton('Take a photo with the camera');
+
+  // Android starts the picker as an activity, which covers the sheet.
+  const sheetCount = Platform.OS === 'ios' ? 0 : 1;
+  expect(screen.queryAllByRole('button', { name: 'Done' })).toHaveLength(sheetCount);
 });
 
 describe('submitting', () => {

@@ -1,3 +1,4 @@
+import { formatBarcode } from '../../domain/barcode/formatBarcode';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { applyCount } from '../../domain/receiving/lineRules';
 import { type LineMatch, matchesBarcode, matchLines } from '../../domain/receiving/matchBarcode';
@@ -6,7 +7,7 @@ import { addToCounts } from '../../features/shipments/receiptThunks';
 import { useShipment } from '../../features/shipments/useShipment';
 import type { ScanHandler, ScanResult } from '../../hooks/scanning/scanResult';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useErrorToast } from './useErrorToast';
+import { useErrorToast } from '../../hooks/useErrorToast';
 
 /** Counts each scanned part into the shipment's draft. */
 export function useReceiveScanHandler(
@@ -57,6 +58,6 @@ export function useReceiveScanHandler(
     if (shipment && matchesBarcode(shipment, barcode)) {
       return { status: 'warning', title: "That's the shipping label", detail: 'Scan a part next.' };
     }
-    return { status: 'notFound', title: 'Not in this shipment', detail: barcode.text };
+    return { status: 'notFound', title: 'Not in this shipment', detail: formatBarcode(barcode) };
   };
 }

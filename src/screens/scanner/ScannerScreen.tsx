@@ -3,8 +3,9 @@ import { formatUnitArea } from '../../domain/storageUnit';
 import { useStorageUnitScanHandler } from '../../hooks/scanning/useStorageUnitScanHandler';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useReceiveScanHandler } from '../receive/useReceiveScanHandler';
+import { useShipmentScanHandler } from '../shipments/useShipmentScanHandler';
 import { FullScreenScanner } from './FullScreenScanner';
-import { useAnythingScanHandler, useShipmentScanHandler } from './lookupScanHandlers';
+import { useAnythingScanHandler } from './useAnythingScanHandler';
 
 function AnythingScanner() {
   const navigation = useNavigation();
@@ -20,11 +21,15 @@ function AnythingScanner() {
 }
 
 function ShipmentScanner() {
+  const navigation = useNavigation();
+  const handleScan = useShipmentScanHandler(shipmentId =>
+    navigation.dispatch(StackActions.replace('ShipmentDetail', { shipmentId })),
+  );
   return (
     <FullScreenScanner
       title="Find a shipment"
       prompt="Point at the shipping label"
-      onScan={useShipmentScanHandler()}
+      onScan={handleScan}
     />
   );
 }

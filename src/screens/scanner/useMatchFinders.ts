@@ -2,17 +2,16 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { getProductIcon } from '../../components/getProductIcon';
 import { listSuppliers } from '../../database/productQueries';
 import type { ParsedBarcode } from '../../domain/barcode/parseBarcode';
-import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import {
   findProductsByCode,
   findStorageUnitByBarcode,
 } from '../../features/catalog/catalogLookups';
 import { readCatalog } from '../../features/catalog/readCatalog';
-import { findShipmentsByBarcode } from '../../features/shipments/findShipmentsByBarcode';
 import type { ScanChoice } from '../../hooks/scanning/scanResult';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import type { RootStackParameters } from '../../navigation/routes';
+import { useShipmentFinder } from '../shipments/useShipmentFinder';
 
 /** Finds the current site's records for a code, each as a choice that opens it. */
 export function useMatchFinders() {
@@ -59,16 +58,9 @@ export function useMatchFinders() {
     });
   }
 
-  async function findShipments(barcode: ParsedBarcode): Promise<ScanChoice[]> {
-    const shipments = await dispatch(findShipmentsByBarcode(barcode));
-    return shipments.map(shipment => ({
-      key: shipment.id,
-      title: `Shipment ${shipment.number}`,
-      subtitle: `${shipment.carrier} · ${SHIPMENT_STATUSES[shipment.status].label}`,
-      icon: 'truck-outline',
-      onSelect: () => replaceScanner('ShipmentDetail', { shipmentId: shipment.id }),
-    }));
-  }
+  const findShipments = useShipmentFinder(shipmentId =>
+    replaceScanner('ShipmentDetail', { shipmentId }),
+  );
 
   return { findUnits, findProducts, findShipments };
 }

@@ -16,19 +16,21 @@ function getTone(line: ShipmentLine): Tone {
 export function LineProgress({ line, isMuted = false }: { line: ShipmentLine; isMuted?: boolean }) {
   const tone = getTone(line);
   return (
-    <View className="gap-2.5">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 gap-0.5">
-          <Text variant="strong" color={isMuted ? 'secondaryText' : 'text'} numberOfLines={3}>
-            {line.name}
+    <View className="gap-2">
+      <View>
+        <Text variant="strong" color={isMuted ? 'secondaryText' : 'text'}>
+          {line.name}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="caption" className="shrink">
+            {line.partNumber}
           </Text>
-          <Text variant="caption">{line.partNumber}</Text>
-        </View>
-        <View className="max-w-[50%] flex-row items-center gap-1">
-          {tone === 'success' && <Icon name="check-circle" size={18} color="success" />}
-          <Text variant="number" color={tone === 'primary' ? 'text' : tone} className="shrink">
-            {`${formatQuantity(line.receivedQty)} / ${formatQuantity(line.expectedQty)}`}
-          </Text>
+          <View className="ml-auto flex-row items-center gap-1">
+            {tone === 'success' && <Icon name="check-circle" size={18} color="success" />}
+            <Text variant="number" color={tone === 'primary' ? 'text' : tone}>
+              {`${formatQuantity(line.receivedQty)} / ${formatQuantity(line.expectedQty)}`}
+            </Text>
+          </View>
         </View>
       </View>
       <Meter

@@ -1,31 +1,14 @@
-import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
-import { findShipmentsByBarcode } from '../../features/shipments/findShipmentsByBarcode';
+import { formatBarcode } from '../../domain/barcode/formatBarcode';
+import { openMatches } from '../../hooks/scanning/openMatches';
 import type { ScanHandler } from '../../hooks/scanning/scanResult';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useShipmentFinder } from './useShipmentFinder';
 
-/** Opens the shipment that a label identifies, and offers a choice if it identifies several. */
 export function useShipmentScanHandler(openShipment: (shipmentId: string) => void): ScanHandler {
-  const dispatch = useAppDispatch();
-  return async barcode => {
-    const shipments = await dispatch(findShipmentsByBarcode(barcode));
-    const [firstShipment] = shipments;
-    if (firstShipment === undefined) {
-      return { status: 'notFound', title: 'Shipment not found at this site', detail: barcode.text };
-    }
-    if (shipments.length === 1) {
-      openShipment(firstShipment.id);
-      return { status: 'matched', title: `Shipment ${firstShipment.number}` };
-    }
-    return {
-      status: 'matched',
-      title: 'Which shipment is it?',
-      choices: shipments.map(({ id, number, supplierName, status }) => ({
-        key: id,
-        title: number,
-        subtitle: `${supplierName} · ${SHIPMENT_STATUSES[status].label}`,
-        icon: SHIPMENT_STATUSES[status].icon,
-        onSelect: () => openShipment(id),
-      })),
+  const findShipments = useShipmentFinder(openShipment);
+  return async barcode =>
+    openMatches(await findShipments(barcode), barcode) ?? {
+      status: 'notFound',
+      title: 'Shipment not found at this site',
+      detail: formatBarcode(barcode),
     };
-  };
 }

@@ -1,7 +1,7 @@
-import { useToast } from '../../hooks/useToast';
-import { getErrorMessage } from '../../services/errorMessages';
+import { getErrorMessage } from '../services/errorMessages';
+import { useToast } from './useToast';
 
-/** Shows an action's failure. Unlike `useAsyncAction` it drops no overlapping call: each counts. */
+/** The returned function runs an action and shows its failure in a toast. Calls may overlap. */
 export function useErrorToast() {
   const showToast = useToast();
   return async (action: () => Promise<unknown>) => {
