@@ -3,7 +3,7 @@ import { receiveShipment, shipOrder, shipToUnits } from '../dev/fixtures/shipmen
 import type { Warehouse, WarehouseDefinition } from '../dev/fixtures/warehouse';
 import type { CatalogPage, Order, PageOrderSummary, Shipment } from '../src/services/generated';
 import type { Device } from './harness/Device';
-import { expect, test } from './harness/test';
+import { expect, type Fixtures, test } from './harness/test';
 
 const CATALOG: WarehouseDefinition = {
   products: [
@@ -24,6 +24,16 @@ function getShipment({ buyer }: Warehouse, { id }: Shipment) {
   return buyer.api.get<Shipment>(`/shipments/${id}`);
 }
 
+/** Ships 20 transceivers and signs the receiver in. */
+async function arrangeDelivery({
+  createWarehouse,
+  openDevice,
+}: Pick<Fixtures, 'createWarehouse' | 'openDevice'>) {
+  const warehouse = await createWarehouse(CATALOG);
+  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
+  return { warehouse, shipment, device: await openDevice({ user: warehouse.teammate }) };
+}
+
 async function startReceiving(device: Device, { id }: Shipment) {
   await device.navigate('ShipmentDetail', { shipmentId: id });
   await device.page.getByRole('button', { name: 'Receive', exact: true }).click();
@@ -40,9 +50,7 @@ test('receiving 12 of 20 leaves the shipment partially received', async ({
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(CATALOG);
-  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
-  const device = await openDevice({ user: warehouse.teammate });
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
   const { page } = device;
 
   await page.getByRole('tab', { name: 'Shipments' }).click();
@@ -145,9 +153,7 @@ for (const [carrier, trackingNumber, label] of CARRIER_LABELS) {
 }
 
 test('a receipt whose response is lost counts once', async ({ createWarehouse, openDevice }) => {
-  const warehouse = await createWarehouse(CATALOG);
-  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
-  const device = await openDevice({ user: warehouse.teammate });
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
   const { page } = device;
   await startReceiving(device, shipment);
   await page.route(
@@ -171,9 +177,7 @@ test('a receipt made offline keeps its date when it is sent a day later', async 
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(CATALOG);
-  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
-  const device = await openDevice({ user: warehouse.teammate });
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
   const { page } = device;
   await startReceiving(device, shipment);
   const dayMs = 24 * 60 * 60 * 1000;
@@ -197,9 +201,7 @@ test("a receipt that overlaps a teammate's is added once the worker confirms it"
   createWarehouse,
   openDevice,
 }) => {
-  const warehouse = await createWarehouse(CATALOG);
-  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
-  const device = await openDevice({ user: warehouse.teammate });
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
   await startReceiving(device, shipment);
   await device.setOffline(true);
   await submitQuantity(device, 8);
@@ -214,9 +216,7 @@ test("a receipt that overlaps a teammate's is added once the worker confirms it"
 });
 
 test("a teammate sees a receipt's photo", async ({ createWarehouse, openDevice }) => {
-  const warehouse = await createWarehouse(CATALOG);
-  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
-  const device = await openDevice({ user: warehouse.teammate });
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
   const { page } = device;
   const photo = { name: 'carton.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await startReceiving(device, shipment);

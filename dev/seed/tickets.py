@@ -116,7 +116,7 @@ async def seed_answered_complaint(context: SeedContext) -> None:
     replies = [
         (agent, timedelta(days=1), "Thanks for the photos. Do you still have the carton?"),
         (context.teammate, timedelta(hours=2), "Yes, it's on the returns shelf at dock 2."),
-        (agent, timedelta(minutes=25), "They'll credit it. Can UPS collect it tomorrow morning?"),
+        (agent, timedelta(minutes=25), "They'll credit it. Can FedEx collect it tomorrow morning?"),
     ]
     await add_replies(context, ticket_id=ticket_id, replies=replies)
 

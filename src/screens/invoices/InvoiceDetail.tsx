@@ -51,7 +51,7 @@ function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh():
             tone="warning"
             icon="flag-outline"
             title={formatCount(flaggedLineCount, 'line differs', 'lines differ')}
-            message="Check the flagged lines below."
+            message="A quantity or price doesn't match your records."
             action={{ label: 'Report a problem', onPress: reportProblem }}
           />
         )}

@@ -1,33 +1,10 @@
 import { View } from 'react-native';
 import { Card, Icon, Text } from '../../components';
+import { QuantityTile } from '../../components/QuantityTile';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { describeLineDifferences } from '../../domain/invoiceDifferences';
 import { formatMoney, formatUnitPrice } from '../../domain/money';
 import type { InvoiceLine, InvoiceLineComparison } from '../../services/generated';
-
-interface QuantityCellProps {
-  label: string;
-  quantity: number;
-  isFlagged?: boolean;
-}
-
-function QuantityCell({ label, quantity, isFlagged = false }: QuantityCellProps) {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label} ${formatQuantity(quantity)}`}
-      className={`shrink-0 grow basis-20 items-center rounded-xl px-1 py-2 ${isFlagged ? 'bg-warning-tint' : 'bg-background'}`}
-    >
-      <Text variant="label" color={isFlagged ? 'warning' : 'secondaryText'}>
-        {label}
-      </Text>
-      <Text variant="number" color={isFlagged ? 'warning' : 'text'}>
-        {formatQuantity(quantity)}
-      </Text>
-    </View>
-  );
-}
 
 function Finding({ message, isFlagged }: { message: string; isFlagged: boolean }) {
   const color = isFlagged ? 'warning' : 'success';
@@ -63,11 +40,11 @@ export function InvoiceLineCard({ line, currency }: { line: InvoiceLine; currenc
       {comparison && (
         <>
           <View className="flex-row flex-wrap gap-2">
-            <QuantityCell label="Ordered" quantity={comparison.orderedQuantity} />
-            <QuantityCell label="Received" quantity={comparison.receivedQuantity} />
-            <QuantityCell
+            <QuantityTile label="Ordered" value={formatQuantity(comparison.orderedQuantity)} />
+            <QuantityTile label="Received" value={formatQuantity(comparison.receivedQuantity)} />
+            <QuantityTile
               label="Billed"
-              quantity={comparison.billedQuantity}
+              value={formatQuantity(comparison.billedQuantity)}
               isFlagged={comparison.quantityDifference > 0}
             />
           </View>

@@ -15,7 +15,6 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Shipment, ShipmentLine } from '../../services/generated';
-import { CARD_GAP } from '../../theme/tokens';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { ReceiveAllTitle } from './ReceiveAllTitle';
 import { ReceiveLineCard } from './ReceiveLineCard';
@@ -60,7 +59,7 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
   function revealLine(lineId: string) {
     setScannedLineId(lineId);
     const index = lines.findIndex(line => line.id === lineId);
-    listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP });
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   function openDetails(line: ShipmentLine) {
@@ -83,7 +82,7 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
           <ListRow
             icon="truck-outline"
             title={shipment.supplierName}
-            subtitle={`${shipment.carrier} · ${shipment.trackingNumber}`}
+            subtitle={`${shipment.number} · ${shipment.carrier}`}
           />
         )}
       </View>

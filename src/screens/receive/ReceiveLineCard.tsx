@@ -8,6 +8,7 @@ import {
   isNoteMissing,
 } from '../../domain/receiving/lineRules';
 import type { LineCount } from '../../domain/receiving/receiptDraft';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { ShipmentLine } from '../../services/generated';
 import { LineChips } from '../shipments/LineChips';
 import { LineProgress } from '../shipments/LineProgress';
@@ -38,8 +39,33 @@ function NoteSummary({ count }: { count: LineCount }) {
   );
 }
 
+interface DetailsButtonProps {
+  partNumber: string;
+  /** False while a phone needs the space for the remainder's button. */
+  hasLabel: boolean;
+  onPress(): void;
+}
+
+function DetailsButton({ partNumber, hasLabel, onPress }: DetailsButtonProps) {
+  const icon = 'note-edit-outline';
+  const accessibleName = `Damage, note and photos for ${partNumber}`;
+  return hasLabel ? (
+    <Button
+      label="Damage"
+      aria-label={accessibleName}
+      icon={icon}
+      variant="secondary"
+      size="medium"
+      onPress={onPress}
+    />
+  ) : (
+    <IconButton icon={icon} label={accessibleName} variant="tinted" onPress={onPress} />
+  );
+}
+
 export function ReceiveLineCard(props: ReceiveLineCardProps) {
   const { line, count, isLastScanned, onChange, onFocusChange, onOpenDetails } = props;
+  const isTablet = useIsTablet();
   const countedLine = applyCount(line, count);
   const uncountedQuantity = getUncountedQuantity(countedLine);
   const isInvalid = isNoteMissing(line, count);
@@ -70,10 +96,9 @@ export function ReceiveLineCard(props: ReceiveLineCardProps) {
               />
             )}
           </View>
-          <IconButton
-            icon="note-edit-outline"
-            label={`Damage, note and photos for ${line.partNumber}`}
-            variant="tinted"
+          <DetailsButton
+            partNumber={line.partNumber}
+            hasLabel={isTablet || uncountedQuantity === 0}
             onPress={onOpenDetails}
           />
         </View>

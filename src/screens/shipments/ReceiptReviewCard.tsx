@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Banner, Button, Card, Text } from '../../components';
+import { QuantityTile } from '../../components/QuantityTile';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { isNoteMissing } from '../../domain/receiving/lineRules';
 import { getLineCount, isBaseStale, type LineCount } from '../../domain/receiving/receiptDraft';
@@ -13,22 +14,8 @@ interface ReceiptReviewCardProps {
   entry: ReceiptEntry;
 }
 
-interface FigureProps {
-  label: string;
-  value: string;
-  damagedQuantity?: number;
-}
-
-function Figure({ label, value, damagedQuantity = 0 }: FigureProps) {
-  return (
-    <View className="grow gap-0.5 rounded-xl bg-background px-3 py-2">
-      <Text variant="label">{label}</Text>
-      <Text variant="number">{value}</Text>
-      {damagedQuantity > 0 && (
-        <Text variant="caption">{formatQuantity(damagedQuantity)} damaged</Text>
-      )}
-    </View>
-  );
+function describeDamage({ damagedQuantity }: ShipmentLine | LineCount): string | undefined {
+  return damagedQuantity > 0 ? `${formatQuantity(damagedQuantity)} damaged` : undefined;
 }
 
 function LineComparison({ line, count }: { line: ShipmentLine; count: LineCount }) {
@@ -36,16 +23,16 @@ function LineComparison({ line, count }: { line: ShipmentLine; count: LineCount 
     <View className="gap-2">
       <Text variant="strong">{line.name}</Text>
       <View className="flex-row flex-wrap gap-2">
-        <Figure label="Expected" value={formatQuantity(line.expectedQty)} />
-        <Figure
+        <QuantityTile label="Expected" value={formatQuantity(line.expectedQty)} />
+        <QuantityTile
           label="Recorded"
           value={formatQuantity(line.receivedQty)}
-          damagedQuantity={line.damagedQuantity}
+          caption={describeDamage(line)}
         />
-        <Figure
+        <QuantityTile
           label="Yours"
           value={`+${formatQuantity(count.quantity)}`}
-          damagedQuantity={count.damagedQuantity}
+          caption={describeDamage(count)}
         />
       </View>
     </View>

@@ -66,5 +66,5 @@ it('starts a ticket from a receipt with damage', async () => {
 it('explains a shipment that is not found', async () => {
   await openDetail(createShipment().id);
 
-  expect(await screen.findByText('Shipment not found')).toBeOnTheScreen();
+  expect(await screen.findByText('This shipment is no longer available')).toBeOnTheScreen();
 });

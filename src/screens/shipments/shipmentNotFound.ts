@@ -1,4 +1,4 @@
 export const SHIPMENT_NOT_FOUND = {
-  title: 'Shipment not found',
+  title: 'This shipment is no longer available',
   message: 'It may belong to a site that you no longer have access to.',
 };
