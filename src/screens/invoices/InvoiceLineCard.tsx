@@ -10,7 +10,7 @@ function Finding({ message, isFlagged }: { message: string; isFlagged: boolean }
   const color = isFlagged ? 'warning' : 'success';
   return (
     <View className="flex-row items-center gap-1.5">
-      <Icon name={isFlagged ? 'flag' : 'check-circle'} size={16} color={color} />
+      <Icon name={isFlagged ? 'flag' : 'check-circle'} size={16} isInline color={color} />
       <Text variant="captionStrong" color={color} className="flex-1">
         {message}
       </Text>

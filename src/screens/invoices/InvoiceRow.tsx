@@ -3,6 +3,7 @@ import { Card, IconSquare, StatusChip, Text } from '../../components';
 import { formatShortDate } from '../../domain/formatDate';
 import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { InvoiceSummary } from '../../services/generated';
 import { INVOICE_STATUSES, isOverdue, OVERDUE } from './invoiceAppearance';
 
@@ -13,13 +14,16 @@ interface InvoiceRowProps {
 }
 
 export function InvoiceRow({ invoice, isSelected, onPress }: InvoiceRowProps) {
+  const isLargeText = useIsLargeText();
   const status = INVOICE_STATUSES[invoice.status];
   return (
     <Card isSelected={isSelected} onPress={onPress} className="flex-row gap-3">
-      <IconSquare
-        icon="receipt-text-outline"
-        tone={invoice.status === 'paid' ? 'success' : 'primary'}
-      />
+      {!isLargeText && (
+        <IconSquare
+          icon="receipt-text-outline"
+          tone={invoice.status === 'paid' ? 'success' : 'primary'}
+        />
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="strong" numberOfLines={2} className="shrink">

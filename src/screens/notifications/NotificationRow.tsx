@@ -4,6 +4,7 @@ import { formatTime } from '../../domain/formatDate';
 import { selectCurrentSiteId, selectSites } from '../../features/sites/sitesSlice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenTarget } from '../../navigation/links/TargetContext';
 import type { Notification } from '../../services/generated';
 import { useMarkNotificationReadMutation } from '../../services/notificationsApi';
@@ -19,6 +20,7 @@ function useOtherSiteName(siteId: string): string | undefined {
 
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { id, siteId, title, body, read, type, createdAt } = notification;
+  const isLargeText = useIsLargeText();
   const openTarget = useOpenTarget();
   const [requestMarkRead] = useMarkNotificationReadMutation();
   const [markRead] = useAsyncAction(() => requestMarkRead(id).unwrap());
@@ -40,9 +42,9 @@ export function NotificationRow({ notification }: { notification: Notification }
         onPress={openNotification}
         className="flex-row gap-3 py-3.5 pl-4 pr-11 active:bg-raised"
       >
-        <IconSquare {...NOTIFICATION_APPEARANCES[type]} />
+        {!isLargeText && <IconSquare {...NOTIFICATION_APPEARANCES[type]} />}
         <View className="flex-1 gap-0.5">
-          <Text variant={read ? 'body' : 'strong'} numberOfLines={3}>
+          <Text variant={read ? 'body' : 'strong'} numberOfLines={isLargeText ? 5 : 3}>
             {title}
           </Text>
           <Text variant="caption" color={read ? 'secondaryText' : 'text'} numberOfLines={2}>

@@ -58,6 +58,7 @@ export function NotificationsScreen() {
                 empty={EMPTY_FEED}
                 onRefresh={query.refetch}
                 onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+                isFetching={query.isFetching}
                 isLoadingMore={query.isFetchingNextPage}
               />
             </>

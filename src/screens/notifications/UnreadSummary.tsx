@@ -9,7 +9,7 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
   const [markAllRead, isMarking] = useAsyncAction(() => requestMarkAllRead().unwrap());
   return (
     <View className="border-b border-card-border bg-card">
-      <View className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-between self-center pl-4">
+      <View className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-between gap-x-4 self-center px-4 py-1">
         <Text variant="strong" aria-live="polite">
           {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
         </Text>
@@ -19,6 +19,7 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
             icon="check-all"
             variant="text"
             size="medium"
+            className="-mx-4"
             isLoading={isMarking}
             onPress={markAllRead}
           />

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ListRow, PagedList } from '../../components';
+import { ScannerLayout } from '../../components/scanning/ScannerLayout';
 import { ScannerPanel } from '../../components/scanning/ScannerPanel';
 import { getUncountedQuantity, isLineOpen } from '../../domain/receiving/lineRules';
 import { getLineCount, type LineCount } from '../../domain/receiving/receiptDraft';
@@ -35,7 +34,6 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
   const [sheet, setSheet] = useState<{ lineId: string; isOpen: boolean }>();
   const draft = useReceiptDraft(shipment.id);
   const runWithErrorToast = useErrorToast();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isQuantityFocused, setIsQuantityFocused] = useState(false);
   const scanner = useScanner(useReceiveScanHandler(shipment.id, revealLine), {
     isEnabled: !sheet?.isOpen,
@@ -48,9 +46,6 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
   ];
   const nextLine = applyDraftToLines(lines, draft).find(line => getUncountedQuantity(line) > 0);
   const sheetLine = lines.find(line => line.id === sheet?.lineId);
-
-  // On a phone, the row that is being typed into needs the scanner's space.
-  const phoneScannerClass = isKeyboardVisible && isQuantityFocused ? 'hidden' : 'pb-2';
 
   function saveCount(line: ShipmentLine, changes: Partial<LineCount>) {
     return runWithErrorToast(() => dispatch(changeCount(shipment.id, line, changes)));
@@ -66,49 +61,48 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
     setSheet({ lineId: line.id, isOpen: true });
   }
 
-  return (
-    <View className={`flex-1 ${isTablet ? 'flex-row' : ''}`}>
-      <View
-        className={`gap-3 px-4 pt-4 ${isTablet ? 'w-2/5 border-r border-card-border' : phoneScannerClass}`}
-      >
-        <ScannerPanel
-          scanner={scanner}
-          prompt={nextLine ? `Scan ${nextLine.partNumber}` : 'Everything is counted'}
-          onExpand={() =>
-            navigation.navigate('Scanner', { mode: 'receiveLine', shipmentId: shipment.id })
-          }
+  const panel = (
+    <>
+      <ScannerPanel
+        scanner={scanner}
+        prompt={nextLine ? `Scan ${nextLine.partNumber}` : 'Everything is counted'}
+        onExpand={() =>
+          navigation.navigate('Scanner', { mode: 'receiveLine', shipmentId: shipment.id })
+        }
+      />
+      {isTablet && (
+        <ListRow
+          icon="truck-outline"
+          title={shipment.supplierName}
+          subtitle={`${shipment.number} · ${shipment.carrier}`}
         />
-        {isTablet && (
-          <ListRow
-            icon="truck-outline"
-            title={shipment.supplierName}
-            subtitle={`${shipment.number} · ${shipment.carrier}`}
+      )}
+    </>
+  );
+
+  return (
+    <ScannerLayout panel={panel} isQuantityFocused={isQuantityFocused}>
+      <PagedList
+        ref={listRef}
+        hasInputs
+        onRefresh={onRefresh}
+        items={lines}
+        getKey={line => line.id}
+        header={<ReceiveAllTitle shipment={shipment} />}
+        renderItem={line => (
+          <ReceiveLineCard
+            // The key keeps a recycled cell from showing another line's typed text.
+            key={line.id}
+            line={line}
+            count={getLineCount(draft, line)}
+            isLastScanned={line.id === scannedLineId}
+            onChange={changes => saveCount(line, changes)}
+            onFocusChange={setIsQuantityFocused}
+            onOpenDetails={() => openDetails(line)}
           />
         )}
-      </View>
-      <View className="flex-1">
-        <PagedList
-          ref={listRef}
-          hasInputs
-          onRefresh={onRefresh}
-          items={lines}
-          getKey={line => line.id}
-          header={<ReceiveAllTitle shipment={shipment} />}
-          renderItem={line => (
-            <ReceiveLineCard
-              // The key keeps a recycled cell from showing another line's typed text.
-              key={line.id}
-              line={line}
-              count={getLineCount(draft, line)}
-              isLastScanned={line.id === scannedLineId}
-              onChange={changes => saveCount(line, changes)}
-              onFocusChange={setIsQuantityFocused}
-              onOpenDetails={() => openDetails(line)}
-            />
-          )}
-        />
-        <SubmitReceiptBar shipment={shipment} onOpenLine={openDetails} />
-      </View>
+      />
+      <SubmitReceiptBar shipment={shipment} onOpenLine={openDetails} />
       {sheet && sheetLine && (
         <LineDetailsSheet
           key={sheetLine.id}
@@ -119,6 +113,6 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
           onClose={() => setSheet({ ...sheet, isOpen: false })}
         />
       )}
-    </View>
+    </ScannerLayout>
   );
 }

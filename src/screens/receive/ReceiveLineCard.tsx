@@ -31,7 +31,7 @@ function NoteSummary({ count }: { count: LineCount }) {
   }
   return (
     <View className="flex-row items-start gap-1.5">
-      <Icon name="note-text-outline" size={16} />
+      <Icon name="note-text-outline" size={16} isInline />
       <Text variant="caption" numberOfLines={2} className="flex-1">
         {text}
       </Text>

@@ -26,7 +26,7 @@ export function LineProgress({ line, isMuted = false }: { line: ShipmentLine; is
             {line.partNumber}
           </Text>
           <View className="ml-auto flex-row items-center gap-1">
-            {tone === 'success' && <Icon name="check-circle" size={18} color="success" />}
+            {tone === 'success' && <Icon name="check-circle" size={18} isInline color="success" />}
             <Text variant="number" color={tone === 'primary' ? 'text' : tone}>
               {`${formatQuantity(line.receivedQty)} / ${formatQuantity(line.expectedQty)}`}
             </Text>

@@ -25,9 +25,7 @@ function CountedLineRow({ line, count }: { line: ShipmentLine; count: CountedLin
   return (
     <View className="gap-2">
       <View className="flex-row items-start gap-3">
-        <Text className="flex-1" numberOfLines={2}>
-          {line.name}
-        </Text>
+        <Text className="flex-1">{line.name}</Text>
         <Text variant="strong">{`+${formatQuantity(count.quantity)}`}</Text>
       </View>
       <LineChips {...count} />

@@ -14,6 +14,7 @@ export function ReceivedShipmentList(selection: SplitSelection) {
           renderItem={shipment => <ShipmentRow shipment={shipment} {...selection} />}
           onRefresh={query.refetch}
           onEndReached={loadMore}
+          isFetching={query.isFetching}
           isLoadingMore={isLoadingMore}
           empty={
             <EmptyState

@@ -56,6 +56,7 @@ function ReceiptActions({ shipment, receipt }: RecordedReceiptCardProps) {
         icon="undo-variant"
         variant="outline"
         size="medium"
+        className={prefill ? 'grow' : ''}
         isLoading={isLoading}
         onPress={undoReceipt}
       />

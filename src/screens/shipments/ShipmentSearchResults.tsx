@@ -25,6 +25,7 @@ export function ShipmentSearchResults({
       getKey={shipment => shipment.id}
       renderItem={shipment => <ShipmentRow shipment={shipment} {...selection} />}
       onEndReached={loadMore}
+      isFetching={isSearching}
       header={
         isSavedOnly && (
           <Banner

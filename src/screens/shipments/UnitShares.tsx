@@ -20,7 +20,7 @@ export function UnitShares({ allocations, quantity }: UnitSharesProps) {
     <View className="gap-1">
       {shares.map(share => (
         <View key={share.allocation.id} className="flex-row items-start gap-1.5">
-          <Icon name="map-marker-outline" size={16} />
+          <Icon name="map-marker-outline" size={16} isInline />
           <Text variant="caption" className="flex-1">
             <Text variant="captionStrong">
               {quantity > 0 && `Put ${formatQuantity(share.quantity)} in `}

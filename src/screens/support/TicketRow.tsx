@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Card, IconSquare, StatusChip, Text } from '../../components';
 import { formatRecentTime } from '../../domain/formatDate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { TicketSummary } from '../../services/generated';
 import { TICKET_CATEGORIES, TICKET_STATUSES } from './ticketAppearance';
 
@@ -12,18 +13,21 @@ interface TicketRowProps {
 
 export function TicketRow({ ticket, isSelected, onPress }: TicketRowProps) {
   const { subject, hasUnreadReply } = ticket;
+  const isLargeText = useIsLargeText();
   const status = TICKET_STATUSES[ticket.status];
   const author = ticket.lastMessageAuthorRole === 'helpdesk' ? 'Helpdesk: ' : '';
   const preview = `${author}${ticket.lastMessagePreview.replace(/\s+/g, ' ') || 'Photo'}`;
   return (
     <Card isSelected={isSelected} onPress={onPress} className="flex-row gap-3">
-      <IconSquare
-        icon={TICKET_CATEGORIES[ticket.category].icon}
-        tone={ticket.status === 'closed' ? 'neutral' : 'primary'}
-      />
+      {!isLargeText && (
+        <IconSquare
+          icon={TICKET_CATEGORIES[ticket.category].icon}
+          tone={ticket.status === 'closed' ? 'neutral' : 'primary'}
+        />
+      )}
       <View className="flex-1 gap-1">
-        <View className="flex-row gap-2">
-          <Text variant="strong" numberOfLines={2} className="flex-1">
+        <View className={`gap-2 ${isLargeText ? 'flex-col-reverse' : 'flex-row'}`}>
+          <Text variant="strong" numberOfLines={isLargeText ? 4 : 2} className="shrink grow">
             {subject}
           </Text>
           {hasUnreadReply && (
