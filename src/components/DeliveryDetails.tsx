@@ -5,7 +5,7 @@ import { Text } from './Text';
 function Detail({ icon, label, value }: { icon: IconName; label: string; value: string }) {
   return (
     <View className="flex-row gap-3">
-      <Icon name={icon} size={20} color="primary" />
+      <Icon isInline name={icon} size={20} color="primary" />
       <View className="flex-1 gap-0.5">
         <Text variant="label">{label}</Text>
         <Text selectable>{value}</Text>

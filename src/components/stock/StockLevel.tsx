@@ -10,12 +10,12 @@ export function StockLevel({ unit }: { unit: StorageUnit }) {
   const level = `${formatQuantity(unit.onHand)} of ${formatQuantity(unit.restockTarget)}`;
   return (
     <View className="min-w-24 flex-1 gap-1.5">
-      <View accessible className="flex-row flex-wrap gap-x-1">
-        <Text variant="captionStrong">{level}</Text>
+      <Text variant="captionStrong">
+        {level}{' '}
         <Text variant="caption" color={isAtTarget ? 'success' : 'secondaryText'}>
           {isAtTarget ? 'At target' : 'on hand'}
         </Text>
-      </View>
+      </Text>
       <StockMeter unit={unit} />
     </View>
   );

@@ -41,8 +41,8 @@ export function AllocationRow(props: AllocationRowProps) {
   return (
     <View onLayout={event => setOffset(event.nativeEvent.layout.y)}>
       <Card aria-label={unit.unitCode} isSelected={focus !== null} className="gap-3">
-        <View className="-mr-2 -mt-2 flex-row items-center gap-2">
-          <View className="flex-1 pt-1">
+        <View className="-mr-2 -mt-2 flex-row items-start gap-2">
+          <View className="flex-1 pt-2">
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Text variant="heading">{unit.unitCode}</Text>
               {focus?.wasListed && <StatusChip label="Already added" icon="check" tone="primary" />}

@@ -12,6 +12,7 @@ import { useTeammateEdit } from '../../features/cart/cartHooks';
 import type { CartLine, CartLineAllocation } from '../../features/cart/cartSelectors';
 import { useCartEditing } from '../../hooks/useCartEditing';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -34,7 +35,7 @@ function Flash({ isVisible }: { isVisible: boolean }) {
 function Mark({ icon, label, color }: { icon: IconName; label: string; color: ColorName }) {
   return (
     <View className="flex-row items-center gap-1">
-      <Icon name={icon} size={14} color={color} />
+      <Icon isInline name={icon} size={14} color={color} />
       <Text variant="chip" color={color} className="shrink">
         {label}
       </Text>
@@ -52,6 +53,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
   const { storageUnitId, storageUnit, quantity, isPending, hasConflict } = allocation;
   const { applyEdits, applyEditsWithUndo } = useCartEditing();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const teammateName = useTeammateEdit(productId, storageUnitId);
   // A row in conflict shows the user's quantity, not the teammate's.
   const editorName = hasConflict ? null : teammateName;
@@ -84,7 +86,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 py-2">
       <Flash isVisible={editorName !== null} />
-      <View className="min-w-24 flex-1">
+      <View className={isLargeText ? 'w-full' : 'min-w-24 flex-1'}>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" color={isAvailable(storageUnit) ? 'text' : 'danger'}>
             {unitCode}

@@ -19,6 +19,7 @@ import {
 } from '../../features/cart/cartHooks';
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { TabParameters } from '../../navigation/routes';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -35,15 +36,13 @@ function ConflictBanner() {
     return null;
   }
   return (
-    <View className="px-4 pt-3">
-      <Banner
-        tone="danger"
-        icon="call-split"
-        title={formatCount(conflictCount, 'conflict')}
-        message="A teammate changed what you also changed."
-        action={{ label: 'Resolve', onPress: () => navigation.navigate('ConflictResolver') }}
-      />
-    </View>
+    <Banner
+      tone="danger"
+      icon="call-split"
+      title={formatCount(conflictCount, 'conflict')}
+      message="A teammate changed what you also changed."
+      action={{ label: 'Resolve', onPress: () => navigation.navigate('ConflictResolver') }}
+    />
   );
 }
 
@@ -69,6 +68,8 @@ function EmptyCart({ header, onRefresh }: CartContentProps) {
 
 function CartLines({ productIds, header, onRefresh }: CartContentProps & { productIds: string[] }) {
   const isTablet = useIsTablet();
+  const isShortWindow = useIsShortWindow();
+  const hasSidePane = isTablet || isShortWindow;
   const listRef = useRef<FlashListRef<string>>(null);
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
 
@@ -79,7 +80,7 @@ function CartLines({ productIds, header, onRefresh }: CartContentProps & { produ
   }
 
   return (
-    <View className={`flex-1 ${isTablet ? 'flex-row' : ''}`}>
+    <View className={`flex-1 ${hasSidePane ? 'flex-row' : ''}`}>
       <View className="flex-1">
         <PagedList
           ref={listRef}
@@ -89,13 +90,13 @@ function CartLines({ productIds, header, onRefresh }: CartContentProps & { produ
             <CartLineCard productId={productId} isHighlighted={productId === highlightedId} />
           )}
           header={header}
-          footer={isTablet ? undefined : <CartSummary />}
+          footer={hasSidePane ? undefined : <CartSummary />}
           onRefresh={onRefresh}
           hasInputs
         />
       </View>
-      <View className={isTablet ? 'w-[42%] max-w-[400px] border-l border-card-border' : ''}>
-        {isTablet && (
+      <View className={hasSidePane ? 'w-[42%] max-w-[400px] border-l border-card-border' : ''}>
+        {hasSidePane && (
           <ScrollContent>
             <CartSummary />
           </ScrollContent>
@@ -112,11 +113,16 @@ export function CartScreen({ navigation, route }: BottomTabScreenProps<TabParame
   const isLoading = useIsCartLoading();
   const refreshCart = () => dispatch(refreshSite());
   const leftOutItems = route.params?.leftOutItems ?? [];
-  const header = leftOutItems.length > 0 && (
-    <LeftOutCard
-      items={leftOutItems}
-      onDismiss={() => navigation.setParams({ leftOutItems: [] })}
-    />
+  const header = (
+    <>
+      <ConflictBanner />
+      {leftOutItems.length > 0 && (
+        <LeftOutCard
+          items={leftOutItems}
+          onDismiss={() => navigation.setParams({ leftOutItems: [] })}
+        />
+      )}
+    </>
   );
 
   function renderContent() {
@@ -130,10 +136,5 @@ export function CartScreen({ navigation, route }: BottomTabScreenProps<TabParame
     );
   }
 
-  return (
-    <Screen title="Cart">
-      <ConflictBanner />
-      {renderContent()}
-    </Screen>
-  );
+  return <Screen title="Cart">{renderContent()}</Screen>;
 }

@@ -6,6 +6,7 @@ import { calculateCartCosts, validateCartLine } from '../../domain/cartRules';
 import { formatMoney } from '../../domain/money';
 import { useCartConflicts, useCartLines } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatSubmitBlocker } from './formatSubmitBlocker';
 import { SubmitBlocker } from './SubmitBlocker';
 import { SubmitSheet } from './SubmitSheet';
@@ -15,12 +16,17 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const site = useCurrentSite();
   const lines = useCartLines();
   const hasConflicts = useCartConflicts().length > 0;
+  const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const readyLines = lines.filter(line => validateCartLine(line) === null);
   const blockedLines = lines.filter(line => validateCartLine(line) !== null);
   const [blockedLine] = blockedLines;
   const problem = blockedLine && validateCartLine(blockedLine);
+  const isBlocked = hasConflicts || blockedLines.length > 0;
+  // At large text, the blocker and the subtotal together would leave no room for the lines.
+  const isSubtotalShown = !(isLargeText && isBlocked);
+  const subtotal = formatMoney(calculateCartCosts(lines, site).subtotal, site.currency);
 
   function openConfirmation() {
     // Blurring commits a quantity that is still being typed.
@@ -50,15 +56,10 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   return (
     <>
       <ActionBar
-        label="Subtotal"
-        value={formatMoney(calculateCartCosts(lines, site).subtotal, site.currency)}
+        {...(isSubtotalShown && { label: 'Subtotal', value: subtotal })}
         notice={renderNotice()}
       >
-        <Button
-          label="Submit order"
-          isDisabled={hasConflicts || blockedLines.length > 0}
-          onPress={openConfirmation}
-        />
+        <Button label="Submit order" isDisabled={isBlocked} onPress={openConfirmation} />
       </ActionBar>
       <SubmitSheet
         isOpen={isConfirming}

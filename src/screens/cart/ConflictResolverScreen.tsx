@@ -68,7 +68,7 @@ function ConflictList({ conflicts }: { conflicts: CartConflict[] }) {
         header={
           <>
             <Text color="secondaryText">
-              A teammate's change reached the cart before yours. Choose which quantity to keep.
+              A teammate changed the cart first. Choose which quantity to keep.
             </Text>
             {conflicts.length > 1 && <ChooseAllButtons onChoose={chooseAll} />}
           </>

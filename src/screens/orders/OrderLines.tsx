@@ -15,7 +15,7 @@ function AllocationList({ allocations }: { allocations: OrderAllocation[] }) {
     <View className="gap-2 rounded-xl bg-raised p-3">
       {allocations.map(allocation => (
         <View key={allocation.storageUnitId} accessible className="flex-row items-center gap-2">
-          <Icon name="tray-arrow-down" size={18} />
+          <Icon isInline name="tray-arrow-down" size={18} />
           <Text variant="caption" color="text" className="flex-1">
             {formatUnitLocation(allocation)}
           </Text>

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import {
   EmptyState,
+  FilterBar,
   FilterChips,
   ListSkeleton,
   PagedList,
@@ -66,22 +67,24 @@ export function OrderList({ selectedId, onSelect }: OrderListProps) {
   );
   return (
     <View className="flex-1">
-      <View className="gap-1 pt-4">
-        <View className="px-4">
+      <FilterBar
+        searchBar={
           <SearchBar
             label="Search orders"
             placeholder="Order number or part"
             value={term}
             onChangeText={setTerm}
           />
-        </View>
-        <FilterChips<OrderFilter>
-          label="Status"
-          options={FILTER_OPTIONS}
-          value={filter}
-          onChange={setFilter}
-        />
-      </View>
+        }
+        chips={
+          <FilterChips<OrderFilter>
+            label="Status"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+      />
       <QueryView
         query={{ currentData: isUnknown ? undefined : orders, error, isFetching, refetch }}
         skeleton={<ListSkeleton />}

@@ -5,6 +5,7 @@ import { formatQuantity } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
 import { ORDER_STATUSES } from '../../domain/orderStatus';
 import type { OrderSummaryView } from '../../features/orders/orderViews';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getFailureTitle, getOrderTitle } from './orderTexts';
 
 interface OrderRowProps {
@@ -14,6 +15,7 @@ interface OrderRowProps {
 }
 
 export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
+  const isLargeText = useIsLargeText();
   const title = getOrderTitle(order);
   const status = ORDER_STATUSES[order.status];
   const total = formatMoney(order.total, order.currency);
@@ -33,8 +35,8 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
         </Text>
         <StatusChip {...status} />
       </View>
-      <View className="flex-row items-baseline gap-1.5">
-        <Text numberOfLines={1} className="shrink">
+      <View className={isLargeText ? '' : 'flex-row items-baseline gap-1.5'}>
+        <Text numberOfLines={isLargeText ? 2 : 1} className="shrink">
           {order.firstLineName}
         </Text>
         {order.lineCount > 1 && (

@@ -1,14 +1,14 @@
 import { Button } from '../../components';
 import { formatCount } from '../../domain/formatQuantity';
-import { planReorder } from '../../domain/reorder';
-import { useCartLines } from '../../features/cart/cartHooks';
-import { useProductsById, useStorageUnitsById } from '../../features/catalog/catalogHooks';
+import { loadReorderPlan, type ReorderPlan } from '../../features/orders/loadReorderPlan';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCartEditing } from '../../hooks/useCartEditing';
 import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import type { OrderLine } from '../../services/generated';
 
-function formatOutcome(plan: ReturnType<typeof planReorder>): string {
+function formatOutcome(plan: ReorderPlan): string {
   const { additions, inCartCount, unavailableCount } = plan;
   const sentences = [
     additions.length > 0 ? `Added ${formatCount(additions.length, 'item')}.` : 'Nothing added.',
@@ -19,17 +19,13 @@ function formatOutcome(plan: ReturnType<typeof planReorder>): string {
 }
 
 export function ReorderButton({ lines }: { lines: OrderLine[] }) {
+  const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const showToast = useToast();
   const { applyEditsWithUndo } = useCartEditing();
-  const cartLines = useCartLines();
-  const productsById = useProductsById(lines.map(line => line.productId));
-  const unitsById = useStorageUnitsById(
-    lines.flatMap(line => line.allocations.map(allocation => allocation.storageUnitId)),
-  );
 
-  async function reorderLines() {
-    const plan = planReorder(lines, { productsById, unitsById, cartLines });
+  const [reorderLines, isReordering] = useAsyncAction(async () => {
+    const plan = await dispatch(loadReorderPlan(lines));
     if (plan.additions.length === 0) {
       showToast({ tone: 'info', message: formatOutcome(plan) });
       return;
@@ -37,7 +33,15 @@ export function ReorderButton({ lines }: { lines: OrderLine[] }) {
     const edits = plan.additions.map(addition => ({ ...addition, seenQuantity: 0 }));
     await applyEditsWithUndo(edits, formatOutcome(plan));
     openTab('Cart');
-  }
+  });
 
-  return <Button label="Reorder" variant="secondary" className="grow" onPress={reorderLines} />;
+  return (
+    <Button
+      label="Reorder"
+      variant="secondary"
+      className="grow"
+      isLoading={isReordering}
+      onPress={reorderLines}
+    />
+  );
 }

@@ -9,14 +9,17 @@ import { ProductPickerSheet } from '../../components/stock/ProductPickerSheet';
 import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
 import { useScanner } from '../../hooks/scanning/useScanner';
 import { useStorageUnitScanHandler } from '../../hooks/scanning/useStorageUnitScanHandler';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { StorageUnit } from '../../services/generated';
 import { CARD_GAP } from '../../theme/tokens';
 import { RestockBar } from './RestockBar';
 import { RestockCard } from './RestockCard';
+import { RunProgress } from './RunProgress';
 import { useRestockRun } from './useRestockRun';
 
 export function RestockScreen() {
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const listRef = useRef<FlashListRef<StorageUnit>>(null);
   const run = useRestockRun(index =>
     listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP }),
@@ -35,7 +38,12 @@ export function RestockScreen() {
       }
     >
       <ScannerLayout
-        panel={<ScannerPanel scanner={scanner} prompt="Scan a bin label" />}
+        panel={
+          <>
+            <ScannerPanel scanner={scanner} prompt="Scan a bin label" />
+            {isTablet && <RunProgress scannedCount={run.units.length} />}
+          </>
+        }
         isQuantityFocused={isQuantityFocused}
       >
         <PagedList
