@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderApp } from '../dev/testing/renderApp';
 import { setWindowSize } from '../dev/testing/setWindowSize';
 
@@ -61,4 +62,14 @@ it('closes an open confirmation when the session expires', async () => {
 
   await screen.findByText('Your session has ended', { includeHiddenElements: true });
   await waitFor(() => expect(screen.queryByText('Sign out?')).toBeNull());
+});
+
+it('announces a lost connection to screen readers', async () => {
+  const { device } = await renderApp();
+
+  device.setOnline(false);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Working offline'),
+  );
 });

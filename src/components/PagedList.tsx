@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { CARD_GAP } from '../theme/tokens';
-import { useTheme } from '../theme/useTheme';
 import { FormScrollView } from './FormScrollView';
+import { Spinner } from './Spinner';
 
 const COLUMN_CLASS = 'w-full max-w-content gap-3 self-center px-4';
 const ROW_CLASS = `${COLUMN_CLASS} pb-3`;
@@ -46,7 +46,6 @@ export function PagedList<Item>({
   hasInputs = false,
   ref,
 }: PagedListProps<Item>) {
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   // FlashList reports its end only once, so the report is kept until it can be acted on.
@@ -77,7 +76,7 @@ export function PagedList<Item>({
       ListEmptyComponent={empty}
       ListFooterComponent={
         <View className={ROW_CLASS}>
-          {isLoadingMore && <ActivityIndicator aria-label="Loading more" color={colors.primary} />}
+          {isLoadingMore && <Spinner label="Loading more" />}
           {footer}
         </View>
       }

@@ -11,7 +11,6 @@ interface SearchBarProps {
   onChangeText(text: string): void;
   label: string;
   placeholder?: string;
-  onSubmit?(): void;
   /** A control beside the field. */
   trailing?: ReactNode;
 }
@@ -21,7 +20,6 @@ export function SearchBar({
   onChangeText,
   label,
   placeholder = label,
-  onSubmit,
   trailing,
 }: SearchBarProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -43,7 +41,6 @@ export function SearchBar({
           autoCorrect={false}
           enterKeyHint="search"
           onChangeText={onChangeText}
-          onSubmitEditing={() => onSubmit?.()}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className="min-h-12 min-w-0 flex-1 px-2"

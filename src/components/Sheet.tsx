@@ -1,6 +1,7 @@
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { Overlay } from './Overlay';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
+import { ToastOutlet } from './ToastOutlet';
 
 export function Sheet(props: SheetProps) {
   // Keeps the sheet mounted while it slides out.
@@ -11,6 +12,7 @@ export function Sheet(props: SheetProps) {
   return (
     <Overlay label={props.title} onRequestClose={props.onClose}>
       <SheetPanel {...props} />
+      {props.isOpen && <ToastOutlet />}
     </Overlay>
   );
 }

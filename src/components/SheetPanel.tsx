@@ -91,7 +91,7 @@ export function SheetPanel({
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
             onAccessibilityEscape={onClose}
-            className="shrink rounded-t-sheet bg-background"
+            className="shrink rounded-t-sheet border border-b-0 border-card-border bg-background"
             style={{ paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>

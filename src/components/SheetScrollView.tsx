@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type RefObject, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 // Leaves room for the field's hint or error.
 const FIELD_MARGIN = 40;
@@ -14,14 +15,18 @@ export function SheetScrollView({ ref, children }: SheetScrollViewProps) {
   const scrollRef = ref ?? ownRef;
   const contentRef = useRef<View>(null);
   const viewportHeight = useRef(0);
+  const scrollOffset = useRef(0);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // React Native's Keyboard watches the activity's window, and an Android sheet has its own.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       const input = TextInput.State.currentlyFocusedInput();
       if (input && contentRef.current) {
         input.measureLayout(contentRef.current, (_x, y, _width, height) => {
           const offset = y + height + FIELD_MARGIN - viewportHeight.current;
-          scrollRef.current?.scrollTo({ y: Math.max(offset, 0) });
+          if (offset > scrollOffset.current) {
+            scrollRef.current?.scrollTo({ y: offset });
+          }
         });
       }
     });
@@ -35,6 +40,10 @@ export function SheetScrollView({ ref, children }: SheetScrollViewProps) {
       onLayout={event => {
         viewportHeight.current = event.nativeEvent.layout.height;
       }}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={16}
       className="shrink grow-0"
     >
       <View ref={contentRef} collapsable={false} className="gap-3 px-5 pb-4 pt-2">

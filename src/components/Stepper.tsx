@@ -1,5 +1,6 @@
-import { type Ref, useState } from 'react';
-import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { type Ref, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useServices } from '../context/ServicesContext';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -24,6 +25,17 @@ interface StepperProps {
   ref?: Ref<TextInput>;
 }
 
+/** Android's back button hides the keyboard but leaves the field focused, and so uncommitted. */
+function useBlurOnKeyboardHide(isEnabled: boolean): void {
+  useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
+    const subscription = KeyboardEvents.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
+
 export function Stepper({
   value,
   onChange,
@@ -45,6 +57,7 @@ export function Stepper({
   const shownValue = typedText ? Number(typedText) : value;
   const digitCount = Math.max(text.length, MINIMUM_DIGIT_COUNT);
   const inputWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, COMPACT_FONT_SCALE);
+  useBlurOnKeyboardHide(typedText !== null);
 
   function commitValue(nextValue: number) {
     const clampedValue = Math.min(Math.max(nextValue, minimum), maximum);

@@ -1,10 +1,24 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { type ToastRequest, useToast } from '../hooks/useToast';
+import { ToastOutlet } from './ToastOutlet';
 import { ToastProvider } from './ToastProvider';
 
 function SignedInProvider({ children }: PropsWithChildren) {
   return <ToastProvider isSignedIn>{children}</ToastProvider>;
+}
+
+function ProviderWithOutlets({ children }: PropsWithChildren) {
+  return (
+    <SignedInProvider>
+      {children}
+      <ToastOutlet />
+      <View testID="upper-sheet">
+        <ToastOutlet />
+      </View>
+    </SignedInProvider>
+  );
 }
 
 function showToasts(...requests: ToastRequest[]) {
@@ -32,4 +46,10 @@ it('runs the action of a toast', () => {
 it('keeps a toast when a background one arrives', () => {
   showToasts({ message: 'Removed' }, { message: 'Order delivered', isBackground: true });
   expect(screen.getByText('Removed')).toBeOnTheScreen();
+});
+
+it('shows a toast inside the outlet that mounted last', () => {
+  const { result } = renderHook(useToast, { wrapper: ProviderWithOutlets });
+  act(() => result.current({ message: 'Saved' }));
+  expect(screen.getByTestId('upper-sheet')).toContainElement(screen.getByText('Saved'));
 });

@@ -4,9 +4,22 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { ToastContext, type ToastRequest } from '../hooks/useToast';
 import { announce } from './announce';
 import { Toast } from './Toast';
+import { ToastOutletContext } from './ToastOutlet';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
+
+/** On iOS, modal screens are presented above the root view. */
+function TopLayer({ children }: PropsWithChildren) {
+  if (Platform.OS !== 'ios') {
+    return children;
+  }
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 interface ToastProviderProps extends PropsWithChildren {
   /** A toast, whose action belongs to the user, is dismissed when the session ends. */
@@ -16,6 +29,12 @@ interface ToastProviderProps extends PropsWithChildren {
 /** Shows one toast at a time; a new one replaces the last. */
 export function ToastProvider({ isSignedIn, children }: ToastProviderProps) {
   const [request, setRequest] = useState<ToastRequest | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+
+  const addOutlet = useCallback((outletId: string) => {
+    setOutletIds(ids => [...ids, outletId]);
+    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+  }, []);
 
   const showToast = useCallback((nextRequest: ToastRequest) => {
     setRequest(shownRequest =>
@@ -42,17 +61,13 @@ export function ToastProvider({ isSignedIn, children }: ToastProviderProps) {
   }, [request]);
 
   const toast = request && <Toast {...request} onDismiss={() => setRequest(null)} />;
+  const activeOutletId = outletIds[outletIds.length - 1];
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && Platform.OS === 'ios' ? (
-        // On iOS, modal screens are presented above the root view.
-        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-          {toast}
-        </FullWindowOverlay>
-      ) : (
-        toast
-      )}
+      <ToastOutletContext value={{ toast, activeOutletId, addOutlet }}>
+        {children}
+      </ToastOutletContext>
+      {toast && activeOutletId === undefined && <TopLayer>{toast}</TopLayer>}
     </ToastContext>
   );
 }

@@ -30,6 +30,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetScreen } from './SheetScreen';
 export { DetailSkeleton, ListSkeleton, Skeleton } from './Skeleton';
+export { Spinner } from './Spinner';
 export { SplitView } from './SplitView';
 export { Statistic } from './Statistic';
 export { type StatusAppearance, StatusChip } from './StatusChip';

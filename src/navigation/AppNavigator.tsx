@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { selectUser } from '../features/session/sessionSlice';
 import { selectCurrentSite } from '../features/sites/sitesSlice';
 import { useAppSelector } from '../hooks/useAppSelector';
+import { useConnectionAnnouncements } from '../hooks/useConnectionAnnouncements';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { FirstSiteScreen } from '../screens/sites/FirstSiteScreen';
 import { useTheme } from '../theme/useTheme';
@@ -32,6 +33,7 @@ export function AppNavigator() {
   const user = useAppSelector(selectUser);
   const site = useAppSelector(selectCurrentSite);
   const theme = useNavigationTheme();
+  useConnectionAnnouncements();
 
   if (user === null) {
     return <SignInScreen />;

@@ -53,7 +53,7 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
           <PhoneDrawerProfile onChangeSite={() => openRoute('SiteSelector')} />
         )}
         <View
-          className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'}`}
+          className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'} ${isTablet ? 'border-r border-card-border' : ''}`}
           style={{ marginLeft: insets.left }}
         >
           {DESTINATIONS.map(({ routeName, label, icon }) => (

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Divider, ListRow, Text } from '../components';
+import { Avatar, ListRow, Text } from '../components';
 import { SiteChip } from '../components/SiteChip';
 import { StowlineMark } from '../components/StowlineMark';
 import { COMPACT_FONT_SCALE } from '../components/Text';
@@ -53,15 +53,14 @@ export function TabletDrawerProfile({ isRail }: { isRail: boolean }) {
         </View>
       </View>
       {user && !isRail && (
-        <>
+        <View className="border-b border-r border-card-border">
           <ListRow
             variant="plain"
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
             subtitle={user.organizationName}
           />
-          <Divider />
-        </>
+        </View>
       )}
     </>
   );

@@ -38,6 +38,8 @@ export function RootDrawer() {
         drawerStyle: {
           width: (isRail ? RAIL_WIDTH : DRAWER_WIDTH) + insets.left,
           overflow: 'hidden',
+          // DrawerContent draws the border, so that it stops below the header.
+          borderRightWidth: 0,
         },
         overlayColor: colors.scrim,
         // Above the tabs, a swipe from the edge means "back".

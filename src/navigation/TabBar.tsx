@@ -5,7 +5,6 @@ import {
 import { useContext } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
-import { COMPACT_FONT_SCALE } from '../components/Text';
 import { formatCount } from '../domain/formatQuantity';
 import { useCartLineCount } from '../features/cart/cartHooks';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
@@ -20,6 +19,9 @@ const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
   Orders: { active: 'clipboard-text', inactive: 'clipboard-text-outline' },
   Shipments: { active: 'truck', inactive: 'truck-outline' },
 };
+
+// Five labels share the width. On iOS, a long press shows a larger one.
+const MAXIMUM_LABEL_SCALE = 1.15;
 
 // iOS ignores the tab roles. With the tab bar trait, VoiceOver says "Cart, tab, 3 of 5".
 const TAB_BAR_ROLE =
@@ -45,6 +47,8 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
       aria-label={name}
       aria-selected={isActive}
       accessibilityHint={productCount > 0 ? formatCount(productCount, 'product') : undefined}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
       onPress={onPress}
       className={`min-h-12 flex-1 items-center active:opacity-70 ${layoutClass}`}
     >
@@ -61,7 +65,7 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={MAXIMUM_LABEL_SCALE}
       >
         {name}
       </Text>

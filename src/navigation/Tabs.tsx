@@ -3,8 +3,8 @@ import { CartScreen } from '../screens/cart/CartScreen';
 import { CatalogScreen } from '../screens/catalog/CatalogScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
-import { usePendingTarget } from './links/usePendingTarget';
 import { ShipmentsScreen } from '../screens/shipments/ShipmentsScreen';
+import { usePendingTarget } from './links/usePendingTarget';
 import type { TabParameters } from './routes';
 import { TabBar } from './TabBar';
 

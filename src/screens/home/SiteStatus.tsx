@@ -1,14 +1,12 @@
-import { ActivityIndicator, View } from 'react-native';
-import { IconButton, StatusChip, Text } from '../../components';
+import { View } from 'react-native';
+import { IconButton, Spinner, StatusChip, Text } from '../../components';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useTheme } from '../../theme/useTheme';
 
 /** Continues the header with the site's name and its sync status. */
 export function SiteStatus() {
-  const { colors } = useTheme();
   const site = useCurrentSite();
   const status = useSyncStatus();
   const { syncNow, isSyncing } = useSyncNow();
@@ -27,7 +25,7 @@ export function SiteStatus() {
         </View>
         <View className="h-12 w-12 items-center justify-center rounded-xl bg-header-chip">
           {isSyncing ? (
-            <ActivityIndicator aria-label="Syncing" color={colors.onFill} />
+            <Spinner label="Syncing" color="onFill" />
           ) : (
             <IconButton icon="sync" label="Sync now" variant="header" onPress={syncNow} />
           )}

@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, BackHandler, Platform, View } from 'react-native';
-import { Button, FieldError, Text } from '../../components';
+import { BackHandler, Platform, View } from 'react-native';
+import { Button, FieldError, Spinner, Text } from '../../components';
 import { verifyCode } from '../../features/session/sessionThunks';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useTheme } from '../../theme/useTheme';
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { getErrorMessage } from '../../services/errorMessages';
 import { ResendButton } from './ResendButton';
@@ -30,7 +29,6 @@ function useAndroidBackButton(onBack: () => void) {
 
 export function CodeForm({ codeRequest, onBack }: CodeFormProps) {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
   const [code, setCode] = useState('');
   const [isVerifying, setIsVerifying] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -72,7 +70,7 @@ export function CodeForm({ codeRequest, onBack }: CodeFormProps) {
       </View>
       <CodeField value={code} onChange={changeCode} isInvalid={errorMessage !== null} />
       {errorMessage && <FieldError message={errorMessage} />}
-      {isVerifying && <ActivityIndicator aria-label="Signing in" color={colors.primary} />}
+      {isVerifying && <Spinner label="Signing in" />}
       <View className="-mb-2 gap-1">
         <ResendButton
           key={codeRequest.resendTime}
