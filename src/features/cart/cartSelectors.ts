@@ -7,7 +7,7 @@ import type { RootState } from '../../store';
 import { getCartItems, type CartItem } from '../../sync/cartOverlay';
 import type { ConflictingEdit } from '../../sync/records';
 import { getServerAllocation, listSiteValues } from '../../sync/serverCart';
-import { selectLoadedProducts, type CatalogRows } from '../catalog/catalogSlice';
+import { selectCatalog, selectLoadedProducts, type CatalogRows } from '../catalog/catalogSlice';
 import { selectLoadedStorageUnits } from '../catalog/selectLoadedStorageUnits';
 import { selectQueueEntries } from '../queue/queueSelectors';
 import { selectRecords } from '../records/recordsSlice';
@@ -57,14 +57,18 @@ function joinAllocations(items: CartItem[], units: CatalogRows['storageUnits']) 
     .sort((left, right) => compareNames(getLocation(left), getLocation(right)));
 }
 
+const selectIsCatalogComplete = (state: RootState) => selectCatalog(state).syncedAt !== null;
+
 const selectLinesByProduct = createSelector(
-  [selectCartItems, selectLoadedProducts, selectLoadedStorageUnits],
-  (itemsByProduct, products, units) => {
+  [selectCartItems, selectLoadedProducts, selectLoadedStorageUnits, selectIsCatalogComplete],
+  (itemsByProduct, products, units, isCatalogComplete) => {
+    // A row that has not been read, or not downloaded yet, would look removed.
+    const isKnown = (row: object | null | undefined) =>
+      row === null ? isCatalogComplete : row !== undefined;
     const lines = new Map<string, CartLine>();
     for (const [productId, items] of itemsByProduct) {
-      // A row appears once its catalog rows have been read; until then it would look removed.
       const loadedItems = items.filter(
-        item => productId in products && item.storageUnitId in units,
+        item => isKnown(products[productId]) && isKnown(units[item.storageUnitId]),
       );
       if (loadedItems.length > 0) {
         const product = products[productId] ?? null;
