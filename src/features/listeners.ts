@@ -1,7 +1,7 @@
 import type { AppStartListening } from '../store';
 import { addCartListeners } from './cart/addCartListeners';
 import { addCatalogListeners } from './catalog/addCatalogListeners';
-import { addOrderListeners } from './orders/savedOrders';
+import { addOrderListeners } from './orders/addOrderListeners';
 import { addSavedQueryListeners } from './records/addSavedQueryListeners';
 import { addSiteListeners } from './sites/addSiteListeners';
 import { addLiveEventListeners } from './sync/addLiveEventListeners';

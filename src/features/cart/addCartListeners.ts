@@ -1,19 +1,16 @@
 import type { AppStartListening, RootState } from '../../store';
 import { loadCatalogRows } from '../catalog/catalogLookups';
-import { recordsChanged, selectRecords } from '../records/recordsSlice';
+import { recordsChanged } from '../records/recordsSlice';
 import { selectUser } from '../session/sessionSlice';
-import { selectCurrentSiteId } from '../sites/sitesSlice';
-import { selectCartItems, selectServerAllocations } from './cartSelectors';
+import { selectCartItems, selectIsCartFetched, selectServerAllocations } from './cartSelectors';
 import { teammateEditsReceived, type TeammateEdit } from './teammateEditsSlice';
 
 function findTeammateEdits(previousState: RootState, state: RootState) {
   const previous = selectServerAllocations(previousState);
   const current = selectServerAllocations(state);
   const edits: Record<string, TeammateEdit> = {};
-  // The first download of a cart is not news.
-  const wasFetched =
-    (selectCurrentSiteId(state) ?? '') in selectRecords(previousState).cartRevisions;
-  if (current === previous || !wasFetched) {
+  // The first download of a cart contains no new edits.
+  if (current === previous || !selectIsCartFetched(previousState)) {
     return edits;
   }
   for (const [key, allocation] of Object.entries(current)) {

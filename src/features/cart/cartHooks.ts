@@ -5,7 +5,6 @@ import type { RootState } from '../../store';
 import { getAllocationKey } from '../../sync/serverCart';
 import { areDeeplyEqual } from '../areDeeplyEqual';
 import { selectIsOffline } from '../connectivity/connectivitySlice';
-import { selectRecords } from '../records/recordsSlice';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import {
   selectCartConflicts,
@@ -14,6 +13,7 @@ import {
   selectCartLines,
   selectCartProductIds,
   selectCartQuantity,
+  selectIsCartFetched,
 } from './cartSelectors';
 
 const TEAMMATE_EDIT_DURATION_MS = 4_000;
@@ -22,8 +22,7 @@ function selectIsCartLoading(state: RootState): boolean {
   if (selectCartLineCount(state) > 0) {
     return selectCartProductIds(state).length === 0;
   }
-  const isFetched = (selectCurrentSiteId(state) ?? '') in selectRecords(state).cartRevisions;
-  return !isFetched && !selectIsOffline(state);
+  return !selectIsCartFetched(state) && !selectIsOffline(state);
 }
 
 export function useIsCartLoading() {

@@ -107,6 +107,10 @@ export function selectCartLine(state: RootState, productId: string): CartLine | 
   return selectLinesByProduct(state).get(productId);
 }
 
+export function selectIsCartFetched(state: RootState): boolean {
+  return selectSiteId(state) in selectRecords(state).cartRevisions;
+}
+
 export const selectCartLineCount = (state: RootState) => selectCartItems(state).size;
 
 /** Without `storageUnitId`, returns the total of the product's line. */

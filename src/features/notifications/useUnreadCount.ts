@@ -1,10 +1,10 @@
-import { unreadCountApi } from '../../services/unreadCountApi';
+import { notificationsApi } from '../../services/notificationsApi';
 import { useSavedQuery } from '../records/useSavedQuery';
 
 export function useUnreadCount(): number {
   // Every screen has the bell, and live events keep the count current, so a mount needs no request.
-  const query = unreadCountApi.useGetUnreadCountQuery(undefined, {
+  const query = notificationsApi.useGetUnreadCountQuery(undefined, {
     refetchOnMountOrArgChange: false,
   });
-  return useSavedQuery(query, unreadCountApi.endpoints.getUnreadCount, undefined).data ?? 0;
+  return useSavedQuery(query, notificationsApi.endpoints.getUnreadCount, undefined).data ?? 0;
 }

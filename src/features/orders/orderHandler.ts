@@ -5,7 +5,7 @@ import { applyAcceptedOrder } from '../../sync/cartAnswers';
 import { listOrderAllocations } from '../../sync/orderView';
 import { refreshCart } from '../cart/cartThunks';
 import type { QueueHandler } from '../queue/QueueHandler';
-import { saveStoredOrder } from './savedOrders';
+import { saveStoredOrder } from './saveStoredOrder';
 
 export const orderHandler: QueueHandler<'order'> = {
   rejectedStatus: 'failed',

@@ -1,17 +1,13 @@
 import { createNextState } from '@reduxjs/toolkit';
 import { api } from '../../services/api';
-import type { Order, OrderSummary, PageOrderSummary } from '../../services/generated';
+import type { Order, PageOrderSummary } from '../../services/generated';
 import { zOrderSummary } from '../../services/generated/zod.gen';
 import { getUnfilteredList, ordersApi } from '../../services/ordersApi';
-import type { AppStartListening, AppThunk } from '../../store';
+import type { AppThunk } from '../../store';
 import { putSavedQuery } from '../../sync/savedQueries';
 import { selectSavedQuery } from '../records/recordsSelectors';
 import { getAccount } from '../session/account';
-import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { orderStored } from './storedOrderIdsSlice';
-
-/** The details of this many recent orders are saved without being opened. */
-const SAVED_DETAIL_COUNT = 10;
 
 const { getOrder, listOrders } = ordersApi.endpoints;
 
@@ -38,25 +34,4 @@ export function saveStoredOrder(order: Order): AppThunk<Promise<void>> {
     dispatch(ordersApi.util.updateQueryData('listOrders', filter, insertOrder));
     dispatch(api.util.invalidateTags(['Order', 'SiteSummary', 'Notification']));
   };
-}
-
-function saveOrderDetails(orders: OrderSummary[]): AppThunk {
-  return (dispatch, getState) => {
-    for (const { id, status } of orders) {
-      if (selectSavedQuery(getState(), getOrder, id)?.status !== status) {
-        void dispatch(getOrder.initiate(id, { subscribe: false, forceRefetch: true }));
-      }
-    }
-  };
-}
-
-export function addOrderListeners(startListening: AppStartListening): void {
-  startListening({
-    matcher: listOrders.matchFulfilled,
-    effect(_action, { dispatch, getState }) {
-      const filter = getUnfilteredList(selectCurrentSiteId(getState()) ?? '');
-      const orders = listOrders.select(filter)(getState()).data?.pages[0]?.items ?? [];
-      dispatch(saveOrderDetails(orders.slice(0, SAVED_DETAIL_COUNT)));
-    },
-  });
 }
