@@ -14,15 +14,15 @@ import { sitesReducer } from './sites/sitesSlice';
 export function createRootReducer({ storage, configuration }: Services) {
   // redux-persist does not await its writes, so it holds nothing that the user could lose.
   // Its default timeout would replace a slow read with the initial state; 0 turns that off.
-  function persist<State>(key: string, reducer: Reducer<State>) {
+  function persistSlice<State>(key: string, reducer: Reducer<State>) {
     return persistReducer({ key, storage, timeout: 0 }, reducer);
   }
 
   return combineReducers({
     [api.reducerPath]: api.reducer,
     configuration: () => configuration,
-    preferences: persist('preferences', preferencesReducer),
-    sites: persist('sites', sitesReducer),
+    preferences: persistSlice('preferences', preferencesReducer),
+    sites: persistSlice('sites', sitesReducer),
     session: sessionReducer,
     connectivity: connectivityReducer,
     records: recordsReducer,

@@ -104,13 +104,13 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     start: (request: Omit<DownloadRequest, 'fileName' | 'mimeType'>) => Promise<Result>,
   ): Promise<Result> {
     const url = serverUrl + path + formatQuery(params);
-    return runWithTimeout(url, ({ signal, restart }) =>
+    return runWithTimeout(url, ({ signal, restartTimer }) =>
       start({
         url,
         headers,
         signal,
         onProgress(fraction) {
-          restart();
+          restartTimer();
           onProgress?.(fraction);
         },
       }),

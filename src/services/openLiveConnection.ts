@@ -41,7 +41,7 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect() {
+  function closeSocket() {
     clearTimeout(timer);
     const closedSocket = socket;
     socket = null;
@@ -49,12 +49,12 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
   }
 
   function handleClose(code?: number) {
-    disconnect();
+    closeSocket();
     if (code === UNAUTHORIZED_CLOSE_CODE) {
       options.onUnauthorized();
       return;
     }
-    startTimer(connect, getBackoffDelay(failureCount));
+    startTimer(openSocket, getBackoffDelay(failureCount));
     failureCount += 1;
     if (code === SITE_NOT_FOUND_CLOSE_CODE) {
       options.onSiteNotFound();
@@ -73,7 +73,7 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
     }
   }
 
-  function connect() {
+  function openSocket() {
     const frame: AuthenticateFrame = { type: 'authenticate', token: options.token };
     // A socket that was given up can still report events, which must not affect its successor.
     const newSocket: Socket = options.network.openSocket(url, {
@@ -85,16 +85,16 @@ export function openLiveConnection(options: LiveConnectionOptions): LiveConnecti
     startTimer(handleClose, REQUEST_TIMEOUT_MS);
   }
 
-  connect();
+  openSocket();
   return {
     retryNow() {
       if (socket === null && !isClosed) {
-        connect();
+        openSocket();
       }
     },
     close() {
       isClosed = true;
-      disconnect();
+      closeSocket();
     },
   };
 }

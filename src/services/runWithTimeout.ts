@@ -5,7 +5,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 interface Timeout {
   signal: AbortSignal;
   /** A transfer calls this on progress, so that the timeout measures inactivity. */
-  restart(): void;
+  restartTimer(): void;
 }
 
 /** Rejects with `timeout` or `network_unreachable` unless `exchange` resolves in time. */
@@ -17,7 +17,7 @@ export function runWithTimeout<Result>(
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   return new Promise<Result>((resolve, reject) => {
-    function restart() {
+    function restartTimer() {
       clearTimeout(timer);
       timer = setTimeout(() => {
         reject(new AppError('timeout', `${url} was silent for ${REQUEST_TIMEOUT_MS} ms`));
@@ -25,8 +25,8 @@ export function runWithTimeout<Result>(
       }, REQUEST_TIMEOUT_MS);
     }
 
-    restart();
-    exchange({ signal: controller.signal, restart }).then(resolve, (error: unknown) =>
+    restartTimer();
+    exchange({ signal: controller.signal, restartTimer }).then(resolve, (error: unknown) =>
       reject(new AppError('network_unreachable', `${url} failed: ${String(error)}`)),
     );
   }).finally(() => clearTimeout(timer));

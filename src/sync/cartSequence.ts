@@ -47,16 +47,18 @@ export function getQueuedChanges(entries: CartEntry[]): Map<string, CartChange> 
 export function rebaseCartEntries(records: Records, siteId: string, written: WrittenVersion[]) {
   const versions = new Map(written.map(item => [getAllocationKey(siteId, item), item.version]));
 
-  function rebase(change: { baseVersion: number }, reference: AllocationReference) {
+  function rebaseChange(change: { baseVersion: number }, reference: AllocationReference) {
     change.baseVersion = versions.get(getAllocationKey(siteId, reference)) ?? change.baseVersion;
   }
 
   for (const entry of listCartEntries(records.queueEntries, siteId)) {
     if (entry.kind === 'cartUpdate') {
-      entry.payload.changes.forEach(change => rebase(change, change));
+      entry.payload.changes.forEach(change => rebaseChange(change, change));
     } else {
       for (const { productId, allocations } of entry.payload.lines) {
-        allocations.forEach(item => rebase(item, { productId, storageUnitId: item.storageUnitId }));
+        allocations.forEach(item =>
+          rebaseChange(item, { productId, storageUnitId: item.storageUnitId }),
+        );
       }
     }
   }

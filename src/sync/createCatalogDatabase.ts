@@ -40,7 +40,7 @@ export function createCatalogDatabase(options: CatalogDatabaseOptions): CatalogD
   }
 
   // A failed attempt is forgotten, so that the next operation opens the file again.
-  function connect(open: () => Promise<Database>): Promise<Database> {
+  function startConnection(open: () => Promise<Database>): Promise<Database> {
     connection = open().catch((error: unknown) => {
       connection = null;
       throw error;
@@ -49,7 +49,7 @@ export function createCatalogDatabase(options: CatalogDatabaseOptions): CatalogD
   }
 
   async function runWithRecovery<Result>(operation: (database: Database) => Promise<Result>) {
-    const usedConnection = connection ?? connect(openDatabase);
+    const usedConnection = connection ?? startConnection(openDatabase);
     try {
       return await operation(await usedConnection);
     } catch (error) {
@@ -58,7 +58,7 @@ export function createCatalogDatabase(options: CatalogDatabaseOptions): CatalogD
         return operation(await connection);
       }
       if (CORRUPTION_MESSAGE.test(String(error))) {
-        return operation(await connect(replaceDatabase));
+        return operation(await startConnection(replaceDatabase));
       }
       throw error;
     }

@@ -45,7 +45,7 @@ export function returnOrderToCart(order: OrderView): AppThunk<Promise<ReturnedOr
   };
 }
 
-/** Takes a failed order off the list of things that need attention. */
+/** Deletes the queue entry of a failed order without returning its lines to the cart. */
 export function dismissFailedOrder(clientRequestId: string): AppThunk<Promise<void>> {
   return discardQueueEntry(clientRequestId);
 }

@@ -17,7 +17,7 @@ export function drainQueue(): AppThunk<Promise<void>> {
     const token = selectToken(getState());
     const client = getApiClient();
 
-    function send<Kind extends QueueKind>(entry: QueueEntry<Kind>) {
+    function sendEntry<Kind extends QueueKind>(entry: QueueEntry<Kind>) {
       return QUEUE_HANDLERS[entry.kind].send(entry, {
         client,
         services,
@@ -42,7 +42,7 @@ export function drainQueue(): AppThunk<Promise<void>> {
     await queue.drain({
       canSend: () => selectToken(getState()) === token && selectIsOnline(getState()),
       getPolicy: kind => QUEUE_HANDLERS[kind],
-      send,
+      send: sendEntry,
     });
   };
 }

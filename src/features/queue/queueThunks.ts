@@ -8,7 +8,7 @@ import {
 import { updateRecords } from '../records/updateRecords';
 
 /** Resolves once the entry is on disk. */
-export function enqueue(entry: NewQueueEntry) {
+export function enqueueEntry(entry: NewQueueEntry) {
   return updateRecords((records, { siteId }) =>
     addQueueEntry(records, { ...entry, id: createEntryId(), siteId }),
   );

@@ -9,7 +9,7 @@ import { editCart } from '../cart/cartThunks';
 import { loadCatalogRows } from '../catalog/catalogLookups';
 import { selectLoadedProducts } from '../catalog/catalogSlice';
 import { selectQueuedQuantity } from '../orders/orderSelectors';
-import { enqueue } from '../queue/queueThunks';
+import { enqueueEntry } from '../queue/queueThunks';
 
 /** What a unit needs, given the cart and everything that is on order. */
 export interface RestockPlan {
@@ -48,7 +48,7 @@ export function loadRestockPlans(units: StorageUnit[]): AppThunk<Promise<Restock
   };
 }
 
-/** A quantity that somebody already put in the cart is theirs to keep. */
+/** An allocation that is already in the cart is never overwritten. */
 export function isAddable({ status, edit }: RestockPlan): boolean {
   return status === 'low' && edit.seenQuantity === 0;
 }
@@ -66,7 +66,7 @@ export function restockUnit(unit: StorageUnit): AppThunk<Promise<RestockPlan | u
 
 export function recordCount(storageUnitId: string, quantity: number) {
   const payload = { storageUnitId, quantity };
-  return enqueue({ kind: 'stockCount', sequenceKey: `unit/${storageUnitId}`, payload });
+  return enqueueEntry({ kind: 'stockCount', sequenceKey: `unit/${storageUnitId}`, payload });
 }
 
 /** Records a count, and sets the unit's cart quantity to the shortage that remains. */
@@ -80,5 +80,5 @@ export function recountAndRestock(unit: StorageUnit, onHand: number): AppThunk<P
 
 export function assignProduct(storageUnitId: string, productId: string) {
   const payload = { storageUnitId, productId };
-  return enqueue({ kind: 'productAssignment', sequenceKey: `unit/${storageUnitId}`, payload });
+  return enqueueEntry({ kind: 'productAssignment', sequenceKey: `unit/${storageUnitId}`, payload });
 }

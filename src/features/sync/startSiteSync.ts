@@ -69,29 +69,31 @@ const selectNeedsRetry = (state: RootState) =>
 export function startSiteSync(store: AppStore, networkStatus: NetworkStatus): Unsubscribe {
   const connection = store.dispatch(connectToSite());
 
-  async function reconnect() {
+  async function reconnectAndRefresh() {
     connection?.retryNow();
     await store.dispatch(refreshSite());
   }
 
-  async function retry() {
+  async function retrySync() {
     if (selectIsOffline(store.getState())) {
       await store.dispatch(checkConnection());
     }
     if (!selectIsOffline(store.getState())) {
-      await (selectIsRefreshDue(store.getState()) ? reconnect() : store.dispatch(retryQueue()));
+      await (selectIsRefreshDue(store.getState())
+        ? reconnectAndRefresh()
+        : store.dispatch(retryQueue()));
     }
   }
 
   const stopRetrying = observeStore(store, selectNeedsRetry, needsRetry =>
-    needsRetry ? repeatWithBackoff(retry) : undefined,
+    needsRetry ? repeatWithBackoff(retrySync) : undefined,
   );
   // The network status is only a hint: the next answer from the server overrides it.
   const stopListening = networkStatus.subscribe(({ isConnected }) => {
     if (!isConnected) {
       store.dispatch(reachabilityChanged(false));
     } else if (selectIsOffline(store.getState())) {
-      void reconnect();
+      void reconnectAndRefresh();
     }
   });
   void store.dispatch(refreshSite());

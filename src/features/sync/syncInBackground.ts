@@ -13,7 +13,7 @@ export function syncInBackground(): AppThunk<Promise<void>> {
       services.powerStatus.isCharging(),
     ]);
     if (isWifi || isCharging) {
-      // There is nobody to tell about a failure. The next sync resumes at the saved cursor.
+      // No screen can show a failure. The next sync resumes at the saved cursor.
       await Promise.allSettled([dispatch(syncCatalog())]);
     }
   };

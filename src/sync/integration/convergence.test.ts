@@ -95,7 +95,7 @@ function hasOpenWork({ device }: SimulatedBuyer): boolean {
 }
 
 /** Everyone reconnects, returns their failed orders to the cart and accepts what teammates did. */
-async function settle(buyers: SimulatedBuyer[]) {
+async function syncUntilConverged(buyers: SimulatedBuyer[]) {
   for (let round = 0; round < MAXIMUM_SETTLING_ROUND_COUNT && buyers.some(hasOpenWork); round++) {
     for (const buyer of buyers) {
       await buyer.sync();
@@ -121,7 +121,7 @@ async function checkScenario(steps: [number, string][]) {
     const raisePrice = () => site.importCatalog({ products: [{ unitPrice: `${11 + stepIndex}` }] });
     await runAction(name, { site, buyer: buyers[deviceIndex]!, raisePrice });
   }
-  await settle(buyers);
+  await syncUntilConverged(buyers);
 
   const allocations = await site.fetchCartAllocations();
   const orders = await site.fetchOrders();
