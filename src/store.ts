@@ -15,7 +15,7 @@ import { restoreSession } from './features/session/sessionThunks';
 import type { Services } from './platform/services';
 import { api, type ApiExtra } from './services/api';
 
-export interface ThunkExtra extends ApiExtra {
+interface ThunkExtra extends ApiExtra {
   /** The accounts that have signed in since the launch, by `getAccountKey`. */
   accounts: Map<string, Account>;
 }

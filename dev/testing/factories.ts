@@ -12,7 +12,7 @@ import type {
 } from '../../src/services/generated';
 
 // Records belong to the default site, supplier and user unless a test overrides the identifier.
-export const ORGANIZATION_ID = '00000000-0000-4000-8000-000000000001';
+const ORGANIZATION_ID = '00000000-0000-4000-8000-000000000001';
 export const SITE_ID = '00000000-0000-4000-8000-000000000002';
 export const SUPPLIER_ID = '00000000-0000-4000-8000-000000000003';
 export const USER_ID = '00000000-0000-4000-8000-000000000004';

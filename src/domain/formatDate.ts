@@ -1,7 +1,7 @@
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 
 /** An ISO 8601 date or timestamp, epoch milliseconds, or a Date. */
-export type DateInput = string | number | Date;
+type DateInput = string | number | Date;
 
 const DAY_NAMES_BY_OFFSET: Record<number, string> = {
   [-1]: 'Yesterday',

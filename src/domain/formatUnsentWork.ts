@@ -1,6 +1,6 @@
 import { formatCount } from './formatQuantity';
 
-export interface UnsentWorkCounts {
+interface UnsentWorkCounts {
   orderCount: number;
   receiptCount: number;
   stockCountCount: number;

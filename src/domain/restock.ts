@@ -14,7 +14,7 @@ export function getStockStatus({
   return reducedQuantity === 0 ? 'onOrder' : 'low';
 }
 
-export interface UnitArea {
+interface UnitArea {
   name: string;
   units: StorageUnit[];
 }

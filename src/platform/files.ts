@@ -26,7 +26,7 @@ export interface DownloadRequest extends TransferRequest {
   mimeType: string;
 }
 
-export interface UploadRequest extends TransferRequest {
+interface UploadRequest extends TransferRequest {
   fieldName: string;
   file: LocalFile;
 }
@@ -36,7 +36,7 @@ export interface TextResponse {
   body: string;
 }
 
-export type DownloadResult = { file: LocalFile } | { errorResponse: TextResponse };
+type DownloadResult = { file: LocalFile } | { errorResponse: TextResponse };
 
 /** Both methods resolve for every HTTP status, and reject on a network failure or an abort. */
 export interface FileTransfer {

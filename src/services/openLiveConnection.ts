@@ -10,7 +10,7 @@ export const SILENCE_TIMEOUT_MS = 45_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const SITE_NOT_FOUND_CLOSE_CODE = 4404;
 
-export interface LiveConnectionOptions {
+interface LiveConnectionOptions {
   network: Network;
   serverUrl: string;
   token: string;

@@ -3,7 +3,7 @@ import type { Order, OrderStatus, PageOrderSummary } from './generated';
 import { zOrder, zPageOrderSummary } from './generated/zod.gen';
 import { saveForOffline } from './saveForOffline';
 
-export interface OrderListFilter {
+interface OrderListFilter {
   siteId: string;
   /** Empty for every status. */
   statuses: OrderStatus[];

@@ -18,7 +18,7 @@ export interface AllocationEdit extends AllocationReference {
 }
 
 /** Without a `baseVersion`, the change is based on the saved copy of the server's cart. */
-export type NewChange = Omit<CartChange, 'baseVersion'> & { baseVersion?: number };
+type NewChange = Omit<CartChange, 'baseVersion'> & { baseVersion?: number };
 
 export function addConflict(records: Records, siteId: string, edit: AllocationEdit): void {
   records.cartConflicts[getAllocationKey(siteId, edit)] = {

@@ -10,7 +10,7 @@ export interface CartItem extends AllocationReference {
   hasConflict: boolean;
 }
 
-export type CartTables = Pick<Records, 'cartAllocations' | 'queueEntries' | 'cartConflicts'>;
+type CartTables = Pick<Records, 'cartAllocations' | 'queueEntries' | 'cartConflicts'>;
 
 /**
  * Lays the user's queued changes and unresolved edits over the server's cart. Returns the

@@ -8,7 +8,7 @@ import { getAllocationKey, type AllocationReference } from './serverCart';
 export const MAXIMUM_ALLOCATION_COUNT = 2_000;
 
 /** A site's cart updates and orders form one sequence, because each builds on the one before. */
-export type CartEntry = QueueEntry<'cartUpdate' | 'order'>;
+type CartEntry = QueueEntry<'cartUpdate' | 'order'>;
 
 export function getCartSequenceKey(siteId: string): string {
   return `cart/${siteId}`;

@@ -11,7 +11,7 @@ const TABLE_NAMES = Object.keys(createEmptyRecords()) as (keyof Records)[];
 
 type Table = Record<string, unknown>;
 
-export interface RecordStorage {
+interface RecordStorage {
   load(): Promise<Records>;
   /** Writes the buckets in which `next` differs from `previous`, all or none. */
   save(previous: Records, next: Records): Promise<void>;

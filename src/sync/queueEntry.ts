@@ -22,7 +22,7 @@ export type QueueKind = keyof QueuePayloads;
  * - failed: rejected; it keeps its data and blocks nothing.
  * - accepted: done, but the saved catalog does not show its effect on stock yet.
  */
-export type QueueStatus = 'queued' | 'needsReview' | 'failed' | 'accepted';
+type QueueStatus = 'queued' | 'needsReview' | 'failed' | 'accepted';
 
 interface QueueEntryOf<Kind extends QueueKind> {
   /** Sent as `clientRequestId`, by which the server recognizes a repeated request. */

@@ -6,7 +6,7 @@ import { listOrderAllocations, type OrderView } from './orderView';
 import type { Records } from './records';
 import { getAllocationKey, getServerAllocation, type AllocationReference } from './serverCart';
 
-export interface OrderedAllocation extends AllocationReference {
+interface OrderedAllocation extends AllocationReference {
   /** Null if the other order is still queued on this device. */
   orderNumber: string | null;
 }

@@ -5,7 +5,7 @@
 export const RESCAN_INTERVAL_MS = 1000;
 
 /** Takes the codes of one camera frame and its time, and returns those that came into view. */
-export type FrameFilter = (values: string[], timestampMs: number) => string[];
+type FrameFilter = (values: string[], timestampMs: number) => string[];
 
 /** Creates a filter that counts a code once, however many consecutive frames contain it. */
 export function createFrameFilter(): FrameFilter {

@@ -5,7 +5,7 @@ import { formatMoney, formatUnitPrice, sumAmounts } from '../money';
 import { html } from './html';
 import { ORDER_DOCUMENT_STYLES } from './orderDocumentStyles';
 
-export interface OrderDocumentRequest {
+interface OrderDocumentRequest {
   order: Order;
   organizationName: string;
   siteName: string;

@@ -1,5 +1,5 @@
 /** Markup that is safe to insert. Only the `html` tag creates it. */
-export interface Markup {
+interface Markup {
   readonly source: string;
 }
 

@@ -1,7 +1,7 @@
 import type { ShipmentAllocation, ShipmentLine } from '../../services/generated';
 import type { LineCount } from './receiptDraft';
 
-export interface UnitShare {
+interface UnitShare {
   allocation: ShipmentAllocation;
   quantity: number;
 }

@@ -9,7 +9,7 @@ import { getAccount } from '../session/account';
 import { requireCurrentSite, requireSite } from '../sites/sitesSlice';
 import type { CartConflict } from './cartSelectors';
 
-export interface ConflictResolution {
+interface ConflictResolution {
   conflict: CartConflict;
   quantity: number;
 }

@@ -4,7 +4,7 @@ import type { RootState } from '../../store';
 import { selectSiteEntries } from '../queue/queueSelectors';
 
 /** This device's counts and product choices that the saved catalog does not show yet, by unit. */
-export type PendingUnitChanges = Record<string, Partial<Pick<StorageUnit, 'onHand' | 'productId'>>>;
+type PendingUnitChanges = Record<string, Partial<Pick<StorageUnit, 'onHand' | 'productId'>>>;
 
 // As text, so that the object below keeps its identity while other kinds of entry come and go.
 const selectChangesAsJson = createSelector(
