@@ -3,6 +3,7 @@ import { addCartListeners } from './cart/addCartListeners';
 import { addCatalogListeners } from './catalog/addCatalogListeners';
 import { addOrderListeners } from './orders/addOrderListeners';
 import { addSavedQueryListeners } from './records/addSavedQueryListeners';
+import { addReceiptListeners } from './shipments/addReceiptListeners';
 import { addSiteListeners } from './sites/addSiteListeners';
 import { addLiveEventListeners } from './sync/addLiveEventListeners';
 
@@ -12,5 +13,6 @@ export function addListeners(startListening: AppStartListening): void {
   addCatalogListeners(startListening);
   addCartListeners(startListening);
   addOrderListeners(startListening);
+  addReceiptListeners(startListening);
   addLiveEventListeners(startListening);
 }

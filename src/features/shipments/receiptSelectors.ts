@@ -27,12 +27,15 @@ export function selectLatestCopy(state: RootState, shipmentId: string, listedCop
   return getLatestCopy([listedCopy, savedCopy]);
 }
 
-/** Oldest first. After a lost response the server already lists a receipt that is still queued. */
+/** After a lost response the server already lists a receipt that is still in the queue. */
+export function isRecorded(shipment: Shipment, { id }: ReceiptEntry): boolean {
+  return shipment.receipts.some(receipt => receipt.clientRequestId === id);
+}
+
+/** Oldest first. */
 export function listUnsentEntries(shipment: Shipment, entries: ReceiptEntry[]): ReceiptEntry[] {
   return entries.filter(
-    ({ id, payload }) =>
-      payload.shipmentId === shipment.id &&
-      !shipment.receipts.some(receipt => receipt.clientRequestId === id),
+    entry => entry.payload.shipmentId === shipment.id && !isRecorded(shipment, entry),
   );
 }
 
