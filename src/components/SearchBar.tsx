@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
@@ -10,6 +11,7 @@ interface SearchBarProps {
   value: string;
   onChangeText(text: string): void;
   label: string;
+  /** Large text shows the label instead, which is shorter. */
   placeholder?: string;
   /** A control beside the field. */
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export function SearchBar({
   trailing,
 }: SearchBarProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   const borderClass = isFocused ? 'border-primary' : 'border-input-border';
   return (
     <View className="flex-row items-center gap-2">
@@ -34,7 +37,7 @@ export function SearchBar({
           role="searchbox"
           aria-label={label}
           value={value}
-          placeholder={placeholder}
+          placeholder={isLargeText ? label : placeholder}
           numberOfLines={1}
           maxLength={MAXIMUM_QUERY_LENGTH}
           autoCapitalize="none"

@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -33,7 +35,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
           >
-            {option.icon && <Icon isInline name={option.icon} size={18} color={color} />}
+            {option.icon && !isLargeText && (
+              <Icon isInline name={option.icon} size={18} color={color} />
+            )}
             <Text variant="captionStrong" color={color}>
               {option.label}
             </Text>

@@ -34,7 +34,7 @@ const HEADLINE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   number: 1.8,
 };
 
-/** The largest text scale in bars and badges, which cannot grow with their text. */
+/** The largest text scale in bars, which cannot grow with their text. */
 export const COMPACT_FONT_SCALE = 1.3;
 
 export interface TextProps extends NativeTextProps {
