@@ -22,6 +22,13 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+SESSION_PARAMETERS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than any of this server's queries gains from it.
+    "jit": "off",
+    # The default of 4 suits spinning disks, and makes a 20-row update scan the whole table.
+    "random_page_cost": "1.1",
+}
 DATABASE_OUTAGE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
 
 
@@ -39,8 +46,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation takes longer than any of this server's queries gains from it.
-            "options": "-c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_PARAMETERS.items()),
         },
     )
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from stowline.cart.schemas import Cart
 from tests.factories.orders import create_allocation, create_change, get_cart, place_order, put_cart
 
 
@@ -136,3 +137,12 @@ async def test_own_change_gives_no_notification(set_quantity, buyer):
     await set_quantity(buyer, 5, base_version=1)
 
     assert (await buyer.client.get("/notifications")).json()["items"] == []
+
+
+async def test_cart_has_the_allocations_that_the_update_returned(set_quantity, warehouse, buyer):
+    result = (await set_quantity(buyer, 5, base_version=0)).json()
+
+    cart = await get_cart(buyer, warehouse.site)
+
+    assert Cart.model_validate(cart) == Cart.model_validate(result)
+    assert cart["allocations"][0].keys() == result["allocations"][0].keys()

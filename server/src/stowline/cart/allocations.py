@@ -25,9 +25,15 @@ LOCK_CART = select(Cart).where(Cart.site_id == bindparam("site_id")).with_for_up
 
 SELECT_ALLOCATIONS = (
     select(
-        CartAllocation.__table__,
-        Order.number.label("order_number"),
-        User.display_name.label("updated_by_name"),
+        CartAllocation.product_id.label("productId"),
+        CartAllocation.storage_unit_id.label("storageUnitId"),
+        CartAllocation.quantity,
+        CartAllocation.version,
+        CartAllocation.order_id.label("orderId"),
+        Order.number.label("orderNumber"),
+        CartAllocation.updated_by.label("updatedBy"),
+        User.display_name.label("updatedByName"),
+        CartAllocation.updated_at.label("updatedAt"),
     )
     .join(User, User.id == CartAllocation.updated_by)
     .outerjoin(Order, Order.id == CartAllocation.order_id)
@@ -59,6 +65,15 @@ async def lock_cart(session: AsyncSession, *, site_id: UUID) -> Cart:
     return (await session.scalars(LOCK_CART, {"site_id": site_id})).one()
 
 
+def create_unwritten_allocation(reference: AllocationReference) -> schemas.CartAllocation:
+    return schemas.CartAllocation(
+        product_id=reference.product_id,
+        storage_unit_id=reference.storage_unit_id,
+        quantity=0,
+        version=0,
+    )
+
+
 async def get_stored_allocations(
     session: AsyncSession, *, site_id: UUID, references: Sequence[AllocationReference]
 ) -> StoredAllocations:
@@ -68,12 +83,11 @@ async def get_stored_allocations(
         "product_ids": [reference.product_id for reference in references],
         "unit_ids": [reference.storage_unit_id for reference in references],
     }
-    rows = await session.execute(SELECT_REQUESTED_ALLOCATIONS, parameters)
-    written = {(row.product_id, row.storage_unit_id): row for row in rows}
+    rows = (await session.execute(SELECT_REQUESTED_ALLOCATIONS, parameters)).mappings()
+    allocations = [schemas.CartAllocation.model_validate(dict(row)) for row in rows]
+    written = {allocation.key: allocation for allocation in allocations}
     return {
-        reference.key: schemas.CartAllocation.model_validate(
-            written.get(reference.key) or dict(reference, quantity=0, version=0)
-        )
+        reference.key: written.get(reference.key) or create_unwritten_allocation(reference)
         for reference in references
     }
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from stowline.auth.dependencies import CurrentUser, PathSiteId
 from stowline.cart import service
@@ -13,12 +13,13 @@ router = APIRouter(prefix="/sites/{site_id}/cart", tags=["cart"])
 SinceRevision = Annotated[Version, Query(alias="sinceRevision")]
 
 
-@router.get("")
+@router.get("", response_model=Cart)
 async def get_cart(
     site_id: PathSiteId, session: DatabaseSession, since_revision: SinceRevision = 0
-) -> Cart:
+) -> Response:
     """Return the allocations that changed after `sinceRevision`, tombstones included."""
-    return await service.get_cart(session, site_id=site_id, since_revision=since_revision)
+    cart_json = await service.get_cart_json(session, site_id=site_id, since_revision=since_revision)
+    return Response(cart_json, media_type="application/json")
 
 
 @router.put("")

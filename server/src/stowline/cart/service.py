@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -15,21 +15,25 @@ from stowline.cart.models import Cart, CartAllocation, CartWrite
 from stowline.cart.schemas import CartChange, CartConflictDetails, CartUpdate, WrittenVersion
 from stowline.catalog.service import get_products_by_id, get_storage_units_by_id
 from stowline.errors import ConflictError, NotFoundError
+from stowline.json_queries import aggregate_as_json
 
-SELECT_CHANGED_ALLOCATIONS = SELECT_ALLOCATIONS.where(
+CHANGED_ALLOCATIONS = SELECT_ALLOCATIONS.where(
     CartAllocation.revision > bindparam("since_revision")
 ).order_by(CartAllocation.revision)
 
+# One statement, so that the revision and the rows come from the same snapshot.
+CART = (
+    select(Cart.revision, aggregate_as_json(CHANGED_ALLOCATIONS).label("allocations"))
+    .where(Cart.site_id == bindparam("site_id"))
+    .subquery()
+)
+SELECT_CART_JSON = select(cast(func.row_to_json(CART.table_valued()), Text))
 
-async def get_cart(session: AsyncSession, *, site_id: UUID, since_revision: int) -> schemas.Cart:
-    cart = await session.get_one(Cart, site_id)
+
+async def get_cart_json(session: AsyncSession, *, site_id: UUID, since_revision: int) -> str:
+    """Return a `schemas.Cart` as JSON. A site's first request can hold thousands of tombstones."""
     parameters = {"site_id": site_id, "since_revision": since_revision}
-    rows = (await session.execute(SELECT_CHANGED_ALLOCATIONS, parameters)).all()
-    return schemas.Cart(
-        # A write may commit between the two queries.
-        revision=max([cart.revision, *(row.revision for row in rows)]),
-        allocations=[schemas.CartAllocation.model_validate(row) for row in rows],
-    )
+    return (await session.execute(SELECT_CART_JSON, parameters)).scalar_one()
 
 
 async def require_site_references(
@@ -115,7 +119,8 @@ async def update_cart(
 ) -> schemas.CartUpdateResult:
     cart = await lock_cart(session, site_id=site_id)
     written_versions = await apply_changes_once(session, actor=actor, cart=cart, update=update)
-    result = await get_cart(session, site_id=site_id, since_revision=since_revision)
+    cart_json = await get_cart_json(session, site_id=site_id, since_revision=since_revision)
+    result = schemas.Cart.model_validate_json(cart_json)
     return schemas.CartUpdateResult(
         revision=result.revision, allocations=result.allocations, written_versions=written_versions
     )

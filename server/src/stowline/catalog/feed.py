@@ -8,6 +8,7 @@ from sqlalchemy import (
     Boolean,
     ColumnElement,
     Integer,
+    Select,
     Text,
     bindparam,
     cast,
@@ -99,15 +100,25 @@ PAGE = select(
 
 SELECT_PAGE_JSON = select(cast(func.row_to_json(PAGE.table_valued()), Text))
 
-CHANGES = union_all(
-    select(Product.updated_at).where(is_changed(Product)),
-    select(StorageUnit.updated_at).where(is_changed(StorageUnit)),
-).subquery()
 
-COUNT_CHANGES = select(func.count()).select_from(CHANGES)
+def select_change_times(model: FeedModel) -> Select[datetime]:
+    return select(model.updated_at).where(is_changed(model))
 
+
+def select_first_change_times(model: FeedModel) -> Select[datetime]:
+    return select_change_times(model).order_by(model.updated_at).limit(bindparam("limit"))
+
+
+COUNT_CHANGES = select(func.count()).select_from(
+    union_all(select_change_times(Product), select_change_times(StorageUnit)).subquery()
+)
+
+# Each table is limited before the union, or PostgreSQL would sort every remaining row.
 PAGE_CHANGES = (
-    select(CHANGES.c.updated_at).order_by(CHANGES.c.updated_at).limit(bindparam("limit")).subquery()
+    union_all(select_first_change_times(Product), select_first_change_times(StorageUnit))
+    .order_by("updated_at")
+    .limit(bindparam("limit"))
+    .subquery()
 )
 
 SELECT_PAGE_END = select(func.count(), func.max(PAGE_CHANGES.c.updated_at))

@@ -54,6 +54,8 @@ def serve(
         server_header=False,
         ws_max_size=MAXIMUM_WEBSOCKET_FRAME_BYTE_COUNT,
         timeout_worker_healthcheck=WORKER_START_TIMEOUT_SECONDS,
+        # Live events are too short to gain from compression.
+        ws_per_message_deflate=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -24,7 +25,6 @@ MAXIMUM_BACKLOG_SIZE = 1_000
 @dataclass(eq=False)
 class Subscription:
     site_id: UUID
-    user_id: UUID
     # None means that events were lost, so the client must reconnect and fetch again.
     events: asyncio.Queue[SiteEvent | UserEvent | None] = field(default_factory=asyncio.Queue)
 
@@ -40,19 +40,22 @@ class LiveHub:
     def __init__(self, database_url: str) -> None:
         url = get_driver_url(database_url).set(drivername="postgresql")
         self._connection_string = url.render_as_string(hide_password=False)
-        self._subscriptions: set[Subscription] = set()
+        # Each subscription is listed under its site's identifier and under its user's.
+        self._subscriptions: dict[UUID, set[Subscription]] = defaultdict(set)
         self.is_listening = asyncio.Event()
 
     @contextmanager
     def subscribe(self, *, site_id: UUID, user_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription(site_id=site_id, user_id=user_id)
+        subscription = Subscription(site_id=site_id)
         if not self.is_listening.is_set():
             subscription.events.put_nowait(None)
-        self._subscriptions.add(subscription)
+        self._subscriptions[site_id].add(subscription)
+        self._subscriptions[user_id].add(subscription)
         try:
             yield subscription
         finally:
-            self._subscriptions.discard(subscription)
+            self._subscriptions[site_id].discard(subscription)
+            self._subscriptions[user_id].discard(subscription)
 
     async def listen_forever(self) -> None:
         while True:
@@ -61,7 +64,7 @@ class LiveHub:
             except psycopg.Error as error:
                 logger.warning("The LISTEN connection failed: %s", error)
             self.is_listening.clear()
-            for subscription in self._subscriptions:
+            for subscription in set().union(*self._subscriptions.values()):
                 subscription.events.put_nowait(None)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
@@ -86,8 +89,7 @@ class LiveHub:
             # During a rolling upgrade, a newer worker may publish a type that this one lacks.
             logger.warning("Ignored an unknown live event: %s", payload)
             return
-        for subscription in self._subscriptions:
-            if isinstance(event, SiteEvent) and event.site_id == subscription.site_id:
-                subscription.deliver_event(event)
-            if isinstance(event, UserEvent) and event.user_id == subscription.user_id:
+        if isinstance(event, SiteEvent | UserEvent):
+            audience_id = event.site_id if isinstance(event, SiteEvent) else event.user_id
+            for subscription in self._subscriptions.get(audience_id, ()):
                 subscription.deliver_event(event)

@@ -1,10 +1,11 @@
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select, update
+from sqlalchemy import ColumnElement, Result, any_, bindparam, false, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningInsert
 
 from stowline.auth.actor import Actor
 from stowline.errors import NotFoundError
@@ -28,26 +29,35 @@ class NotificationContent:
     body: str
 
 
-async def insert_notifications(
-    session: AsyncSession, *, content: NotificationContent, is_recipient: ColumnElement[bool]
-) -> None:
-    values = {
-        name: literal(value, Notification.__table__.c[name].type)
-        for name, value in (vars(content) | {"read": False}).items()
-    }
+CONTENT_PARAMETERS = {
+    field.name: bindparam(field.name, type_=Notification.__table__.c[field.name].type)
+    for field in fields(NotificationContent)
+}
+
+
+def create_insert(is_recipient: ColumnElement[bool]) -> ReturningInsert[UUID, UUID]:
     recipients = (
-        select(User.id, *values.values())
+        select(User.id, false(), *CONTENT_PARAMETERS.values())
         .join(SiteMembership)
-        .where(SiteMembership.site_id == content.site_id, User.is_active, is_recipient)
+        .where(SiteMembership.site_id == CONTENT_PARAMETERS["site_id"])
+        .where(User.is_active, is_recipient)
     )
-    statement = (
-        insert(Notification)
-        .from_select(["user_id", *values], recipients, include_defaults=False)
+    table = Notification.metadata.tables[Notification.__tablename__]
+    return (
+        insert(table)
+        .from_select(["user_id", "read", *CONTENT_PARAMETERS], recipients, include_defaults=False)
         # A user has at most one unread notification for each cart.
         .on_conflict_do_nothing()
-        .returning(Notification.id, Notification.user_id)
+        .returning(table.c.id, table.c.user_id)
     )
-    for notification_id, user_id in await session.execute(statement):
+
+
+INSERT_FOR_USERS = create_insert(User.id == any_(bindparam("user_ids")))
+INSERT_FOR_SITE = create_insert(User.id.is_distinct_from(bindparam("excluded_user_id")))
+
+
+def publish_notifications(session: AsyncSession, created_rows: Result[UUID, UUID]) -> None:
+    for notification_id, user_id in created_rows:
         publish_event(
             session, NotificationCreatedEvent(user_id=user_id, notification_id=notification_id)
         )
@@ -58,13 +68,15 @@ async def notify_users(
 ) -> None:
     """Notify those of `user_ids` who are active and may use the site."""
     if user_ids:
-        await insert_notifications(session, content=content, is_recipient=User.id.in_(user_ids))
+        parameters = vars(content) | {"user_ids": list(user_ids)}
+        publish_notifications(session, await session.execute(INSERT_FOR_USERS, parameters))
 
 
 async def notify_site_users(
     session: AsyncSession, *, content: NotificationContent, excluded_user_id: UUID | None = None
 ) -> None:
-    await insert_notifications(session, content=content, is_recipient=User.id != excluded_user_id)
+    parameters = vars(content) | {"excluded_user_id": excluded_user_id}
+    publish_notifications(session, await session.execute(INSERT_FOR_SITE, parameters))
 
 
 def is_visible_to(actor: Actor) -> ColumnElement[bool]:
