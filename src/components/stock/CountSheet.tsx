@@ -34,7 +34,7 @@ export function CountSheet({ isOpen, unit, onSave, onClose }: CountSheetProps) {
       isOpen={isOpen}
       onClose={closeSheet}
       title={`Count ${unit.unitCode}`}
-      subtitle={`How many are in it now? The last known level is ${formatQuantity(unit.onHand)}.`}
+      subtitle={`How many are in it now? It last had ${formatQuantity(unit.onHand)}.`}
       footer={<Button label="Save count" icon="check" isLoading={isSaving} onPress={saveCount} />}
     >
       <Stepper

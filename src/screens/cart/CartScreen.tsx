@@ -132,7 +132,13 @@ export function CartScreen({ navigation, route }: BottomTabScreenProps<TabParame
     return productIds.length === 0 ? (
       <EmptyCart header={header} onRefresh={refreshCart} />
     ) : (
-      <CartLines productIds={productIds} header={header} onRefresh={refreshCart} />
+      // The key returns a scrolled list to its header when items are left out.
+      <CartLines
+        key={leftOutItems.length}
+        productIds={productIds}
+        header={header}
+        onRefresh={refreshCart}
+      />
     );
   }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionBar, Button } from '../../components';
 import { calculateCartCosts, validateCartLine } from '../../domain/cartRules';
+import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
 import { useCartConflicts, useCartLines } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
@@ -15,7 +16,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const navigation = useNavigation();
   const site = useCurrentSite();
   const lines = useCartLines();
-  const hasConflicts = useCartConflicts().length > 0;
+  const conflictCount = useCartConflicts().length;
   const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -23,7 +24,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const blockedLines = lines.filter(line => validateCartLine(line) !== null);
   const [blockedLine] = blockedLines;
   const problem = blockedLine && validateCartLine(blockedLine);
-  const isBlocked = hasConflicts || blockedLines.length > 0;
+  const isBlocked = conflictCount > 0 || blockedLines.length > 0;
   // At large text, the blocker and the subtotal together would leave no room for the lines.
   const isSubtotalShown = !(isLargeText && isBlocked);
   const subtotal = formatMoney(calculateCartCosts(lines, site).subtotal, site.currency);
@@ -35,9 +36,10 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   }
 
   function renderNotice() {
-    if (hasConflicts) {
+    if (conflictCount > 0) {
       const openResolver = () => navigation.navigate('ConflictResolver');
-      return <SubmitBlocker reason="Resolve the conflicts to submit" onPress={openResolver} />;
+      const reason = `Resolve ${formatCount(conflictCount, 'conflict')} to submit`;
+      return <SubmitBlocker reason={reason} onPress={openResolver} />;
     }
     if (!blockedLine || !problem) {
       return null;

@@ -31,10 +31,11 @@ export function useShowReturnedOrder(order: OrderView) {
   const showToast = useToast();
 
   return function showReturnedOrder(result: ReturnResult) {
-    if (result.restoredCount > 0) {
+    const leftOutItems = listLeftOutItems(order, result);
+    // A toast would cover the list of those items.
+    if (leftOutItems.length === 0) {
       showToast({ message: `Returned ${formatCount(result.restoredCount, 'item')} to the cart` });
     }
-    const params = { leftOutItems: listLeftOutItems(order, result) };
-    navigation.navigate('Tabs', { screen: 'Cart', params }, { pop: true });
+    navigation.navigate('Tabs', { screen: 'Cart', params: { leftOutItems } }, { pop: true });
   };
 }

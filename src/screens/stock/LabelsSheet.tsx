@@ -72,7 +72,7 @@ export function LabelsSheet({ isOpen, initialScope, onClose }: LabelsSheetProps)
       isOpen={isOpen}
       onClose={onClose}
       title="Bin labels"
-      subtitle="A QR code, the location and the part for each unit."
+      subtitle="Each has a QR code, location and part."
       footer={
         <Button
           label="Share PDF"
