@@ -35,7 +35,10 @@ export const CATALOG_MIGRATIONS: string[][] = [
       is_deleted INTEGER NOT NULL,
       data TEXT NOT NULL
     )`,
-    'CREATE INDEX storage_units_location ON storage_units (building, module) WHERE NOT is_deleted',
+    // The last columns let low stock be counted from the index alone.
+    `CREATE INDEX storage_units_location
+      ON storage_units (building, module, on_hand, restock_target, id, is_deleted)
+      WHERE NOT is_deleted`,
     'CREATE INDEX storage_units_barcode ON storage_units (barcode COLLATE NOCASE)',
     'CREATE INDEX storage_units_product ON storage_units (product_id)',
     'CREATE TABLE sync_state (history_id TEXT, next_since TEXT, synced_at TEXT)',

@@ -8,14 +8,19 @@ import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import type { StorageUnit } from '../../services/generated';
 
-export function AddAllBar({ units }: { units: StorageUnit[] }) {
+interface AddAllBarProps {
+  unitCount: number;
+  loadUnits(): Promise<StorageUnit[]>;
+}
+
+export function AddAllBar({ unitCount, loadUnits }: AddAllBarProps) {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const showToast = useToast();
   const { applyEditsWithUndo } = useCartEditing();
 
   const [addAll, isAdding] = useAsyncAction(async () => {
-    const plans = await dispatch(loadRestockPlans(units));
+    const plans = await dispatch(loadRestockPlans(await loadUnits()));
     const edits = plans.filter(isAddable).map(plan => plan.edit);
     if (edits.length === 0) {
       const message = 'Nothing to add. These units are on order, in the cart or have no part.';
@@ -27,7 +32,7 @@ export function AddAllBar({ units }: { units: StorageUnit[] }) {
   });
 
   return (
-    <ActionBar label="Below target" value={formatQuantity(units.length)}>
+    <ActionBar label="Below target" value={formatQuantity(unitCount)}>
       <Button label="Add all to cart" icon="cart-plus" isLoading={isAdding} onPress={addAll} />
     </ActionBar>
   );

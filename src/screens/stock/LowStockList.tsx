@@ -1,37 +1,32 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { EmptyState, FilterChips, PagedList, SectionTitle } from '../../components';
 import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
-import { compareNames } from '../../domain/compareNames';
 import { groupLowUnits } from '../../domain/restock';
+import type { LowStock } from '../../features/stock/lowStockHooks';
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import type { StorageUnit } from '../../services/generated';
-import { AddAllBar } from './AddAllBar';
 import { LowStockRow } from './LowStockRow';
 
 interface LowStockListProps {
-  units: StorageUnit[];
+  lowStock: LowStock;
   selectedUnitId: string | null;
   onSelect(storageUnitId: string): void;
+  onChooseBuilding(building: string | null): void;
+  onEndReached(): void;
 }
 
-export function LowStockList({ units, selectedUnitId, onSelect }: LowStockListProps) {
+export function LowStockList({
+  lowStock: { buildings, building, units },
+  selectedUnitId,
+  onSelect,
+  onChooseBuilding,
+  onEndReached,
+}: LowStockListProps) {
   const dispatch = useAppDispatch();
-  const [chosenBuilding, setChosenBuilding] = useState<string | null>(null);
-  const buildings = useMemo(
-    () => [...new Set(units.map(unit => unit.building))].sort(compareNames),
-    [units],
-  );
-  // The chosen building leaves the list once its last unit reaches target.
-  const building = buildings.find(name => name === chosenBuilding) ?? null;
-  const shownUnits = useMemo(
-    () => units.filter(unit => building === null || unit.building === building),
-    [units, building],
-  );
   const items = useMemo(
-    () => groupLowUnits(shownUnits).flatMap(area => [area.name, ...area.units]),
-    [shownUnits],
+    () => groupLowUnits(units).flatMap(area => [area.name, ...area.units]),
+    [units],
   );
 
   return (
@@ -41,7 +36,7 @@ export function LowStockList({ units, selectedUnitId, onSelect }: LowStockListPr
           <FilterChips
             label="Building"
             value={building}
-            onChange={setChosenBuilding}
+            onChange={onChooseBuilding}
             options={[
               { value: null, label: 'All buildings' },
               ...buildings.map(name => ({ value: name, label: name })),
@@ -74,9 +69,9 @@ export function LowStockList({ units, selectedUnitId, onSelect }: LowStockListPr
             message="Units appear here when they fall below their restock target."
           />
         }
+        onEndReached={onEndReached}
         onRefresh={() => dispatch(refreshSite())}
       />
-      {shownUnits.length > 0 && <AddAllBar units={shownUnits} />}
     </>
   );
 }

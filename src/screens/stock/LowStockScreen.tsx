@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ErrorState, IconButton, ListSkeleton, Screen, SplitView } from '../../components';
-import { useLowUnits } from '../../features/stock/lowStockHooks';
+import { useLowStock } from '../../features/stock/lowStockHooks';
 import { useSplitSelection } from '../../hooks/useSplitSelection';
 import { getErrorMessage } from '../../services/errorMessages';
+import { AddAllBar } from './AddAllBar';
 import { LabelsSheet } from './LabelsSheet';
 import { LowStockList } from './LowStockList';
 import { UnitDetail } from './UnitDetail';
 
 export function LowStockScreen() {
   const navigation = useNavigation();
-  const { data, error, refetch } = useLowUnits();
+  const { data, error, refetch, chooseBuilding, loadMore, loadAllUnits } = useLowStock();
   const { selectedId, onSelect } = useSplitSelection(storageUnitId =>
     navigation.navigate('UnitDetail', { storageUnitId }),
   );
@@ -23,7 +24,18 @@ export function LowStockScreen() {
     if (data === undefined) {
       return <ListSkeleton />;
     }
-    return <LowStockList units={data} selectedUnitId={selectedId} onSelect={onSelect} />;
+    return (
+      <>
+        <LowStockList
+          lowStock={data}
+          selectedUnitId={selectedId}
+          onSelect={onSelect}
+          onChooseBuilding={chooseBuilding}
+          onEndReached={loadMore}
+        />
+        {data.unitCount > 0 && <AddAllBar unitCount={data.unitCount} loadUnits={loadAllUnits} />}
+      </>
+    );
   }
 
   return (
