@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Product, Site, StorageUnit } from '../services/generated';
 import {
   calculateLineAmount,
@@ -75,10 +76,17 @@ export function getMoqTopUp(
   return { ...target, quantity: target.quantity + missingQuantity };
 }
 
+// Every edit totals the whole cart, and decimal arithmetic is slow. The cache is weak by product.
+const calculateProductAmount = weakMapMemoize(
+  (product: Product, quantity: number, currency: string) =>
+    calculateLineAmount(quantity, product.unitPrice, currency),
+);
+
 /** A line whose product is unavailable cannot be ordered, so it costs nothing. */
 export function calculateCartLineAmount({ product, allocations }: LineContent, currency: string) {
-  const unitPrice = isAvailable(product) ? product.unitPrice : '0';
-  return calculateLineAmount(sumQuantities(allocations), unitPrice, currency);
+  return isAvailable(product)
+    ? calculateProductAmount(product, sumQuantities(allocations), currency)
+    : calculateLineAmount(0, '0', currency);
 }
 
 export function calculateCartCosts(lines: readonly LineContent[], rates: CostRates): OrderCosts {

@@ -56,6 +56,9 @@ export function isAddable({ status, edit }: RestockPlan): boolean {
 /** Adds the unit's shortage to the cart if it is addable. Returns the plan from before the edit. */
 export function restockUnit(unit: StorageUnit): AppThunk<Promise<RestockPlan | undefined>> {
   return async dispatch => {
+    // The cart needs both rows. With one read, its new line is complete on the first render.
+    const products = unit.productId === null ? [] : [unit.productId];
+    await dispatch(loadCatalogRows({ products, storageUnits: [unit.id] }));
     const [plan] = await dispatch(loadRestockPlans([unit]));
     if (plan && isAddable(plan)) {
       await dispatch(editCart([plan.edit]));

@@ -8,7 +8,7 @@ import type { OrderView } from '../../features/orders/orderViews';
 import type { OrderAllocation, OrderLine } from '../../services/generated';
 
 // An order can have hundreds of lines, and the costs are below them.
-const LINE_PAGE_SIZE = 20;
+const LINE_PAGE_SIZE = 10;
 
 function AllocationList({ allocations }: { allocations: OrderAllocation[] }) {
   return (

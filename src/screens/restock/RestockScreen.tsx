@@ -7,6 +7,7 @@ import { ScannerPanel } from '../../components/scanning/ScannerPanel';
 import { CountSheet } from '../../components/stock/CountSheet';
 import { ProductPickerSheet } from '../../components/stock/ProductPickerSheet';
 import { RefusedUnitChanges } from '../../components/stock/RefusedUnitChanges';
+import type { ScanResult } from '../../hooks/scanning/scanResult';
 import { useScanner } from '../../hooks/scanning/useScanner';
 import { useStorageUnitScanHandler } from '../../hooks/scanning/useStorageUnitScanHandler';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -16,6 +17,17 @@ import { RestockBar } from './RestockBar';
 import { RestockCard } from './RestockCard';
 import { RunProgress } from './RunProgress';
 import { useRestockRun } from './useRestockRun';
+
+interface BinScannerProps {
+  onScan(unit: StorageUnit): ScanResult | Promise<ScanResult>;
+  isEnabled: boolean;
+}
+
+/** Holds the scan results, so that showing one does not render the list again. */
+function BinScanner({ onScan, isEnabled }: BinScannerProps) {
+  const scanner = useScanner(useStorageUnitScanHandler(onScan), { isEnabled });
+  return <ScannerPanel scanner={scanner} prompt="Scan a bin label" />;
+}
 
 export function RestockScreen() {
   const navigation = useNavigation();
@@ -27,7 +39,6 @@ export function RestockScreen() {
   const [isQuantityFocused, setIsQuantityFocused] = useState(false);
   // The unit outlasts `kind`, so that a closing sheet keeps its content.
   const [sheet, setSheet] = useState<{ unit: StorageUnit; kind?: 'count' | 'product' }>();
-  const scanner = useScanner(useStorageUnitScanHandler(run.scanUnit), { isEnabled: !sheet?.kind });
   const openLowStock = () => navigation.navigate('LowStock');
 
   return (
@@ -40,7 +51,7 @@ export function RestockScreen() {
       <ScannerLayout
         panel={
           <>
-            <ScannerPanel scanner={scanner} prompt="Scan a bin label" />
+            <BinScanner onScan={run.scanUnit} isEnabled={!sheet?.kind} />
             {isTablet && <RunProgress scannedCount={run.units.length} />}
           </>
         }

@@ -33,6 +33,11 @@ export function useRestockRun(onUnitScanned: (index: number) => void) {
     return latestUnits.current.filter(other => other.id !== unit.id);
   }
 
+  function focusUnit(unit: StorageUnit, index: number) {
+    setFocusedUnitId(unit.id);
+    onUnitScanned(index);
+  }
+
   function recordEdit(edit: Required<AllocationEdit>) {
     const quantity = undoEdits.current.get(edit.storageUnitId)?.quantity ?? edit.seenQuantity;
     undoEdits.current.set(edit.storageUnitId, { ...edit, quantity, seenQuantity: edit.quantity });
@@ -44,17 +49,16 @@ export function useRestockRun(onUnitScanned: (index: number) => void) {
       recordEdit(plan.edit);
     }
     saveUnits([unit, ...listOtherUnits(unit)]);
-    onUnitScanned(0);
+    focusUnit(unit, 0);
     return describeRestock(unit, plan);
   }
 
   function scanUnit(unit: StorageUnit): ScanResult | Promise<ScanResult> {
-    setFocusedUnitId(unit.id);
     const index = latestUnits.current.findIndex(other => other.id === unit.id);
     if (index === -1) {
       return addUnit(unit);
     }
-    onUnitScanned(index);
+    focusUnit(unit, index);
     return { status: 'matched', title: `${unit.unitCode} is already in the list` };
   }
 
