@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { sumQuantities, type LineAllocation } from '../../domain/cartRules';
 import { compareNames } from '../../domain/compareNames';
 import { formatUnitLocation } from '../../domain/storageUnit';
@@ -7,7 +8,12 @@ import type { RootState } from '../../store';
 import { getCartItems, type CartItem } from '../../sync/cartOverlay';
 import type { ConflictingEdit } from '../../sync/records';
 import { getServerAllocation, listSiteValues } from '../../sync/serverCart';
-import { selectCatalog, selectLoadedProducts, type CatalogRows } from '../catalog/catalogSlice';
+import {
+  pickRows,
+  selectCatalog,
+  selectLoadedProducts,
+  type CatalogRows,
+} from '../catalog/catalogSlice';
 import { selectLoadedStorageUnits } from '../catalog/selectLoadedStorageUnits';
 import { selectQueueEntries } from '../queue/queueSelectors';
 import { selectRecords } from '../records/recordsSlice';
@@ -59,8 +65,15 @@ function joinAllocations(items: CartItem[], units: CatalogRows['storageUnits']) 
 
 const selectIsCatalogComplete = (state: RootState) => selectCatalog(state).syncedAt !== null;
 
+// Other screens load products as they scroll, which must not rebuild and sort the cart.
+const selectCartProducts = createSelector(
+  [selectCartItems, selectLoadedProducts],
+  (itemsByProduct, products) => pickRows(products, [...itemsByProduct.keys()]),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 const selectLinesByProduct = createSelector(
-  [selectCartItems, selectLoadedProducts, selectLoadedStorageUnits, selectIsCatalogComplete],
+  [selectCartItems, selectCartProducts, selectLoadedStorageUnits, selectIsCatalogComplete],
   (itemsByProduct, products, units, isCatalogComplete) => {
     // A row that has not been read, or not downloaded yet, would look removed.
     const isKnown = (row: object | null | undefined) =>
@@ -90,7 +103,7 @@ const selectJoinedProductIds = createSelector([selectLinesByProduct], lines =>
 
 /** Sorted by product name. The array changes only when a line is added, removed or renamed. */
 export const selectCartProductIds = createSelector(
-  [selectJoinedProductIds, selectLoadedProducts],
+  [selectJoinedProductIds, selectCartProducts],
   (joinedIds, products) =>
     joinedIds
       .split(',')

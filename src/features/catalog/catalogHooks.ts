@@ -16,7 +16,7 @@ import { areDeeplyEqual } from '../areDeeplyEqual';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { applyPendingChanges, selectPendingUnitChanges } from '../stock/pendingUnitChanges';
 import { loadCatalogRows } from './catalogLookups';
-import { selectLoadedProducts, type CatalogTable } from './catalogSlice';
+import { pickRows, selectLoadedProducts, type CatalogTable } from './catalogSlice';
 import { selectLoadedStorageUnits } from './selectLoadedStorageUnits';
 import { useCatalogQuery } from './useCatalogQuery';
 
@@ -36,10 +36,7 @@ function useRowsById<Row>(
     }
   }, [dispatch, siteId, table, joinedIds]);
 
-  return useAppSelector(state => {
-    const rows = selectRows(state);
-    return Object.fromEntries(ids.flatMap(id => (rows[id] === undefined ? [] : [[id, rows[id]]])));
-  }, areDeeplyEqual);
+  return useAppSelector(state => pickRows(selectRows(state), ids), areDeeplyEqual);
 }
 
 export function useProductsById(ids: readonly string[]) {

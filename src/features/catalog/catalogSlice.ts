@@ -101,4 +101,12 @@ export function selectCatalog(state: RootState): SiteCatalog {
   return state.catalog[selectCurrentSiteId(state) ?? ''] ?? EMPTY_CATALOG;
 }
 
+/** Leaves out the ids that have not been read yet. */
+export function pickRows<Row>(
+  rows: Record<string, Row>,
+  ids: readonly string[],
+): Record<string, Row> {
+  return Object.fromEntries(ids.flatMap(id => (rows[id] === undefined ? [] : [[id, rows[id]]])));
+}
+
 export const selectLoadedProducts = (state: RootState) => selectCatalog(state).products;
