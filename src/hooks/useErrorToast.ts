@@ -1,3 +1,4 @@
+import { isConnectionFailure } from '../services/AppError';
 import { getErrorMessage } from '../services/errorMessages';
 import { useToast } from './useToast';
 
@@ -8,7 +9,11 @@ export function useErrorToast() {
     try {
       await action();
     } catch (error) {
-      showToast({ tone: 'danger', message: getErrorMessage(error) });
+      showToast(
+        isConnectionFailure(error)
+          ? { tone: 'neutral', message: 'Available when online' }
+          : { tone: 'danger', message: getErrorMessage(error) },
+      );
     }
   };
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Attachment } from '../../domain/attachments';
 import { CARD_GAP, DARK_COLORS } from '../../theme/tokens';
+import { announce } from '../announce';
 import { IconButton } from '../IconButton';
 import { Overlay } from '../Overlay';
 import { Text } from '../Text';
@@ -21,10 +22,12 @@ export function PhotoViewer({ attachments, initialIndex, onClose }: PhotoViewerP
   const [index, setIndex] = useState(initialIndex);
   const attachment = attachments[index];
   const lastIndex = attachments.length - 1;
-  const label = `Photo ${index + 1} of ${attachments.length}`;
+  const getLabel = (photoIndex: number) => `Photo ${photoIndex + 1} of ${attachments.length}`;
 
   function moveIndex(indexChange: number) {
-    setIndex(Math.min(Math.max(index + indexChange, 0), lastIndex));
+    const nextIndex = Math.min(Math.max(index + indexChange, 0), lastIndex);
+    setIndex(nextIndex);
+    announce(getLabel(nextIndex));
   }
 
   return (
@@ -36,7 +39,9 @@ export function PhotoViewer({ attachments, initialIndex, onClose }: PhotoViewerP
       >
         <ActivityIndicator aria-hidden size="large" color={DARK_COLORS.secondaryText} />
         <ZoomableView key={index} onSwipeSideways={moveIndex} onSwipeDown={onClose}>
-          {attachment && <AttachmentImage attachment={attachment} label={label} size="full" />}
+          {attachment && (
+            <AttachmentImage attachment={attachment} label={getLabel(index)} size="full" />
+          )}
         </ZoomableView>
         <View
           className="absolute rounded-xl bg-scrim"
@@ -56,7 +61,7 @@ export function PhotoViewer({ attachments, initialIndex, onClose }: PhotoViewerP
               isDisabled={index === 0}
               onPress={() => moveIndex(-1)}
             />
-            <Text variant="strong" color="onFill" aria-live="polite">
+            <Text variant="strong" color="onFill">
               {index + 1} of {attachments.length}
             </Text>
             <IconButton

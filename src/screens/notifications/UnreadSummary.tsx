@@ -1,16 +1,20 @@
 import { View } from 'react-native';
 import { Button, Text } from '../../components';
+import { announce } from '../../components/announce';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMarkAllNotificationsReadMutation } from '../../services/notificationsApi';
 
 export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
   const [requestMarkAllRead] = useMarkAllNotificationsReadMutation();
-  const [markAllRead, isMarking] = useAsyncAction(() => requestMarkAllRead().unwrap());
+  const [markAllRead, isMarking] = useAsyncAction(async () => {
+    await requestMarkAllRead().unwrap();
+    announce('All notifications marked as read');
+  });
   return (
     <View className="border-b border-card-border bg-card">
       <View className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-between gap-x-4 self-center px-4 py-1">
-        <Text variant="strong" aria-live="polite">
+        <Text variant="strong">
           {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
         </Text>
         {unreadCount > 0 && (

@@ -4,7 +4,7 @@ import { formatQuantity } from '../../domain/formatQuantity';
 
 interface LineChipsProps {
   damagedQuantity: number;
-  isClosedShort: boolean;
+  isClosedShort?: boolean;
   excessQuantity?: number;
 }
 

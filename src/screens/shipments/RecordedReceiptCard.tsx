@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Button, Text } from '../../components';
 import { formatDateTime } from '../../domain/formatDate';
 import { createProblemReport } from '../../domain/receiving/problemReport';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useToast } from '../../hooks/useToast';
-import { getErrorMessage } from '../../services/errorMessages';
 import type { Receipt, Shipment } from '../../services/generated';
 import { shipmentsApi } from '../../services/shipmentsApi';
 import { REVERSED_RECEIPT } from './receiptAppearance';
@@ -23,7 +23,7 @@ function ReceiptActions({ shipment, receipt }: RecordedReceiptCardProps) {
   const [reverseReceipt, { isLoading }] = shipmentsApi.useReverseReceiptMutation();
   const prefill = createProblemReport(shipment, receipt);
 
-  async function undoReceipt() {
+  const [undoReceipt] = useAsyncAction(async () => {
     const isConfirmed = await confirm({
       title: 'Undo this receipt?',
       message: 'Its pieces come off the shipment and out of stock. It stays in the history.',
@@ -31,12 +31,10 @@ function ReceiptActions({ shipment, receipt }: RecordedReceiptCardProps) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      const { error } = await reverseReceipt(receipt.id);
-      showToast(
-        error ? { tone: 'danger', message: getErrorMessage(error) } : { message: 'Receipt undone' },
-      );
+      await reverseReceipt(receipt.id).unwrap();
+      showToast({ message: 'Receipt undone' });
     }
-  }
+  });
 
   return (
     <View className="flex-row flex-wrap justify-end gap-2">

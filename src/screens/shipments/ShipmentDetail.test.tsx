@@ -53,6 +53,16 @@ it('undoes a receipt after a confirmation', async () => {
   expect(await screen.findByText(/^Undone by Maya Okafor/)).toBeOnTheScreen();
 });
 
+it('says that undoing a receipt needs a connection', async () => {
+  const { user, device } = await openDetail();
+  await user.press(await findButton('Undo this receipt'));
+  device.setOnline(false);
+
+  await user.press(await findButton('Undo receipt'));
+
+  expect(await screen.findByText('Available when online')).toBeOnTheScreen();
+});
+
 it('starts a ticket from a receipt with damage', async () => {
   const { user } = await openDetail();
 

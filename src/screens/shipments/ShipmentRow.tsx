@@ -1,11 +1,17 @@
 import { View } from 'react-native';
 import { ListRow, Meter, StatusChip, Text } from '../../components';
+import { formatQuantity } from '../../domain/formatQuantity';
 import { getProgress } from '../../domain/receiving/shipmentRules';
 import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
 import type { Shipment } from '../../services/generated';
 import { describeArrival } from './describeArrival';
 import { formatProgress } from './formatProgress';
+import { LineChips } from './LineChips';
+
+function countDamagedPieces({ lines }: Shipment): number {
+  return lines.reduce((sum, line) => sum + line.damagedQuantity, 0);
+}
 
 export function ShipmentRow({
   shipment,
@@ -15,20 +21,25 @@ export function ShipmentRow({
   const status = SHIPMENT_STATUSES[shipment.status];
   const arrival = describeArrival(shipment);
   const { receivedQty, expectedQty } = getProgress(shipment.lines);
+  const damagedQuantity = shipment.status === 'received' ? countDamagedPieces(shipment) : 0;
   const isPartial = shipment.status === 'partially_received';
   const detail = isPartial ? formatProgress(shipment.lines) : arrival.text;
+  const damageText = damagedQuantity > 0 ? `, ${formatQuantity(damagedQuantity)} damaged` : '';
   return (
     <ListRow
       title={shipment.supplierName}
       subtitle={`${shipment.number} · ${shipment.carrier}`}
       icon={status.icon}
       tone={arrival.isOverdue ? 'danger' : status.tone}
-      aria-label={`Shipment ${shipment.number}, ${shipment.supplierName}, ${status.label}, ${detail}`}
+      aria-label={`Shipment ${shipment.number}, ${shipment.supplierName}, ${status.label}, ${detail}${damageText}`}
       isSelected={shipment.id === selectedId}
       onPress={() => onSelect(shipment.id)}
     >
       <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <StatusChip {...status} />
+        <View className="shrink flex-row flex-wrap gap-1.5">
+          <StatusChip {...status} />
+          <LineChips damagedQuantity={damagedQuantity} />
+        </View>
         <Text variant="captionStrong" color={arrival.isOverdue ? 'danger' : 'text'}>
           {detail}
         </Text>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addDays, format } from 'date-fns';
 import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { renderShipments } from '../../../dev/testing/renderShipments';
-import { createShipment } from '../../../dev/testing/shipmentFactories';
+import { createShipment, createShipmentLine } from '../../../dev/testing/shipmentFactories';
 import type { Shipment } from '../../services/generated';
 
 const getEta = (dayOffset: number) => format(addDays(Date.now(), dayOffset), 'yyyy-MM-dd');
@@ -47,6 +47,16 @@ it('lists received shipments apart', async () => {
   await user.press(await screen.findByRole('radio', { name: 'Received' }));
 
   expect(await findRow(shipment)).toBeOnTheScreen();
+});
+
+it('marks a received shipment that had damaged pieces', async () => {
+  const lines = [createShipmentLine({ damagedQuantity: 2 })];
+  const shipment = createShipment({ status: 'received', lines });
+  const { user } = await openShipments(shipment);
+
+  await user.press(await screen.findByRole('radio', { name: 'Received' }));
+
+  expect(await findRow(shipment)).toHaveTextContent(/2 damaged/);
 });
 
 it('loads the next page of received shipments at the end of the list', async () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
-import { IconButton, Input } from '../../components';
+import { ScrollView, View } from 'react-native';
+import { IconButton, Input, Spinner } from '../../components';
 import { EditablePhotoGallery } from '../../components/photos/EditablePhotoGallery';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
 import {
@@ -11,7 +11,6 @@ import {
 } from '../../features/tickets/ticketForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useTheme } from '../../theme/useTheme';
 import { AddPhotosButton } from './AddPhotosButton';
 import { DeliveryNotice } from './DeliveryNotice';
 import { useMessageDraft } from './useMessageDraft';
@@ -19,13 +18,13 @@ import { useMessageDraft } from './useMessageDraft';
 const EMPTY_MESSAGE: MessageContent = { body: '', attachments: [] };
 
 export function MessageComposer({ ticketId }: { ticketId: string }) {
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const isOffline = useAppSelector(selectIsOffline);
   const draft = useMessageDraft(`reply/${ticketId}`, messageContentSchema);
   const [content, setContent] = useState(draft.savedContent ?? EMPTY_MESSAGE);
   const { body, attachments } = content;
   const isSending = draft.upload?.status === 'sending';
+  const hasNotice = isOffline || draft.errorMessage !== undefined;
 
   function changeContent(changes: Partial<MessageContent>) {
     // Making the input read-only instead would close the keyboard after every message.
@@ -55,7 +54,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="shrink grow-0"
-          contentContainerClassName="gap-1.5"
+          contentContainerClassName={`gap-1.5 ${hasNotice ? 'py-1' : ''}`}
         >
           <DeliveryNotice
             isOffline={isOffline}
@@ -93,7 +92,9 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
             className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3"
           />
           {isSending ? (
-            <ActivityIndicator aria-label="Sending" color={colors.primary} className="h-12 w-12" />
+            <View className="h-12 w-12 justify-center">
+              <Spinner label="Sending" />
+            </View>
           ) : (
             <IconButton
               variant="filled"

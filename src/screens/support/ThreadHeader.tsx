@@ -9,13 +9,13 @@ import { TICKET_STATUSES } from './ticketAppearance';
 export function ThreadHeader({ ticket }: { ticket: Ticket }) {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 border-b border-card-border bg-card px-4 py-3">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-b border-card-border bg-card px-4 py-3">
       <Text
         role="heading"
         variant="strong"
         numberOfLines={isKeyboardVisible ? 1 : undefined}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="shrink"
+        className="min-w-48 flex-1"
       >
         {ticket.subject}
       </Text>
