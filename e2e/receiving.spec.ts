@@ -3,6 +3,7 @@ import { receiveShipment, shipOrder, shipToUnits } from '../dev/fixtures/shipmen
 import type { Warehouse, WarehouseDefinition } from '../dev/fixtures/warehouse';
 import type { CatalogPage, Order, PageOrderSummary, Shipment } from '../src/services/generated';
 import type { Device } from './harness/Device';
+import { createPhoto } from './harness/support';
 import { expect, type Fixtures, test } from './harness/test';
 
 const CATALOG: WarehouseDefinition = {
@@ -215,20 +216,44 @@ test("a receipt that overlaps a teammate's is added once the worker confirms it"
     .toMatchObject({ status: 'received', lines: [{ receivedQty: 20 }] });
 });
 
-test("a teammate sees a receipt's photo", async ({ createWarehouse, openDevice }) => {
-  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
+async function submitDamageWithPhoto(device: Device) {
   const { page } = device;
-  const photo = { name: 'carton.png', mimeType: 'image/png', buffer: await page.screenshot() };
-  await startReceiving(device, shipment);
-
   await getButton(page, /^Damage, note and photos/).click();
   await getButton(page, 'Increase Damaged quantity').click();
-  await device.pickPhotos(getButton(page, 'Choose photos from the library'), [photo]);
+  const libraryButton = getButton(page, 'Choose photos from the library');
+  await device.pickPhotos(libraryButton, [await createPhoto('carton')]);
   await expect(getButton(page, 'View photo 1')).toBeVisible();
   await getButton(page, 'Done').click();
   await getButton(page, 'Submit receipt').click();
+}
+
+test("a teammate sees a receipt's photo", async ({ createWarehouse, openDevice }) => {
+  const { warehouse, shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
+  await startReceiving(device, shipment);
+
+  await submitDamageWithPhoto(device);
 
   const buyerDevice = await openDevice({ user: warehouse.buyer });
   await buyerDevice.navigate('ShipmentDetail', { shipmentId: shipment.id });
   await expect(getButton(buyerDevice.page, 'View photo 1')).toBeVisible();
+});
+
+test('damage recorded offline is reported with its photo', async ({
+  createWarehouse,
+  openDevice,
+}) => {
+  const { shipment, device } = await arrangeDelivery({ createWarehouse, openDevice });
+  const { page } = device;
+  await startReceiving(device, shipment);
+  await device.setOffline(true);
+  await submitDamageWithPhoto(device);
+  await expect(getButton(page, 'Edit count')).toBeVisible();
+  await device.setOffline(false);
+
+  await getButton(page, 'Report a problem').click();
+  await getButton(page, 'Send ticket').click();
+
+  const subject = `Damaged parts in shipment ${shipment.number}`;
+  await expect(page.getByRole('heading', { name: subject })).toBeVisible();
+  await expect(getButton(page, 'View photo 1')).toBeVisible();
 });
