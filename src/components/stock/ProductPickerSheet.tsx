@@ -36,7 +36,13 @@ function ProductChoices({ onSelect }: { onSelect(productId: string): void }) {
           key={product.id}
           icon={getProductIcon(product.name)}
           title={product.name}
-          subtitle={`${product.partNumber} · ${formatUnitPrice(product.unitPrice, currency)}`}
+          subtitle={[
+            product.partNumber,
+            product.manufacturer,
+            formatUnitPrice(product.unitPrice, currency),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => onSelect(product.id)}
         />
       ))}

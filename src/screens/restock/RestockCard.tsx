@@ -9,6 +9,7 @@ import { useCartQuantity } from '../../features/cart/cartHooks';
 import { useStorageUnit } from '../../features/catalog/catalogHooks';
 import type { RestockPlan } from '../../features/stock/stockThunks';
 import { useRestockPlan } from '../../features/stock/useRestockPlan';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { StorageUnit } from '../../services/generated';
 
 interface RestockCardProps {
@@ -31,6 +32,7 @@ interface QuantityControlsProps extends Pick<
 
 function QuantityControls(props: QuantityControlsProps) {
   const { unit, plan, onEdit, onQuantityFocusChange, onCount } = props;
+  const isLargeText = useIsLargeText();
   const { product, edit } = plan;
   const cartQuantity = edit.seenQuantity;
   const missingQuantity = product.moq - useCartQuantity(product.id);
@@ -51,7 +53,7 @@ function QuantityControls(props: QuantityControlsProps) {
           onPress={() => onCount(unit)}
         />
         <View className="flex-row items-center gap-2">
-          <Icon name="cart-outline" color="primary" />
+          {!isLargeText && <Icon name="cart-outline" color="primary" />}
           <CartStepper
             label={`Quantity for ${unit.unitCode}`}
             quantity={cartQuantity}

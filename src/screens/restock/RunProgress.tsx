@@ -9,7 +9,7 @@ export function RunProgress({ scannedCount }: { scannedCount: number }) {
     <View className="flex-row flex-wrap gap-2">
       <Statistic label="Scanned" value={formatQuantity(scannedCount)} />
       {lowCount !== undefined && (
-        <Statistic label="Low at this site" value={formatQuantity(lowCount)} />
+        <Statistic label="Below target" value={formatQuantity(lowCount)} />
       )}
     </View>
   );

@@ -73,7 +73,7 @@ function UnitContent({ unit }: { unit: StorageUnit }) {
           <Button
             label="Count"
             icon="tally-mark-5"
-            variant="secondary"
+            variant={plan === null ? 'primary' : 'secondary'}
             className="grow"
             onPress={() => setOpenSheet('count')}
           />
