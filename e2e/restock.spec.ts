@@ -69,7 +69,7 @@ test('the same 40 scans add nothing once the order is received', async ({
   const warehouse = await createWarehouse(AISLE);
   const device = await openDevice({ user: warehouse.buyer });
   await orderAndReceiveShortages(warehouse);
-  await expect(device.page.getByRole('button', { name: /^Low stock.*\b0 units/ })).toBeVisible();
+  await expect(device.page.getByText('Nothing is below target')).toBeVisible();
   await openRestock(device);
 
   await scanAisle(device, warehouse);
