@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { Tone } from '../theme/tokens';
 import { TINT_CLASSES } from '../theme/toneClasses';
 import { type Action, Button } from './Button';
@@ -13,21 +14,27 @@ export interface EmptyStateProps {
   action?: Action;
 }
 
+const LAYOUTS = {
+  column: { rootClass: 'py-10', bodyClass: 'items-center', textClass: 'text-center' },
+  row: { rootClass: 'flex-row py-3', bodyClass: 'shrink items-start', textClass: '' },
+};
+
 export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps) {
+  const { rootClass, bodyClass, textClass } = LAYOUTS[useIsShortWindow() ? 'row' : 'column'];
   return (
-    <View className="grow items-center justify-center gap-2 px-8 py-10">
-      <View
-        className={`mb-3 h-24 w-24 items-center justify-center rounded-full ${TINT_CLASSES[tone]}`}
-      >
+    <View className={`grow items-center justify-center gap-5 px-8 ${rootClass}`}>
+      <View className={`h-24 w-24 items-center justify-center rounded-full ${TINT_CLASSES[tone]}`}>
         <Icon name={icon} size={44} color={tone} />
       </View>
-      <Text role="heading" variant="heading" className="text-center">
-        {title}
-      </Text>
-      <Text color="secondaryText" className="max-w-80 text-center">
-        {message}
-      </Text>
-      {action && <Button {...action} variant="secondary" size="medium" className="mt-3 min-w-40" />}
+      <View className={`max-w-full gap-2 ${bodyClass}`}>
+        <Text role="heading" variant="heading" className={textClass}>
+          {title}
+        </Text>
+        <Text color="secondaryText" className={`max-w-80 ${textClass}`}>
+          {message}
+        </Text>
+        {action && <Button {...action} variant="secondary" size="medium" className="mt-3 min-w-40" />}
+      </View>
     </View>
   );
 }

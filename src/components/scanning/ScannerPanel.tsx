@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useCamera } from '../../hooks/scanning/useCamera';
 import type { Scanner } from '../../hooks/scanning/useScanner';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -18,8 +19,8 @@ import { ScanChoiceSheet } from './ScanChoiceSheet';
 import { ScanFrame } from './ScanFrame';
 import { ScanResultRow } from './ScanResultRow';
 
-// Of the window's height. On a tablet the panel stands beside the list.
-const CAMERA_HEIGHT_FRACTIONS = { phone: 0.2, tablet: 0.4 };
+// Of the window's height. On a tablet and in landscape, the panel stands beside the list.
+const CAMERA_HEIGHT_FRACTIONS = { aboveList: 0.2, besideList: 0.44 };
 const MINIMUM_CAMERA_HEIGHT = 124;
 
 function CameraAdvice({ message, action }: EmptyStateProps) {
@@ -45,6 +46,8 @@ interface ScannerPanelProps {
 /** A camera that stays open above a list, with the latest result and manual entry. */
 export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   const { height: windowHeight } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const isShortWindow = useIsShortWindow();
   const [isCameraHidden, setIsCameraHidden] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   // The keyboard needs the camera's space.
@@ -54,7 +57,7 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
     isCameraEnabled && camera.problem ? describeCameraProblem(camera.problem, camera) : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
   const isEntryShown = isTyping || problem !== undefined;
-  const heightFraction = CAMERA_HEIGHT_FRACTIONS[useIsTablet() ? 'tablet' : 'phone'];
+  const heightFraction = CAMERA_HEIGHT_FRACTIONS[isTablet || isShortWindow ? 'besideList' : 'aboveList'];
   const cameraHeight = Math.max(windowHeight * heightFraction, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
 
