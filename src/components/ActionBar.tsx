@@ -33,7 +33,7 @@ export function ActionBar({ label, value, notice, children }: ActionBarProps) {
           {notice}
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             {hasSummary && (
-              <View className="shrink grow px-2">
+              <View className={`shrink grow ${isShortWindow ? 'px-3' : 'px-2'}`}>
                 {label && <Text variant="label">{label}</Text>}
                 {value && <Text variant="title">{value}</Text>}
               </View>

@@ -33,7 +33,9 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: E
         <Text color="secondaryText" className={`max-w-80 ${textClass}`}>
           {message}
         </Text>
-        {action && <Button {...action} variant="secondary" size="medium" className="mt-3 min-w-40" />}
+        {action && (
+          <Button {...action} variant="secondary" size="medium" className="mt-3 min-w-40" />
+        )}
       </View>
     </View>
   );

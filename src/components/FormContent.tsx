@@ -1,18 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useContentStyle } from '../hooks/useContentStyle';
-import { useRefreshControl } from '../hooks/useRefreshControl';
 import { FormScrollView } from './FormScrollView';
 
-interface FormContentProps extends PropsWithChildren {
-  onRefresh?(): unknown;
-}
-
-export function FormContent({ children, onRefresh }: FormContentProps) {
+export function FormContent({ children }: PropsWithChildren) {
   const contentStyle = useContentStyle();
-  const refreshControl = useRefreshControl(onRefresh);
-  return (
-    <FormScrollView refreshControl={refreshControl} contentContainerStyle={contentStyle}>
-      {children}
-    </FormScrollView>
-  );
+  return <FormScrollView contentContainerStyle={contentStyle}>{children}</FormScrollView>;
 }

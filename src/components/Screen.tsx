@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { selectIsOffline } from '../features/connectivity/connectivitySlice';
 import { useAppSelector } from '../hooks/useAppSelector';
@@ -8,7 +8,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface ScreenProps extends PropsWithChildren, HeaderProps {
-  footer?: ReactNode;
   /** False on a screen that reports the connection itself. */
   hasOfflineStrip?: boolean;
 }
@@ -28,15 +27,14 @@ function OfflineStrip() {
   );
 }
 
-export function Screen({ title, actions, footer, hasOfflineStrip = true, children }: ScreenProps) {
+export function Screen({ title, actions, hasOfflineStrip = true, children }: ScreenProps) {
   const sideInsets = useSideInsets();
   return (
     <View className="flex-1 bg-background">
       <Header title={title} actions={actions} />
       {hasOfflineStrip && <OfflineStrip />}
       <View className="flex-1" style={sideInsets}>
-        <View className="flex-1">{children}</View>
-        {footer}
+        {children}
       </View>
     </View>
   );

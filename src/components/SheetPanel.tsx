@@ -119,7 +119,11 @@ export function SheetPanel({
               {isFooterScrolling && footer}
             </SheetScrollView>
             {footer && !isFooterScrolling && (
-              <View className={`gap-2 px-5 pt-2 ${isShortWindow ? 'pb-1' : 'pb-4'}`}>{footer}</View>
+              <View
+                className={`gap-2 border-t border-card-border px-5 ${isShortWindow ? 'pb-1 pt-2' : 'pb-4 pt-3'}`}
+              >
+                {footer}
+              </View>
             )}
           </View>
         </Animated.View>

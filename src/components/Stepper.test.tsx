@@ -27,8 +27,8 @@ it('increases the value by one', () => {
   expect(onChange).toHaveBeenCalledWith(6);
 });
 
-it('disables the decrease button at the minimum', () => {
-  renderStepper({ minimum: 5 });
+it('disables the decrease button at 0', () => {
+  renderStepper({ value: 0 });
   expect(screen.getByRole('button', { name: 'Decrease quantity' })).toBeDisabled();
 });
 

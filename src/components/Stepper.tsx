@@ -1,5 +1,5 @@
-import { type Ref, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useServices } from '../context/ServicesContext';
 import { IconButton } from './IconButton';
@@ -13,7 +13,6 @@ interface StepperProps {
   value: number;
   onChange(value: number): void;
   label: string;
-  minimum?: number;
   maximum?: number;
   isInvalid?: boolean;
   isDisabled?: boolean;
@@ -22,7 +21,6 @@ interface StepperProps {
   onFocus?(): void;
   /** Called after the typed number is reported. */
   onBlur?(): void;
-  ref?: Ref<TextInput>;
 }
 
 /** Android's back button hides the keyboard but leaves the field focused, and so uncommitted. */
@@ -40,14 +38,12 @@ export function Stepper({
   value,
   onChange,
   label,
-  minimum = 0,
   maximum = 1_000_000,
   isInvalid = false,
   isDisabled = false,
   commitOn = 'change',
   onFocus,
   onBlur,
-  ref,
 }: StepperProps) {
   const { haptics } = useServices();
   const { fontScale } = useWindowDimensions();
@@ -60,7 +56,7 @@ export function Stepper({
   useBlurOnKeyboardHide(typedText !== null);
 
   function commitValue(nextValue: number) {
-    const clampedValue = Math.min(Math.max(nextValue, minimum), maximum);
+    const clampedValue = Math.min(Math.max(nextValue, 0), maximum);
     if (clampedValue !== value) {
       onChange(clampedValue);
     }
@@ -97,11 +93,10 @@ export function Stepper({
         icon="minus"
         label={`Decrease ${label}`}
         color={color}
-        isDisabled={isDisabled || shownValue <= minimum}
+        isDisabled={isDisabled || shownValue <= 0}
         onPress={() => stepValue(-1)}
       />
       <Input
-        ref={ref}
         aria-label={label}
         value={text}
         readOnly={isDisabled}

@@ -57,7 +57,8 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
     isCameraEnabled && camera.problem ? describeCameraProblem(camera.problem, camera) : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
   const isEntryShown = isTyping || problem !== undefined;
-  const heightFraction = CAMERA_HEIGHT_FRACTIONS[isTablet || isShortWindow ? 'besideList' : 'aboveList'];
+  const heightFraction =
+    CAMERA_HEIGHT_FRACTIONS[isTablet || isShortWindow ? 'besideList' : 'aboveList'];
   const cameraHeight = Math.max(windowHeight * heightFraction, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
 
