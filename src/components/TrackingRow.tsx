@@ -29,27 +29,29 @@ export function TrackingRow({ carrier, trackingNumber }: TrackingRowProps) {
   }
 
   return (
-    <View className="flex-row items-center rounded-2xl bg-background py-1.5 pl-3 pr-1">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center rounded-2xl bg-background py-1.5 pl-3 pr-1">
+      <View className="shrink">
         <Text variant="label">{carrier}</Text>
         <Text selectable variant="strong">
           {trackingNumber}
         </Text>
       </View>
-      <IconButton
-        icon="content-copy"
-        color="primary"
-        label="Copy tracking number"
-        onPress={copyTrackingNumber}
-      />
-      {trackingUrl && (
+      <View className="ml-auto flex-row">
         <IconButton
-          icon="open-in-new"
+          icon="content-copy"
           color="primary"
-          label={`Track with ${carrier}`}
-          onPress={() => openTrackingPage(trackingUrl)}
+          label="Copy tracking number"
+          onPress={copyTrackingNumber}
         />
-      )}
+        {trackingUrl && (
+          <IconButton
+            icon="open-in-new"
+            color="primary"
+            label={`Track with ${carrier}`}
+            onPress={() => openTrackingPage(trackingUrl)}
+          />
+        )}
+      </View>
     </View>
   );
 }

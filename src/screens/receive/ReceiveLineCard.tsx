@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Icon, IconButton, Stepper, Text } from '../../components';
 import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import {
@@ -8,11 +8,12 @@ import {
   isNoteMissing,
 } from '../../domain/receiving/lineRules';
 import type { LineCount } from '../../domain/receiving/receiptDraft';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import type { ShipmentLine } from '../../services/generated';
 import { LineChips } from '../shipments/LineChips';
 import { LineProgress } from '../shipments/LineProgress';
 import { UnitShares } from '../shipments/UnitShares';
+
+const MINIMUM_WIDE_WINDOW_WIDTH = 1100;
 
 interface ReceiveLineCardProps {
   line: ShipmentLine;
@@ -41,7 +42,7 @@ function NoteSummary({ count }: { count: LineCount }) {
 
 interface DetailsButtonProps {
   partNumber: string;
-  /** False while a phone needs the space for the remainder's button. */
+  /** False while the remainder's button needs the space. */
   hasLabel: boolean;
   onPress(): void;
 }
@@ -65,7 +66,7 @@ function DetailsButton({ partNumber, hasLabel, onPress }: DetailsButtonProps) {
 
 export function ReceiveLineCard(props: ReceiveLineCardProps) {
   const { line, count, isLastScanned, onChange, onFocusChange, onOpenDetails } = props;
-  const isTablet = useIsTablet();
+  const isWide = useWindowDimensions().width >= MINIMUM_WIDE_WINDOW_WIDTH;
   const countedLine = applyCount(line, count);
   const uncountedQuantity = getUncountedQuantity(countedLine);
   const isInvalid = isNoteMissing(line, count);
@@ -98,7 +99,7 @@ export function ReceiveLineCard(props: ReceiveLineCardProps) {
           </View>
           <DetailsButton
             partNumber={line.partNumber}
-            hasLabel={isTablet || uncountedQuantity === 0}
+            hasLabel={isWide || uncountedQuantity === 0}
             onPress={onOpenDetails}
           />
         </View>

@@ -35,12 +35,16 @@ export function ShipmentRow({
       isSelected={shipment.id === selectedId}
       onPress={() => onSelect(shipment.id)}
     >
-      <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="shrink flex-row flex-wrap gap-1.5">
           <StatusChip {...status} />
           <LineChips damagedQuantity={damagedQuantity} />
         </View>
-        <Text variant="captionStrong" color={arrival.isOverdue ? 'danger' : 'text'}>
+        <Text
+          variant="captionStrong"
+          color={arrival.isOverdue ? 'danger' : 'text'}
+          className="ml-auto"
+        >
           {detail}
         </Text>
       </View>
