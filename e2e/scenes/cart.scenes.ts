@@ -85,6 +85,7 @@ scene('cart-left-out-items', async fixtures => {
   await device.setOffline(false);
   await getButton(page, 'Return to cart').click();
   await expect(page.getByText('1 item not returned')).toBeVisible();
+  await expect(page.getByText(/was not placed/)).toBeHidden();
   return device;
 });
 
