@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { Database } from '../../platform/database';
 import type { StorageUnit } from '../../services/generated';
+import { loadCatalogRows } from '../catalog/catalogLookups';
 import { readCatalog } from '../catalog/readCatalog';
 import { useCatalogQuery } from '../catalog/useCatalogQuery';
 import { applyPendingChanges, selectPendingUnitChanges } from './pendingUnitChanges';
@@ -55,10 +56,13 @@ export function useLowStock() {
 
   const readUnits = useCallback(
     async (database: Database, modules: LowModule[]) => {
-      const units = await listLowUnits(database, countedLevels, modules);
-      return units.map(unit => applyPendingChanges(unit, changes));
+      const savedUnits = await listLowUnits(database, countedLevels, modules);
+      const units = savedUnits.map(unit => applyPendingChanges(unit, changes));
+      // Otherwise each row would read its own product, and render a second time.
+      await dispatch(loadCatalogRows({ products: units.flatMap(unit => unit.productId ?? []) }));
+      return units;
     },
-    [changes, countedLevels],
+    [changes, countedLevels, dispatch],
   );
   const read = useCallback(
     async (database: Database): Promise<LowStock> => {
