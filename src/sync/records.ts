@@ -9,14 +9,17 @@ export interface ConflictingEdit {
   editedAt: string;
 }
 
+/** A site keeps thousands, so each leaves out its quantity of 0 and what its key holds. */
+export type Tombstone = Omit<CartAllocation, 'productId' | 'storageUnitId' | 'quantity'>;
+
 /** What one user of one server keeps on this device, apart from the catalog. */
 export interface Records {
   /** By `id`. */
   queueEntries: Record<string, QueueEntry>;
   /** The allocations of the server's carts that have a quantity, by `getAllocationKey`. */
   cartAllocations: Record<string, CartAllocation>;
-  /** Those that were removed or ordered, by shard and then by `getAllocationKey`. */
-  cartTombstones: Record<string, Record<string, CartAllocation>>;
+  /** Those that were removed or ordered, by shard and then by product and unit. */
+  cartTombstones: Record<string, Record<string, Tombstone>>;
   /** By site. */
   cartRevisions: Record<string, number>;
   /** The `historyId` that the site had when its cart and saved queries were fetched, by site. */

@@ -1,5 +1,5 @@
 import type { Cart, CartAllocation } from '../services/generated';
-import type { Records } from './records';
+import type { Records, Tombstone } from './records';
 
 export type AllocationReference = Pick<CartAllocation, 'productId' | 'storageUnitId'>;
 
@@ -21,38 +21,47 @@ function getShardKey(siteId: string, { storageUnitId }: AllocationReference): st
   return `${siteId}/${storageUnitId.slice(0, 2)}`;
 }
 
-/** An allocation that the server never wrote counts as a tombstone with version 0. */
+function getTombstoneKey({ productId, storageUnitId }: AllocationReference): string {
+  return `${productId}/${storageUnitId}`;
+}
+
+/** Stands for an allocation that the server never wrote. */
+const INITIAL_TOMBSTONE: Tombstone = {
+  version: 0,
+  orderId: null,
+  orderNumber: null,
+  updatedBy: null,
+  updatedByName: null,
+  updatedAt: null,
+};
+
 export function getServerAllocation(
   { cartAllocations, cartTombstones }: Pick<Records, 'cartAllocations' | 'cartTombstones'>,
   siteId: string,
   reference: AllocationReference,
 ): CartAllocation {
-  const key = getAllocationKey(siteId, reference);
+  const { productId, storageUnitId } = reference;
+  const shard = cartTombstones[getShardKey(siteId, reference)];
   return (
-    cartAllocations[key] ??
-    cartTombstones[getShardKey(siteId, reference)]?.[key] ?? {
-      productId: reference.productId,
-      storageUnitId: reference.storageUnitId,
+    cartAllocations[getAllocationKey(siteId, reference)] ?? {
+      productId,
+      storageUnitId,
       quantity: 0,
-      version: 0,
-      orderId: null,
-      orderNumber: null,
-      updatedBy: null,
-      updatedByName: null,
-      updatedAt: null,
+      ...(shard?.[getTombstoneKey(reference)] ?? INITIAL_TOMBSTONE),
     }
   );
 }
 
 function putAllocation(records: Records, siteId: string, allocation: CartAllocation) {
+  const { productId, storageUnitId, quantity, ...tombstone } = allocation;
   const key = getAllocationKey(siteId, allocation);
-  if (allocation.quantity > 0) {
+  if (quantity > 0) {
     records.cartAllocations[key] = allocation;
     return;
   }
   const shardKey = getShardKey(siteId, allocation);
   records.cartTombstones[shardKey] ??= {};
-  records.cartTombstones[shardKey][key] = allocation;
+  records.cartTombstones[shardKey][getTombstoneKey({ productId, storageUnitId })] = tombstone;
   delete records.cartAllocations[key];
 }
 
