@@ -65,13 +65,11 @@ test('an invoice takes more lines than its form starts with', async ({
   await page.getByLabel('Site').selectOption({ index: 1 });
   await page.getByLabel('Supplier').selectOption({ index: 1 });
   await page.getByLabel('Invoice number').fill('SVC-1');
-  await page
-    .getByLabel('PDF')
-    .setInputFiles({
-      name: 'a.pdf',
-      mimeType: 'application/pdf',
-      buffer: Buffer.from(INVOICE_PDF),
-    });
+  await page.getByLabel('PDF').setInputFiles({
+    name: 'a.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(INVOICE_PDF),
+  });
   await page.getByRole('button', { name: 'Post invoice' }).click();
 
   await expect(page.getByRole('row', { name: /Vending service 3 \$435\.00/ })).toBeVisible();

@@ -4,9 +4,7 @@ import * as schemas from '../../src/services/generated/zod.gen';
 
 type Schemas = typeof schemas;
 type SchemaValue<Name> = Name extends keyof Schemas ? z.infer<Schemas[Name]> : undefined;
-type OperationOfSchema<Name> = Name extends `z${infer Operation}Response`
-  ? Uncapitalize<Operation>
-  : never;
+type OperationOfSchema<Name> = Name extends `z${infer Stem}Response` ? Uncapitalize<Stem> : never;
 
 /** The OpenAPI `operationId` in camel case, such as 'getCart'. */
 export type Operation = OperationOfSchema<keyof Schemas>;

@@ -13,7 +13,9 @@ function createInputSource<Props extends { isActive: boolean }>() {
       if (props.isActive) {
         activeProps.add(props);
       }
-      return () => void activeProps.delete(props);
+      return () => {
+        activeProps.delete(props);
+      };
     }, [props]);
     return null;
   }

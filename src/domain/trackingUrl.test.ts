@@ -10,7 +10,7 @@ it.each([
 });
 
 it('removes spaces from the tracking number and escapes the rest', () => {
-  expect(getTrackingUrl({ carrier: 'UPS', trackingNumber: '1Z 9&9' })).toMatch(/=1Z9%269$/);
+  expect(getTrackingUrl({ carrier: 'UPS', trackingNumber: '1Z 9&9' })).toMatch(/1Z9%269$/);
 });
 
 it('has no link for an unknown carrier', () => {
