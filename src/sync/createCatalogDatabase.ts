@@ -4,6 +4,9 @@ import { CATALOG_MIGRATIONS, migrateDatabase } from '../database/migrations';
 import type { Database, DatabaseProvider } from '../platform/database';
 import { AppError } from '../services/AppError';
 
+// With SQLite's default of 2 MiB, a sync writes the same index pages many times in each transaction.
+const CACHE_KIBIBYTES = 32_768;
+
 // Each SQLite binding has its own error type, but all of them pass on SQLite's message.
 const CORRUPTION_MESSAGE = /malformed|not a database|corrupt/i;
 const DISK_FULL_MESSAGE = /disk is full|SQLITE_FULL/i;
@@ -28,6 +31,7 @@ export function createCatalogDatabase(options: CatalogDatabaseOptions): CatalogD
 
   async function openDatabase(): Promise<Database> {
     const database = await databases.open(name);
+    await database.executeTransaction([{ sql: `PRAGMA cache_size = -${CACHE_KIBIBYTES}` }]);
     await migrateDatabase(database, CATALOG_MIGRATIONS);
     return database;
   }
