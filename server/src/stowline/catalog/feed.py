@@ -10,6 +10,7 @@ from sqlalchemy import (
     Integer,
     Select,
     Text,
+    any_,
     bindparam,
     cast,
     func,
@@ -68,8 +69,11 @@ PAGE_PRODUCTS = select(
     Product.is_deleted.label("deleted"),
 ).where(is_in_page(Product))
 
+PAGE_SUPPLIER_IDS = select(Product.supplier_id).where(is_in_page(Product)).distinct()
+
+# With IN, the planner may search all of each supplier's products for one that is in the page.
 PAGE_SUPPLIERS = select(Supplier.id, Supplier.name).where(
-    Supplier.id.in_(select(Product.supplier_id).where(is_in_page(Product)))
+    Supplier.id == any_(func.array(PAGE_SUPPLIER_IDS.scalar_subquery()))
 )
 
 PAGE_STORAGE_UNITS = select(
