@@ -42,6 +42,7 @@ export function ToastProvider({ isSignedIn, children }: ToastProviderProps) {
         ? shownRequest
         : nextRequest,
     );
+    return () => setRequest(shownRequest => (shownRequest === nextRequest ? null : shownRequest));
   }, []);
 
   useEffect(() => {

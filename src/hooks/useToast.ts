@@ -10,7 +10,8 @@ export interface ToastRequest {
   isBackground?: boolean;
 }
 
-type ShowToast = (request: ToastRequest) => void;
+/** Returns a function that hides the toast early. */
+type ShowToast = (request: ToastRequest) => () => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 

@@ -12,6 +12,17 @@ function waitForRoute(route: { name: string; params?: object }) {
   return waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(route));
 }
 
+async function renderBanner() {
+  const notification = createNotification();
+  const app = await renderApp();
+  const { server } = app;
+  server.setResponse('listNotifications', createFeed([notification]));
+  await waitFor(() => expect(server.socketCount).toBe(1));
+  server.emit({ type: 'notification.created', userId: USER_ID, notificationId: notification.id });
+  await screen.findByText(notification.title);
+  return { ...app, notification };
+}
+
 it.each([
   ['cart', { name: 'Cart' }],
   [`orders/${RECORD_ID}`, { name: 'OrderDetail', params: { orderId: RECORD_ID } }],
@@ -53,13 +64,17 @@ it('explains an incomplete link', async () => {
 });
 
 it('shows a live notification as a banner that opens its target', async () => {
-  const notification = createNotification();
-  const { server, user } = await renderApp();
-  server.setResponse('listNotifications', createFeed([notification]));
-  await waitFor(() => expect(server.socketCount).toBe(1));
+  const { user, notification } = await renderBanner();
 
-  server.emit({ type: 'notification.created', userId: USER_ID, notificationId: notification.id });
-  await user.press(await screen.findByRole('button', { name: 'Open' }));
+  await user.press(screen.getByRole('button', { name: 'Open' }));
 
   await waitForRoute({ name: 'InvoiceDetail', params: { invoiceId: notification.targetId } });
+});
+
+it('hides the banner when another screen opens', async () => {
+  const { navigate, notification } = await renderBanner();
+
+  await navigate('Settings');
+
+  expect(screen.queryByText(notification.title)).toBeNull();
 });

@@ -45,7 +45,12 @@ export function usePushBanner(openLink: (url: string) => void): void {
     }
     if (!isChangeOnScreen(url, currentSiteId)) {
       const action = { label: 'Open', onPress: openMessage };
-      showToast({ tone: 'info', message: title, action, isBackground: true });
+      const hideBanner = showToast({ tone: 'info', message: title, action, isBackground: true });
+      // It would otherwise cover the top of the next screen, which often shows the same change.
+      const unsubscribe = navigationRef.addListener('state', () => {
+        hideBanner();
+        unsubscribe();
+      });
     }
   });
 
