@@ -262,6 +262,14 @@ describe('the camera', () => {
     expect(services.cameraScanner.openSystemSettings).toHaveBeenCalled();
   });
 
+  it('keeps the link to the system settings after a scan', async () => {
+    const { scanWithWedge } = await renderPanel({ permission: 'denied' });
+
+    await scanWithWedge('BIN-1');
+
+    expect(getButton('Open Settings')).toBeOnTheScreen();
+  });
+
   it('starts when the user returns after allowing it', async () => {
     const { services, camera } = await renderPanel({ permission: 'denied' });
     await setAppState('background');

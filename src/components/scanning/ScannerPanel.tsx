@@ -10,7 +10,7 @@ import { Card } from '../Card';
 import type { EmptyStateProps } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { IconSquare } from '../IconSquare';
-import { Text } from '../Text';
+import { COMPACT_FONT_SCALE, Text } from '../Text';
 import { CameraButton, CameraPrompt, TorchButton } from './CameraControls';
 import { CameraPreview } from './CameraPreview';
 import { CodeEntry } from './CodeEntry';
@@ -23,11 +23,10 @@ import { ScanResultRow } from './ScanResultRow';
 const CAMERA_HEIGHT_FRACTIONS = { aboveList: 0.2, besideList: 0.44 };
 const MINIMUM_CAMERA_HEIGHT = 124;
 
-function CameraAdvice({ message, action }: EmptyStateProps) {
-  const isLargeText = useIsLargeText();
+function CameraAdvice({ message, action }: Pick<EmptyStateProps, 'message' | 'action'>) {
   return (
-    <View className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3'}>
-      <Text variant="caption" className={isLargeText ? '' : 'flex-1'}>
+    <View className="flex-row items-center gap-3">
+      <Text variant="caption" className="flex-1">
         {message}
       </Text>
       {action && <Button {...action} variant="secondary" size="medium" />}
@@ -48,6 +47,7 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   const { height: windowHeight } = useWindowDimensions();
   const isTablet = useIsTablet();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const [isCameraHidden, setIsCameraHidden] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
   // The keyboard needs the camera's space.
@@ -61,6 +61,9 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
     CAMERA_HEIGHT_FRACTIONS[isTablet || isShortWindow ? 'besideList' : 'aboveList'];
   const cameraHeight = Math.max(windowHeight * heightFraction, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
+  // The first result takes the advice's space, and large text leaves none for its button.
+  const isAdviceShown = latestRecord === undefined;
+  const isActionInTitle = isLargeText || !isAdviceShown;
 
   function startTyping() {
     setIsTyping(true);
@@ -96,9 +99,15 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
       ) : (
         <View className="flex-row items-center py-1.5 pl-3 pr-1">
           <IconSquare icon={problem?.icon ?? 'barcode-scan'} size="small" />
-          <Text variant="strong" className="ml-3 flex-1">
+          <Text variant="strong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="ml-3 flex-1">
             {problem?.title ?? prompt}
           </Text>
+          {isActionInTitle && problem?.action && (
+            <IconButton
+              icon={camera.problem === 'denied' ? 'cog-outline' : 'refresh'}
+              {...problem.action}
+            />
+          )}
           {!isEntryShown && (
             <IconButton icon="keyboard-outline" label="Type a code" onPress={startTyping} />
           )}
@@ -111,7 +120,12 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
       )}
       {isEntryShown && (
         <View className="gap-2 px-3 pb-3">
-          {problem && <CameraAdvice {...problem} />}
+          {isAdviceShown && problem && (
+            <CameraAdvice
+              message={problem.message}
+              action={isActionInTitle ? undefined : problem.action}
+            />
+          )}
           <CodeEntry onSubmit={scanner.submitCode} autoFocus={isTyping} />
         </View>
       )}
