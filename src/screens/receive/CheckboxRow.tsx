@@ -12,7 +12,6 @@ export function CheckboxRow({ label, hint, isChecked, onChange }: CheckboxRowPro
   return (
     <Pressable
       role="checkbox"
-      aria-label={`${label}. ${hint}`}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       className="min-h-12 flex-row items-center gap-2 pr-2.5 active:opacity-70"

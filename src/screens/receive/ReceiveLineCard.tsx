@@ -91,7 +91,7 @@ export function ReceiveLineCard(props: ReceiveLineCardProps) {
             {uncountedQuantity > 0 && (
               <Button
                 label={`+${formatQuantity(uncountedQuantity)}`}
-                aria-label={`Add the remaining ${uncountedQuantity} of ${line.partNumber}`}
+                aria-label={`+${formatQuantity(uncountedQuantity)}, the rest of ${line.partNumber}`}
                 size="medium"
                 onPress={() => onChange({ quantity: count.quantity + uncountedQuantity })}
               />

@@ -65,7 +65,7 @@ describe('counting', () => {
     const { enterQuantity, pressButton } = await openReceive();
     await enterQuantity(12);
 
-    await pressButton('Add the remaining 8 of SFP-10G-SR');
+    await pressButton('+8, the rest of SFP-10G-SR');
 
     await waitForQuantity(20);
   });

@@ -102,7 +102,7 @@ export function RestockCard({
       {plan === null && (
         <Button
           label="Choose part"
-          aria-label={`Choose the part for ${unit.unitCode}`}
+          aria-label={`Choose part for ${unit.unitCode}`}
           icon="magnify"
           size="medium"
           onPress={() => onChooseProduct(unit)}

@@ -99,7 +99,7 @@ it('makes the quantity follow a count', async () => {
 it('adds the shortage once a part is chosen for a unit without one', async () => {
   const { user } = await openAndScan({ storageUnits: [{ ...unit, productId: null }] });
 
-  await user.press(screen.getByLabelText('Choose the part for B-01'));
+  await user.press(screen.getByLabelText('Choose part for B-01'));
   await user.press(await screen.findByText('Patch cable'));
 
   await expectQuantity('32');
@@ -168,7 +168,7 @@ it('reports a choice of part that the server refused', async () => {
   const { user, server } = await openAndScan({ storageUnits }, { isOnline: true });
   server.setError('assignUnitProduct', 404, 'storage_unit_not_found');
 
-  await user.press(screen.getByLabelText('Choose the part for B-01'));
+  await user.press(screen.getByLabelText('Choose part for B-01'));
   await user.press(await screen.findByText('Patch cable'));
 
   expect(await screen.findByText('Your choice of part for B-01 was not saved')).toBeOnTheScreen();

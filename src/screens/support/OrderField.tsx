@@ -11,6 +11,7 @@ interface OrderFieldProps {
 
 export function OrderField({ order, onChange }: OrderFieldProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const text = order?.number ?? 'Choose an order';
 
   function openSheet() {
     Keyboard.dismiss();
@@ -30,7 +31,7 @@ export function OrderField({ order, onChange }: OrderFieldProps) {
       <View className="flex-row items-center rounded-xl border border-input-border bg-card">
         <Pressable
           role="button"
-          aria-label={`Related order: ${order?.number ?? 'none'}`}
+          aria-label={`Related order: ${text}`}
           onPress={openSheet}
           className="min-h-[50px] flex-1 flex-row items-center gap-2 px-4 py-2 active:opacity-70"
         >
@@ -39,7 +40,7 @@ export function OrderField({ order, onChange }: OrderFieldProps) {
             color={order ? 'text' : 'secondaryText'}
             className="flex-1"
           >
-            {order?.number ?? 'Choose an order'}
+            {text}
           </Text>
           {order === null && <Icon name="chevron-down" />}
         </Pressable>
