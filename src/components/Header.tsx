@@ -4,6 +4,7 @@ import { type ReactNode, useContext } from 'react';
 import { useUnreadCount } from '../features/notifications/useUnreadCount';
 import { useCurrentSite } from '../features/sites/useCurrentSite';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { formatBadgedName } from './Badge';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 import { SiteChip } from './SiteChip';
@@ -28,7 +29,7 @@ function ScannerAndBell() {
       <IconButton
         variant="header"
         icon="bell-outline"
-        label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+        label={formatBadgedName('Notifications', unreadCount, 'unread')}
         badgeCount={unreadCount}
         onPress={() => navigation.navigate('Notifications')}
       />

@@ -61,6 +61,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       ref={ref}
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       getItemType={getItemType}

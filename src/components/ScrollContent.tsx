@@ -14,6 +14,8 @@ export function ScrollContent({ header, children, onRefresh }: ScrollContentProp
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerClassName="grow"

@@ -36,6 +36,7 @@ export function SheetScrollView({ ref, children }: SheetScrollViewProps) {
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={event => {
         viewportHeight.current = event.nativeEvent.layout.height;

@@ -63,7 +63,7 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
               icon={icon}
               isRail={isRail}
               isActive={routeName === activeRouteName}
-              badgeCount={routeName === 'Notifications' ? unreadCount : 0}
+              unreadCount={routeName === 'Notifications' ? unreadCount : 0}
               onPress={() => openRoute(routeName)}
             />
           ))}

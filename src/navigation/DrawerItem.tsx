@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
+import { formatBadgedName } from '../components/Badge';
 import { COMPACT_FONT_SCALE } from '../components/Text';
 
 // The longest label still fits the drawer's fixed width beside its badge.
@@ -12,7 +13,7 @@ interface DrawerItemProps {
   /** Puts the label under the icon, for the narrow drawer of a tablet in portrait. */
   isRail: boolean;
   isActive?: boolean;
-  badgeCount?: number;
+  unreadCount?: number;
 }
 
 export function DrawerItem({
@@ -21,7 +22,7 @@ export function DrawerItem({
   onPress,
   isRail,
   isActive = false,
-  badgeCount = 0,
+  unreadCount = 0,
 }: DrawerItemProps) {
   const color = isActive ? 'primary' : 'neutral';
   const layoutClass = isRail ? 'gap-1 py-2.5' : 'flex-row gap-4 px-4 py-2';
@@ -29,9 +30,8 @@ export function DrawerItem({
   return (
     <Pressable
       role="link"
-      aria-label={label}
+      aria-label={formatBadgedName(label, unreadCount, 'unread')}
       accessibilityState={{ selected: isActive }}
-      accessibilityValue={badgeCount > 0 ? { text: `${badgeCount} unread` } : undefined}
       onPress={onPress}
       className={`min-h-12 items-center rounded-2xl active:bg-raised ${layoutClass} ${surfaceClass}`}
     >
@@ -47,7 +47,7 @@ export function DrawerItem({
         {label}
       </Text>
       <View className={isRail ? 'absolute right-4 top-1' : ''}>
-        <Badge count={badgeCount} />
+        <Badge count={unreadCount} />
       </View>
     </Pressable>
   );

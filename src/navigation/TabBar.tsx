@@ -5,7 +5,7 @@ import {
 import { useContext } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
-import { formatCount } from '../domain/formatQuantity';
+import { formatBadgedName } from '../components/Badge';
 import { useCartLineCount } from '../features/cart/cartHooks';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { TabParameters } from './routes';
@@ -38,28 +38,20 @@ interface TabButtonProps {
 
 function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
   const color = isActive ? 'primary' : 'secondaryText';
+  // Reversed, so that the label precedes the badge in reading order, as in the accessible name.
   const layoutClass = useIsShortWindow()
-    ? 'max-w-40 flex-row justify-center gap-1.5'
-    : 'max-w-32 gap-0.5 pb-1.5 pt-2';
+    ? 'max-w-40 flex-row-reverse justify-center gap-1.5'
+    : 'max-w-32 flex-col-reverse gap-0.5 pb-1.5 pt-2';
   return (
     <Pressable
       role="tab"
-      aria-label={name}
+      aria-label={formatBadgedName(name, productCount, 'to order')}
       aria-selected={isActive}
-      accessibilityHint={productCount > 0 ? formatCount(productCount, 'product') : undefined}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
       className={`min-h-12 flex-1 items-center active:opacity-70 ${layoutClass}`}
     >
-      <View
-        className={`h-8 w-14 items-center justify-center rounded-2xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
-      >
-        <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} size={24} color={color} />
-        <View className="absolute -top-1 left-8 w-12 items-start">
-          <Badge count={productCount} tone="primary" />
-        </View>
-      </View>
       <Text
         variant="chip"
         color={color}
@@ -69,6 +61,14 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
       >
         {name}
       </Text>
+      <View
+        className={`h-8 w-14 items-center justify-center rounded-2xl ${isActive ? 'bg-primary-tint' : 'bg-card'}`}
+      >
+        <Icon name={TAB_ICONS[name][isActive ? 'active' : 'inactive']} size={24} color={color} />
+        <View className="absolute -top-1 left-8 w-12 items-start">
+          <Badge count={productCount} tone="primary" />
+        </View>
+      </View>
     </Pressable>
   );
 }

@@ -30,14 +30,15 @@ function SuggestedUnit({ productId, unit, onPress }: SuggestedUnitProps) {
     recommendedQuantity === 0 ? 'At target' : `Needs ${formatQuantity(recommendedQuantity)}`;
   const need =
     onOrderQuantity > 0 ? `${shortage} · ${formatQuantity(onOrderQuantity)} on order` : shortage;
+  const area = formatUnitArea(unit);
   return (
     <ListRow
       variant="plain"
       icon={STORAGE_UNIT_KINDS[unit.kind].icon}
       title={unit.unitCode}
-      subtitle={formatUnitArea(unit)}
+      subtitle={area}
       trailing={<Icon name="plus-circle" size={28} color="primary" />}
-      aria-label={`Add ${unit.unitCode}. ${need}`}
+      aria-label={`Add ${unit.unitCode}, ${area}, ${need}`}
       onPress={onPress}
     >
       <Text variant="captionStrong" color={reducedQuantity === 0 ? 'success' : 'warning'}>

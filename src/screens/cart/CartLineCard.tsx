@@ -73,7 +73,7 @@ export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProp
         <View className="flex-row flex-wrap items-center justify-between pr-4">
           <Button
             label="Add unit"
-            aria-label={`Add a storage unit to ${name}`}
+            aria-label={`Add unit for ${name}`}
             icon="plus"
             variant="text"
             size="medium"

@@ -23,12 +23,13 @@ interface SideProps {
 }
 
 function Side({ label, value, editorName, editedAt, isSelected, onPress }: SideProps) {
+  const editTime = editedAt && formatRecentTime(editedAt);
   const surfaceClass = isSelected ? 'border-primary bg-primary-tint' : 'border-raised bg-raised';
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${label}: ${value}, by ${editorName}`}
+      aria-label={[label, value, editorName, editTime].filter(Boolean).join(', ')}
       onPress={onPress}
       className={`min-w-32 flex-1 gap-1 rounded-2xl border-2 p-3 active:opacity-70 ${surfaceClass}`}
     >
@@ -42,7 +43,7 @@ function Side({ label, value, editorName, editedAt, isSelected, onPress }: SideP
       <Text variant="title">{value}</Text>
       <View>
         <Text variant="captionStrong">{editorName}</Text>
-        {editedAt && <Text variant="caption">{formatRecentTime(editedAt)}</Text>}
+        {editTime && <Text variant="caption">{editTime}</Text>}
       </View>
     </Pressable>
   );

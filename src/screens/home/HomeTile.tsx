@@ -22,7 +22,11 @@ export function HomeTile({ label, icon, tone, count, caption, onPress }: HomeTil
   const countText = count === undefined ? '–' : formatQuantity(count);
   return (
     <Card
-      aria-label={count === undefined ? label : `${label}, ${countText} ${caption}`}
+      aria-label={
+        count === undefined
+          ? `${label}, ${caption}: not known yet`
+          : `${label}, ${countText} ${caption}`
+      }
       hasPadding={false}
       onPress={onPress}
       className={`grow gap-2 p-3.5 ${widthClass}`}

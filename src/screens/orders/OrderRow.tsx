@@ -21,7 +21,8 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
   const total = formatMoney(order.total, order.currency);
   const origin = `${formatDay(order.createdAt)} · ${order.createdByName}`;
   const failureTitle = order.status === 'failed' ? getFailureTitle(order) : null;
-  const label = [title, status.label, failureTitle, order.firstLineName, total, origin];
+  const otherLines = order.lineCount > 1 ? `+${formatQuantity(order.lineCount - 1)} more` : null;
+  const label = [title, status.label, order.firstLineName, otherLines, failureTitle, origin, total];
   return (
     <Card
       aria-label={label.filter(Boolean).join(', ')}
@@ -39,9 +40,9 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
         <Text numberOfLines={isLargeText ? 2 : 1} className="shrink">
           {order.firstLineName}
         </Text>
-        {order.lineCount > 1 && (
+        {otherLines && (
           <Text variant="caption" className="shrink-0">
-            +{formatQuantity(order.lineCount - 1)} more
+            {otherLines}
           </Text>
         )}
       </View>

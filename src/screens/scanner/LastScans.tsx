@@ -18,6 +18,7 @@ export function LastScans({ scanner, isCompact }: LastScansProps) {
         Last scans
       </Text>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         className={isCompact ? compactClass : ''}
         contentContainerClassName="gap-2"

@@ -13,6 +13,7 @@ import type { Scanner } from '../../hooks/scanning/useScanner';
 function CameraProblemMessage({ icon, title, message, action }: EmptyStateProps) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow items-center justify-center gap-2 px-8 py-4"
     >
