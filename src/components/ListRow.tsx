@@ -10,6 +10,7 @@ import { Text } from './Text';
 interface ListRowProps {
   title: ReactNode;
   subtitle?: ReactNode;
+  /** Omitted at large text, which needs its width. */
   icon?: IconName;
   tone?: Tone;
   /** Takes the place of the icon. */
@@ -43,7 +44,7 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 py-3.5">
-      {leading ?? (icon && <IconSquare icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconSquare icon={icon} tone={tone} />)}
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={isLargeText ? undefined : 3}>
           {title}

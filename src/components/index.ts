@@ -29,6 +29,7 @@ export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetScreen } from './SheetScreen';
+export { ShowMoreButton } from './ShowMoreButton';
 export { DetailSkeleton, ListSkeleton, Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { SplitView } from './SplitView';

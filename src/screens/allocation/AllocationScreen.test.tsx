@@ -61,6 +61,21 @@ it('suggests the units that are stocked with the product', async () => {
   expect(await findQuantityField()).toHaveDisplayValue('32');
 });
 
+it('shows a scanned unit that follows more rows than are listed', async () => {
+  const otherUnits = Array.from({ length: 12 }, (_, index) =>
+    createStorageUnit({ unitCode: `A-${index + 1}` }),
+  );
+  const app = await openSheet({
+    storageUnits: [...otherUnits, unit],
+    cartAllocations: otherUnits.map(other => createCartAllocation(product, other)),
+  });
+  await screen.findByText('Show more added units (2)');
+
+  await scanUnit(app);
+
+  expect(await findQuantityField()).toHaveDisplayValue('32');
+});
+
 it('prefills a full unit with 0 and says that it is at target', async () => {
   const app = await openSheet({ storageUnits: [{ ...unit, onHand: 50 }] });
 

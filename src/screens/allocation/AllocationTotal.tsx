@@ -24,7 +24,7 @@ export function AllocationTotal({ product, rows, onTopUp }: AllocationTotalProps
   const amount = calculateCartLineAmount({ product, allocations: rows }, currency);
   const moq = formatQuantity(product.moq);
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-2 px-1">
+    <View className="min-h-12 shrink grow flex-row flex-wrap items-center justify-between gap-2 px-1">
       <View accessible aria-live="polite" className="shrink">
         <Text variant="number">Total {formatQuantity(total)}</Text>
         <Text variant="caption" color={topUp ? 'warning' : 'secondaryText'}>

@@ -1,11 +1,12 @@
 import { Fragment } from 'react';
-import { Card, Divider, Icon, ListRow, SectionTitle, Text } from '../../components';
+import { Card, Divider, Icon, ListRow, SectionTitle, ShowMoreButton, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import {
   formatUnitArea,
   getRecommendedQuantity,
   STORAGE_UNIT_KINDS,
 } from '../../domain/storageUnit';
+import { useVisibleItems } from '../../hooks/useVisibleItems';
 import type { StorageUnit } from '../../services/generated';
 import { useRecommendation } from './useRecommendation';
 
@@ -49,6 +50,7 @@ function SuggestedUnit({ productId, unit, onPress }: SuggestedUnitProps) {
 }
 
 export function SuggestedUnits({ productId, units, onAdd }: SuggestedUnitsProps) {
+  const [visibleUnits, showMoreProps] = useVisibleItems(units);
   const lowUnits = units.filter(unit => getRecommendedQuantity(unit) > 0);
   const addLowUnits = { label: 'Add all low', onPress: () => lowUnits.forEach(onAdd) };
   return (
@@ -58,13 +60,14 @@ export function SuggestedUnits({ productId, units, onAdd }: SuggestedUnitsProps)
         action={lowUnits.length > 1 ? addLowUnits : undefined}
       />
       <Card hasPadding={false}>
-        {units.map((unit, index) => (
+        {visibleUnits.map((unit, index) => (
           <Fragment key={unit.id}>
             {index > 0 && <Divider />}
             <SuggestedUnit productId={productId} unit={unit} onPress={() => onAdd(unit)} />
           </Fragment>
         ))}
       </Card>
+      <ShowMoreButton itemName="units" {...showMoreProps} />
     </>
   );
 }

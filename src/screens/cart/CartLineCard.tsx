@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Divider, IconButton, Text } from '../../components';
+import { Button, Card, Divider, IconButton, ShowMoreButton, Text } from '../../components';
 import { ProductHeading } from '../../components/cart/ProductHeading';
 import {
   calculateCartLineAmount,
@@ -21,10 +21,14 @@ import { CartLineFix } from './CartLineFix';
 interface CartLineCardProps {
   productId: string;
   isHighlighted: boolean;
+  /** How many allocations to render. The list keeps this, because it recycles its cards. */
+  visibleCount: number;
+  onVisibleCountChange(productId: string, visibleCount: number): void;
 }
 
 /** Subscribes to its own line, so an edit renders this card and no other. */
-export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProps) => {
+export const CartLineCard = memo((props: CartLineCardProps) => {
+  const { productId, isHighlighted, visibleCount, onVisibleCountChange } = props;
   const navigation = useNavigation();
   const { currency } = useCurrentSite();
   const { applyEditsWithUndo } = useCartEditing();
@@ -60,7 +64,7 @@ export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProp
           <CartLineFix key={productId} line={line} problem={problem} onRemoveLine={removeLine} />
         </View>
       )}
-      {allocations.map(allocation => (
+      {allocations.slice(0, visibleCount).map(allocation => (
         // The list recycles cards; the key keeps typed text from moving to another product.
         <CartAllocationRow
           key={`${productId} ${allocation.storageUnitId}`}
@@ -68,6 +72,13 @@ export const CartLineCard = memo(({ productId, isHighlighted }: CartLineCardProp
           allocation={allocation}
         />
       ))}
+      <ShowMoreButton
+        itemName="units"
+        hiddenCount={allocations.length - visibleCount}
+        visibleCount={visibleCount}
+        className="mx-4 my-2"
+        onChange={count => onVisibleCountChange(productId, count)}
+      />
       <View className="px-4 pt-2">{isAvailable(product) && <Divider />}</View>
       {isAvailable(product) && (
         <View className="flex-row flex-wrap items-center justify-between pr-4">

@@ -90,6 +90,34 @@ describe('editing', () => {
   });
 });
 
+describe('a product with many units', () => {
+  const storageUnits = Array.from({ length: 15 }, (_, index) =>
+    createStorageUnit({ unitCode: `U-${index + 1}` }),
+  );
+  const cartAllocations = storageUnits.map(unit => createCartAllocation(optic, unit));
+  const getQuantityFields = () => screen.getAllByLabelText(/^Quantity of Optic/);
+
+  it('lists the first ten', async () => {
+    await openCart({ storageUnits, cartAllocations });
+
+    expect(getQuantityFields()).toHaveLength(10);
+  });
+
+  it('counts the hidden units in its quantity', async () => {
+    await openCart({ storageUnits, cartAllocations });
+
+    expect(screen.getByText('Qty 150')).toBeOnTheScreen();
+  });
+
+  it('lists the others on request', async () => {
+    const { user } = await openCart({ storageUnits, cartAllocations });
+
+    await user.press(screen.getByLabelText('Show more units (5)'));
+
+    expect(getQuantityFields()).toHaveLength(15);
+  });
+});
+
 describe("a teammate's edit", () => {
   const teammateAllocation = createCartAllocation(optic, bin, { ...TEAMMATE_EDIT, quantity: 25 });
 

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   Banner,
@@ -11,6 +11,7 @@ import {
   Screen,
   ScrollContent,
 } from '../../components';
+import { INITIAL_VISIBLE_COUNT } from '../../components/ShowMoreButton';
 import { formatCount } from '../../domain/formatQuantity';
 import {
   useCartConflicts,
@@ -72,6 +73,13 @@ function CartLines({ productIds, header, onRefresh }: CartContentProps & { produ
   const hasSidePane = isTablet || isShortWindow;
   const listRef = useRef<FlashListRef<string>>(null);
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
+  const [visibleCounts, setVisibleCounts] = useState<Record<string, number>>({});
+  // The memoized cards need a stable handler.
+  const changeVisibleCount = useCallback(
+    (productId: string, count: number) =>
+      setVisibleCounts(counts => ({ ...counts, [productId]: count })),
+    [],
+  );
 
   function showLine(productId: string) {
     setHighlightedId(productId);
@@ -87,7 +95,12 @@ function CartLines({ productIds, header, onRefresh }: CartContentProps & { produ
           items={productIds}
           getKey={productId => productId}
           renderItem={productId => (
-            <CartLineCard productId={productId} isHighlighted={productId === highlightedId} />
+            <CartLineCard
+              productId={productId}
+              isHighlighted={productId === highlightedId}
+              visibleCount={visibleCounts[productId] ?? INITIAL_VISIBLE_COUNT}
+              onVisibleCountChange={changeVisibleCount}
+            />
           )}
           header={header}
           footer={hasSidePane ? undefined : <CartSummary />}

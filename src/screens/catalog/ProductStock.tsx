@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { ListRow, Meter, SectionTitle, Text } from '../../components';
+import { ListRow, Meter, SectionTitle, ShowMoreButton, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { formatUnitArea, STORAGE_UNIT_KINDS } from '../../domain/storageUnit';
 import { useProductUnits } from '../../features/catalog/catalogHooks';
+import { useVisibleItems } from '../../hooks/useVisibleItems';
 import type { StorageUnit } from '../../services/generated/types.gen';
 
 function StockRow({ unit }: { unit: StorageUnit }) {
@@ -37,15 +38,17 @@ function StockRow({ unit }: { unit: StorageUnit }) {
 /** The storage units that are stocked with a product. */
 export function ProductStock({ productId }: { productId: string }) {
   const { data: units = [] } = useProductUnits(productId);
+  const [visibleUnits, showMoreProps] = useVisibleItems(units);
   if (units.length === 0) {
     return null;
   }
   return (
     <>
       <SectionTitle title="On hand at this site" />
-      {units.map(unit => (
+      {visibleUnits.map(unit => (
         <StockRow key={unit.id} unit={unit} />
       ))}
+      <ShowMoreButton itemName="units" {...showMoreProps} />
     </>
   );
 }

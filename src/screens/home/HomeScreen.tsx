@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Screen, ScrollContent } from '../../components';
 import { CatalogNotice } from '../../components/CatalogNotice';
 import { refreshSite } from '../../features/sync/refreshSite';
@@ -13,21 +14,24 @@ export function HomeScreen() {
   const dispatch = useAppDispatch();
   return (
     <Screen title="Home" hasOfflineStrip={false}>
-      <ScrollContent
-        header={
-          <>
-            <SiteStatus />
-            <RestockEntry />
-          </>
-        }
-        onRefresh={() => dispatch(refreshSite())}
-      >
-        <DeviceWarnings />
-        <CatalogNotice />
-        <AttentionList />
-        <HomeTiles />
-        <BlanketPoCard />
-      </ScrollContent>
+      {/* The overlap leaves no seam when the header ends between two physical pixels. */}
+      <View className="-mt-px flex-1">
+        <ScrollContent
+          header={
+            <>
+              <SiteStatus />
+              <RestockEntry />
+            </>
+          }
+          onRefresh={() => dispatch(refreshSite())}
+        >
+          <DeviceWarnings />
+          <CatalogNotice />
+          <AttentionList />
+          <HomeTiles />
+          <BlanketPoCard />
+        </ScrollContent>
+      </View>
     </Screen>
   );
 }

@@ -1,19 +1,17 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, Icon, Meter, SectionTitle, Text } from '../../components';
+import { Card, Icon, Meter, SectionTitle, ShowMoreButton, Text } from '../../components';
 import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import { formatMoney, formatUnitPrice } from '../../domain/money';
 import { formatUnitLocation } from '../../domain/storageUnit';
 import type { OrderView } from '../../features/orders/orderViews';
+import { useVisibleItems } from '../../hooks/useVisibleItems';
 import type { OrderAllocation, OrderLine } from '../../services/generated';
 
-// An order can have hundreds of lines, and the costs are below them.
-const LINE_PAGE_SIZE = 10;
-
 function AllocationList({ allocations }: { allocations: OrderAllocation[] }) {
+  const [visibleAllocations, showMoreProps] = useVisibleItems(allocations);
   return (
     <View className="gap-2 rounded-xl bg-raised p-3">
-      {allocations.map(allocation => (
+      {visibleAllocations.map(allocation => (
         <View key={allocation.storageUnitId} accessible className="flex-row items-center gap-2">
           <Icon isInline name="tray-arrow-down" size={18} />
           <Text variant="caption" color="text" className="flex-1">
@@ -22,6 +20,7 @@ function AllocationList({ allocations }: { allocations: OrderAllocation[] }) {
           <Text variant="strong">{formatQuantity(allocation.quantity)}</Text>
         </View>
       ))}
+      <ShowMoreButton itemName="units" {...showMoreProps} />
     </View>
   );
 }
@@ -61,22 +60,14 @@ function LineCard({ line, currency }: { line: OrderLine; currency: string }) {
 }
 
 export function OrderLines({ order }: { order: OrderView }) {
-  const [visibleCount, setVisibleCount] = useState(LINE_PAGE_SIZE);
-  const hiddenCount = order.lines.length - visibleCount;
+  const [visibleLines, showMoreProps] = useVisibleItems(order.lines);
   return (
     <>
       <SectionTitle title={formatCount(order.lines.length, 'line')} />
-      {order.lines.slice(0, visibleCount).map(line => (
+      {visibleLines.map(line => (
         <LineCard key={line.id} line={line} currency={order.currency} />
       ))}
-      {hiddenCount > 0 && (
-        <Button
-          label={`Show more lines (${formatQuantity(hiddenCount)})`}
-          variant="secondary"
-          size="medium"
-          onPress={() => setVisibleCount(visibleCount * 2)}
-        />
-      )}
+      <ShowMoreButton itemName="lines" {...showMoreProps} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { Viewfinder } from './Viewfinder';
 
 /** The picture continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = 32;
+const SIDE_PANEL_WIDTH = 360;
 
 interface FullScreenScannerProps {
   title: string;
@@ -50,13 +51,14 @@ export function FullScreenScanner({ title, prompt, onScan, action }: FullScreenS
         camera={camera}
         scanner={scanner}
         onClose={() => navigation.goBack()}
-        bottomOverlap={isLandscape ? 0 : PANEL_OVERLAP}
+        bottomInset={isLandscape ? insets.bottom : PANEL_OVERLAP}
       />
       <View
-        className={`bg-card ${isLandscape ? 'w-[360px] rounded-tl-card' : 'max-h-[75%] rounded-t-sheet'}`}
+        className={`bg-card ${isLandscape ? 'rounded-tl-card' : 'max-h-[75%] rounded-t-sheet'}`}
         style={{
           // The status bar's text is white, so the panel starts below it.
           marginTop: isLandscape ? insets.top : -PANEL_OVERLAP,
+          width: isLandscape ? SIDE_PANEL_WIDTH + insets.right : undefined,
           paddingRight: insets.right,
           paddingBottom: insets.bottom,
         }}

@@ -37,8 +37,8 @@ interface ViewfinderProps {
   camera: Camera;
   scanner: Scanner;
   onClose(): void;
-  /** The height that a panel covers at the lower edge. */
-  bottomOverlap: number;
+  /** The height that the panel or the home bar covers at the lower edge. */
+  bottomInset: number;
 }
 
 /** The camera with its controls, or the reason that there is none. */
@@ -48,11 +48,11 @@ export function Viewfinder({
   camera,
   scanner,
   onClose,
-  bottomOverlap,
+  bottomInset,
 }: ViewfinderProps) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1" style={{ paddingBottom: bottomOverlap }}>
+    <View className="flex-1" style={{ paddingBottom: bottomInset }}>
       <CameraPreview camera={camera} scanner={scanner} />
       <View className="bg-scrim" style={{ paddingTop: insets.top, paddingLeft: insets.left }}>
         <View className="flex-row items-center gap-2 px-3 py-2">
@@ -75,7 +75,10 @@ export function Viewfinder({
       {camera.problem ? (
         <CameraProblemMessage {...describeCameraProblem(camera.problem, camera)} />
       ) : (
-        <View className="pointer-events-none flex-1 items-center justify-center gap-5 overflow-hidden px-10 py-5">
+        <View
+          className="pointer-events-none flex-1 items-center justify-center gap-5 overflow-hidden px-10 py-5"
+          style={{ marginLeft: insets.left }}
+        >
           <View className="max-h-64 w-full max-w-96 flex-1">
             <ScanFrame status={scanner.frameStatus} />
           </View>
