@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DeviceSwitches } from '../../dev/preview/device';
+import { STORAGE_PREFIX } from '../../dev/preview/standIns/storage';
 import type { RootStackParameters } from '../../src/navigation/routes';
 import type { PushMessage } from '../../src/platform/push';
 
@@ -38,6 +39,32 @@ export class Device {
 
   setCameraAllowed(isCameraAllowed: boolean): Promise<void> {
     return this.setSwitches({ isCameraAllowed });
+  }
+
+  /** Uses up the key-value storage's quota, so that any write that needs more space fails. */
+  async fillStorage(): Promise<void> {
+    await this.page.evaluate(() => {
+      for (let length = 2 ** 23; length >= 1; length /= 2) {
+        try {
+          localStorage.setItem(`filler-${length}`, 'x'.repeat(length));
+        } catch {
+          // This length exceeds the remaining quota; the next one may fit.
+        }
+      }
+    });
+  }
+
+  /** Makes the key-value storage throw on every read, from the next restart on. */
+  async failStorageReads(): Promise<void> {
+    await this.page.addInitScript(prefix => {
+      const { getItem } = Storage.prototype;
+      Storage.prototype.getItem = function readItem(key) {
+        if (key.startsWith(prefix)) {
+          throw new Error(`The test refused to read ${key}`);
+        }
+        return getItem.call(this, key);
+      };
+    }, STORAGE_PREFIX);
   }
 
   /** A cold start: memory is lost, while storage and the switches are kept. */

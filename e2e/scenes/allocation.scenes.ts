@@ -55,3 +55,12 @@ scene('allocation-unit-picker', async ({ createWarehouse, openDevice }) => {
   await expect(device.page.getByText('41 of 50 on hand')).toBeVisible();
   return device;
 });
+
+scene('allocation-storage-full', async ({ createWarehouse, openDevice }) => {
+  const device = await openSheet(openDevice, await createWarehouse(BUYER_WAREHOUSE));
+  await device.scan('OPTIC-1');
+  await device.fillStorage();
+  await getButton(device.page, 'Save to cart').click();
+  await expect(device.page.getByText(/^Couldn't save/).first()).toBeVisible();
+  return device;
+});

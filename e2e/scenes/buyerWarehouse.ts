@@ -17,6 +17,12 @@ export const LONG_PRODUCT = {
   supplier: 'Meridian Optical Networks International',
 };
 
+/** One part, stocked in `unitCount` units whose barcodes count from BIN-1. */
+export function defineManyUnits(unitCount: number): WarehouseDefinition {
+  const units = Array.from({ length: unitCount }, () => ({ partNumber: OPTIC.partNumber }));
+  return { products: [OPTIC], units };
+}
+
 /** Ordinary parts, and one with a long name, a long location and a large price. */
 export const BUYER_WAREHOUSE = {
   site: { name: 'Ashburn Campus', taxRate: '6', freightFee: '45', blanketPoRemaining: '25000' },

@@ -1,9 +1,10 @@
 import { placeOrder, setCartQuantities, type UnitQuantities } from '../../dev/fixtures/orders';
 import { importCatalog } from '../../dev/fixtures/warehouse';
+import { MAXIMUM_ALLOCATION_COUNT } from '../../src/sync/cartSequence';
 import { getButton, openCart, openTab, submitCart } from '../harness/ordering';
 import { scene } from '../harness/scene';
 import { expect, type Fixtures } from '../harness/test';
-import { BUYER_WAREHOUSE, LONG_PRODUCT, OPTIC } from './buyerWarehouse';
+import { BUYER_WAREHOUSE, defineManyUnits, LONG_PRODUCT, OPTIC } from './buyerWarehouse';
 
 type CartFixtures = Pick<Fixtures, 'createWarehouse' | 'openDevice'>;
 
@@ -28,12 +29,32 @@ async function arrangeConflicts(fixtures: CartFixtures) {
   return device;
 }
 
+/** Puts every unit of one part in the cart. */
+async function arrangeManyUnits({ createWarehouse, openDevice }: CartFixtures, unitCount: number) {
+  const { buyer } = await createWarehouse(defineManyUnits(unitCount));
+  const device = await openDevice({ user: buyer });
+  await device.navigate('LowStock');
+  await getButton(device.page, 'Add all to cart').click();
+  await expect(getButton(device.page, 'Show more units')).toBeVisible();
+  return device;
+}
+
 scene('cart', async ({ openDevice, seed }) => openCart(openDevice, seed.buyer));
 
 scene('cart-empty', async ({ createWarehouse, openDevice }) => {
   const device = await openDevice({ user: (await createWarehouse()).buyer });
   await openTab(device.page, 'Cart');
   await expect(device.page.getByText('The cart is empty')).toBeVisible();
+  return device;
+});
+
+scene('cart-loading', async ({ createWarehouse, openDevice }) => {
+  const { buyer, site } = await createWarehouse();
+  const device = await openDevice({ user: buyer, site: null });
+  await device.holdRequests(/\/cart$/);
+  await device.page.getByText(site.name).click();
+  await openTab(device.page, 'Cart');
+  await expect(device.page.getByLabel('Loading')).toBeVisible();
   return device;
 });
 
@@ -69,6 +90,35 @@ scene('cart-removed-records', async fixtures => {
 
 scene('cart-long-names', fixtures => arrangeCart(fixtures, { LONG: 11_982 }));
 
+scene('cart-many-units', async fixtures => {
+  const device = await arrangeManyUnits(fixtures, 240);
+  await getButton(device.page, 'Add unit').scrollIntoViewIfNeeded();
+  return device;
+});
+
+scene('cart-storage-full', async fixtures => {
+  const { device, page } = await arrangeCart(fixtures);
+  await device.fillStorage();
+  await getButton(page, /^Increase.*D01-1/).click();
+  await expect(page.getByText(/^Couldn't save/).first()).toBeVisible();
+  return device;
+});
+
+scene('cart-submit-size-limit', async fixtures => {
+  const device = await arrangeManyUnits(fixtures, MAXIMUM_ALLOCATION_COUNT + 10);
+  await getButton(device.page, 'Submit order').click();
+  await expect(device.page.getByText('This cart needs more than one order')).toBeVisible();
+  return device;
+});
+
+scene('cart-submit-rest-offline', async fixtures => {
+  const { device, page } = await arrangeCart(fixtures, { 'OPTIC-1': 4, NUT: 500 });
+  await device.setOffline(true);
+  await getButton(page, 'Order the rest').click();
+  await expect(page.getByText(/will stay in the cart/)).toBeVisible();
+  return device;
+});
+
 scene('cart-submit-over-blanket-po', async fixtures => {
   const { device, page } = await arrangeCart(fixtures, { ...READY_CART, LONG: 2 });
   await getButton(page, 'Submit order').click();
@@ -95,5 +145,12 @@ scene('conflict-resolver', async fixtures => {
   const device = await arrangeConflicts(fixtures);
   await getButton(device.page, /^Resolve$/).click();
   await expect(device.page.getByText(/^Already ordered in/)).toBeVisible();
+  return device;
+});
+
+scene('conflict-resolver-empty', async ({ createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.navigate('ConflictResolver');
+  await expect(device.page.getByText('Nothing to resolve')).toBeVisible();
   return device;
 });

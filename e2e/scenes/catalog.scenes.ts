@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { importCatalog } from '../../dev/fixtures/warehouse';
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
+import { CAGE_NUT, defineManyUnits, OPTIC } from './buyerWarehouse';
 
 const CATALOG_PATH = /\/catalog$/;
 const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
@@ -107,5 +110,31 @@ scene('product-long-names', async ({ createWarehouse, openDevice }) => {
   const device = await openDevice({ user: buyer });
   await openCatalog(device);
   await openFirstProduct(device);
+  return device;
+});
+
+scene('product-many-units', async ({ createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse(defineManyUnits(240))).buyer });
+  await openCatalog(device);
+  await openFirstProduct(device);
+  await device.page.getByText('Show more units').waitFor();
+  await device.page.getByText('Supplier', { exact: true }).scrollIntoViewIfNeeded();
+  return device;
+});
+
+scene('product-removed', async ({ backend, createWarehouse, openDevice }) => {
+  const { buyer, site } = await createWarehouse({ products: [OPTIC] });
+  const device = await openDevice({ user: buyer });
+  await openCatalog(device);
+  await openFirstProduct(device);
+  await importCatalog(backend, site, { products: [CAGE_NUT], shouldRemoveMissing: true });
+  await device.page.getByText('No longer available').waitFor();
+  return device;
+});
+
+scene('product-not-found', async ({ createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.navigate('ProductDetail', { productId: randomUUID() });
+  await device.page.getByText('Product not found').waitFor();
   return device;
 });

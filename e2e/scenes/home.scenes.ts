@@ -1,3 +1,4 @@
+import { getButton, openOpticCart, openTab, submitCart } from '../harness/ordering';
 import { scene } from '../harness/scene';
 
 const CATALOG_PATH = /\/catalog$/;
@@ -46,6 +47,26 @@ scene('home-wrong-clock', async ({ createWarehouse, openDevice }) => {
   return device;
 });
 
+scene('home-storage-full', async ({ createWarehouse, openDevice }) => {
+  const { device } = await openOpticCart(createWarehouse, openDevice);
+  await device.setOffline(true);
+  await device.fillStorage();
+  await getButton(device.page, /^Increase/).click();
+  await openTab(device.page, 'Home');
+  await device.page.getByText('Free up some space so that').first().waitFor();
+  return device;
+});
+
+scene('launch-failure', async ({ consoleProblems, createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.failStorageReads();
+  await device.restart();
+  await device.page.getByText("Stowline couldn't start").waitFor();
+  // React logs each error that a boundary catches.
+  consoleProblems.length = 0;
+  return device;
+});
+
 scene('crash', async ({ consoleProblems, createWarehouse, openDevice }) => {
   const { buyer } = await createWarehouse();
   const device = await openDevice({ user: buyer });
@@ -79,5 +100,15 @@ scene('settings-sign-out', async ({ createWarehouse, openDevice }) => {
   await device.navigate('Settings');
   await device.page.getByRole('button', { name: 'Sign out' }).click();
   await device.page.getByRole('dialog').waitFor();
+  return device;
+});
+
+scene('settings-unsent-work', async ({ createWarehouse, openDevice }) => {
+  const { device } = await openOpticCart(createWarehouse, openDevice);
+  await device.setOffline(true);
+  await submitCart(device.page);
+  await getButton(device.page, /^New order/).waitFor();
+  await device.navigate('Settings');
+  await getButton(device.page, 'Sign out').scrollIntoViewIfNeeded();
   return device;
 });

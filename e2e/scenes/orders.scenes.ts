@@ -1,7 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { listOrders, placeOrder } from '../../dev/fixtures/orders';
-import type { Warehouse } from '../../dev/fixtures/warehouse';
+import { importCatalog, type Warehouse } from '../../dev/fixtures/warehouse';
 import type { OrderStatus } from '../../src/services/generated';
-import { getButton, openCart, openTab, submitCart } from '../harness/ordering';
+import {
+  getButton,
+  openCart,
+  openOpticCart,
+  openTab,
+  OPTIC_WAREHOUSE,
+  submitCart,
+} from '../harness/ordering';
 import { scene } from '../harness/scene';
 import { expect, type Fixtures } from '../harness/test';
 import { BUYER_WAREHOUSE } from './buyerWarehouse';
@@ -73,6 +81,34 @@ scene('order-queued', async ({ openDevice, seed }) => {
   const device = await queueOrder(openDevice, seed);
   await getButton(device.page, /^New order/).click();
   await expect(getButton(device.page, 'Withdraw order')).toBeVisible();
+  return device;
+});
+
+scene('order-withdraw', async ({ createWarehouse, openDevice }) => {
+  const { device } = await openOpticCart(createWarehouse, openDevice);
+  await device.setOffline(true);
+  await submitCart(device.page);
+  await getButton(device.page, /^New order/).click();
+  await getButton(device.page, 'Withdraw order').click();
+  await expect(device.page.getByText('Withdraw this order?')).toBeVisible();
+  return device;
+});
+
+scene('orders-refused', async ({ backend, createWarehouse, openDevice }) => {
+  const { warehouse, device } = await openOpticCart(createWarehouse, openDevice);
+  await device.setOffline(true);
+  await submitCart(device.page);
+  const products = OPTIC_WAREHOUSE.products.map(product => ({ ...product, unitPrice: '21.00' }));
+  await importCatalog(backend, warehouse.site, { products });
+  await device.setOffline(false);
+  await expect(getButton(device.page, /Failed.*A price went up/)).toBeVisible();
+  return device;
+});
+
+scene('order-not-found', async ({ createWarehouse, openDevice }) => {
+  const device = await openDevice({ user: (await createWarehouse()).buyer });
+  await device.navigate('OrderDetail', { orderId: randomUUID() });
+  await expect(device.page.getByText('Order not found')).toBeVisible();
   return device;
 });
 
