@@ -7,8 +7,6 @@ function FailingScannerView(): never {
   throw new Error('The camera view failed to render');
 }
 
-beforeEach(() => setWindowSize('phone'));
-
 it('shows the drawer permanently on a tablet', async () => {
   setWindowSize('tablet');
   await renderApp();

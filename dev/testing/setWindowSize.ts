@@ -5,7 +5,7 @@ const WINDOW_SIZES = {
   tablet: { width: 1180, height: 820 },
 };
 
-/** Call before rendering. The size lasts until the end of the test file. */
+/** Call before rendering. Every test starts at the phone size. */
 export function setWindowSize(sizeName: keyof typeof WINDOW_SIZES): void {
   const size = { ...WINDOW_SIZES[sizeName], scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });

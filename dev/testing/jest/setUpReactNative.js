@@ -4,6 +4,7 @@ const { configure } = require('@testing-library/react-native');
 const { colorScheme } = require('nativewind');
 const { Platform, ReactNativeVersion } = require('react-native');
 const { registerCSS, setupAllComponents } = require('react-native-css-interop/test');
+const { setWindowSize } = require('../setWindowSize');
 const getStylesPath = require('./getStylesPath');
 
 jest.mock(
@@ -34,4 +35,5 @@ beforeEach(() => {
     grouping: ['^group(/.*)?'],
   });
   colorScheme.set('light');
+  setWindowSize('phone');
 });

@@ -30,8 +30,6 @@ function searchProducts(term: string) {
   fireEvent.changeText(screen.getByLabelText('Search products'), term);
 }
 
-beforeEach(() => setWindowSize('phone'));
-
 it("shows a product's name, part number, price and MOQ", async () => {
   await renderCatalog();
   const row = await screen.findByRole('button', { name: '10G SR transceiver' });

@@ -7,7 +7,6 @@ import {
   createStorageUnit,
 } from '../../../dev/testing/factories';
 import { renderApp, type TestApp } from '../../../dev/testing/renderApp';
-import { setWindowSize } from '../../../dev/testing/setWindowSize';
 
 const product = createProduct({ name: 'Patch cable', moq: 1 });
 const unit = createStorageUnit({
@@ -16,8 +15,6 @@ const unit = createStorageUnit({
   restockTarget: 50,
   onHand: 18,
 });
-
-beforeEach(() => setWindowSize('phone'));
 
 async function scanUnit({ device }: TestApp) {
   await waitFor(() => expect(device.wedge.isActive()).toBe(true));
