@@ -117,6 +117,19 @@ scene('shipments-search-offline', async ({ openDevice, seed }) => {
   return waitForText(device, /^Only inbound shipments/);
 });
 
+scene('shipments-no-match', async ({ openDevice, createWarehouse }) => {
+  const { teammate } = await createWarehouse();
+  const device = await openShipments(await openDevice({ user: teammate }));
+  await device.page.getByRole('searchbox', { name: 'Search shipments' }).fill('1Z999');
+  return waitForText(device, 'No shipments found');
+});
+
+scene('shipment-gone', async ({ openDevice, createWarehouse }) => {
+  const device = await openDevice({ user: (await createWarehouse()).teammate });
+  await device.navigate('ShipmentDetail', { shipmentId: randomUUID() });
+  return waitForText(device, 'This shipment is no longer available');
+});
+
 scene('shipment-detail', async ({ openDevice, seed }) => {
   const device = await openDevice({ user: seed.teammate });
   await device.navigate('ShipmentDetail', { shipmentId: (await findShipment(seed, 'arrived')).id });
@@ -128,6 +141,18 @@ scene('shipment-receipts', async ({ openDevice, seed }) => {
   const { id } = await findShipment(seed, 'received');
   await device.navigate('ShipmentDetail', { shipmentId: id });
   await getButton(device, 'Report a problem').scrollIntoViewIfNeeded();
+  return device;
+});
+
+scene('shipment-undone-receipt', async ({ openDevice, createWarehouse }) => {
+  const warehouse = await createWarehouse(LONG_NAMES);
+  const shipment = await shipToUnits(warehouse, { 'BIN-1': 20 });
+  await receiveShipment(warehouse.buyer, shipment, { quantity: 12 });
+  const device = await openDevice({ user: warehouse.teammate });
+  await device.navigate('ShipmentDetail', { shipmentId: shipment.id });
+  await getButton(device, 'Undo this receipt').click();
+  await getButton(device, 'Undo receipt').click();
+  await device.page.getByText(/^Undone by/).scrollIntoViewIfNeeded();
   return device;
 });
 
@@ -168,6 +193,13 @@ scene('receive', async ({ openDevice, seed }) => {
   const partNumber = lines[0]?.partNumber ?? '';
   await device.scan(partNumber);
   return waitForText(device, `+1 ${partNumber}`);
+});
+
+scene('receive-wrong-part', async ({ openDevice, seed }) => {
+  const { id } = await findShipment(seed, 'partially_received');
+  const device = await openReceive(await openDevice({ user: seed.teammate }), id);
+  await device.scan('SFP-10G-UNKNOWN');
+  return waitForText(device, 'Not in this shipment');
 });
 
 scene('receive-complete', async ({ openDevice, seed }) => {

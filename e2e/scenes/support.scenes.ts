@@ -91,6 +91,16 @@ scene('ticket-reply-failed', async ({ openDevice, seed }) => {
   return device;
 });
 
+scene('ticket-add-photos', async ({ openDevice, createWarehouse }) => {
+  const { buyer } = await createWarehouse();
+  const ticket = await openTicket(buyer, LONG_SUBJECT);
+  const device = await openDevice({ user: buyer });
+  await device.navigate('Ticket', { ticketId: ticket.id });
+  await device.page.getByRole('button', { name: 'Add photos' }).click();
+  await expect(device.page.getByText('Up to 5 in one message')).toBeVisible();
+  return device;
+});
+
 scene('ticket-photo-viewer', async ({ openDevice, seed }) => {
   const device = await openDevice({ user: seed.buyer });
   await openSeededThread(device, seed, 'awaiting_user');
