@@ -96,7 +96,7 @@ test('an order goes from the cart to delivered, and its parts into stock', async
   const shipment = await shipOrder(warehouse, order);
 
   await page.getByRole('tab', { name: 'Shipments' }).click();
-  await getButton(page, new RegExp(`^Shipment ${shipment.number}`)).click();
+  await getButton(page, new RegExp(`${shipment.number} · `)).click();
   await page.getByRole('button', { name: 'Receive', exact: true }).click();
   await getButton(page, 'Receive all').click();
   await getButton(page, 'Submit receipt').click();

@@ -66,7 +66,7 @@ async function submitAllOffline(device: Device) {
 scene('shipments', async ({ openDevice, seed, sizeName }) => {
   const device = await openShipments(await openDevice({ user: seed.teammate }));
   if (sizeName.startsWith('tablet')) {
-    await getButton(device, /^Shipment .*Partially received/).click();
+    await getButton(device, /Partially received/).click();
     await waitForText(device, 'Contents');
   }
   return waitForText(device, 'At the dock');

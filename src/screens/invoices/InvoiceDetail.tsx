@@ -15,6 +15,7 @@ import { formatMoney } from '../../domain/money';
 import type { Invoice } from '../../services/generated';
 import { useGetInvoiceQuery } from '../../services/invoicesApi';
 import { DownloadBar } from './DownloadBar';
+import { describeFlaggedLines } from './invoiceAppearance';
 import { InvoiceHeader } from './InvoiceHeader';
 import { InvoiceLineCard } from './InvoiceLineCard';
 
@@ -50,7 +51,7 @@ function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh():
           <Banner
             tone="warning"
             icon="flag-outline"
-            title={formatCount(flaggedLineCount, 'line differs', 'lines differ')}
+            title={describeFlaggedLines(flaggedLineCount)}
             message="A quantity or price doesn't match your records."
             action={{ label: 'Report a problem', onPress: reportProblem }}
           />

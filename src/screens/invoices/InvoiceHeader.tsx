@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, Divider, ListRow, StatusChip, Text } from '../../components';
+import { Card, StatusChip, Text } from '../../components';
+import { OrderLinkRow } from '../../components/OrderLinkRow';
 import { formatDate } from '../../domain/formatDate';
 import { formatMoney } from '../../domain/money';
 import type { Invoice } from '../../services/generated';
@@ -18,8 +18,7 @@ function InvoiceDate({ label, date }: { label: string; date: string | null }) {
 }
 
 export function InvoiceHeader({ invoice }: { invoice: Invoice }) {
-  const navigation = useNavigation();
-  const { orderId } = invoice;
+  const { orderId, orderNumber } = invoice;
   return (
     <Card hasPadding={false}>
       <View className="gap-3 p-4">
@@ -42,17 +41,7 @@ export function InvoiceHeader({ invoice }: { invoice: Invoice }) {
           <InvoiceDate label="Paid on" date={invoice.paidAt} />
         </View>
       </View>
-      {orderId && (
-        <>
-          <Divider />
-          <ListRow
-            variant="plain"
-            title={`Order ${invoice.orderNumber}`}
-            hasChevron
-            onPress={() => navigation.navigate('OrderDetail', { orderId })}
-          />
-        </>
-      )}
+      {orderId && orderNumber && <OrderLinkRow orderId={orderId} orderNumber={orderNumber} />}
     </Card>
   );
 }

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 import { Card, IconSquare, StatusChip, Text } from '../../components';
 import { formatShortDate } from '../../domain/formatDate';
-import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { InvoiceSummary } from '../../services/generated';
-import { INVOICE_STATUSES, isOverdue, OVERDUE } from './invoiceAppearance';
+import { describeFlaggedLines, INVOICE_STATUSES, isOverdue, OVERDUE } from './invoiceAppearance';
 
 interface InvoiceRowProps {
   invoice: InvoiceSummary;
@@ -41,7 +40,7 @@ export function InvoiceRow({ invoice, isSelected, onPress }: InvoiceRowProps) {
             <StatusChip
               tone="warning"
               icon="flag-outline"
-              label={formatCount(invoice.flaggedLineCount, 'line differs', 'lines differ')}
+              label={describeFlaggedLines(invoice.flaggedLineCount)}
             />
           )}
         </View>

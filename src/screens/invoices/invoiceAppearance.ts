@@ -1,5 +1,6 @@
 import { isBefore, parseISO, startOfToday } from 'date-fns';
 import type { StatusAppearance } from '../../components';
+import { formatCount } from '../../domain/formatQuantity';
 import type { InvoiceStatus, InvoiceSummary } from '../../services/generated';
 
 export const INVOICE_STATUSES: Record<InvoiceStatus, StatusAppearance> = {
@@ -15,4 +16,8 @@ export const OVERDUE: StatusAppearance = {
 
 export function isOverdue({ status, dueDate }: InvoiceSummary): boolean {
   return status === 'open' && dueDate !== null && isBefore(parseISO(dueDate), startOfToday());
+}
+
+export function describeFlaggedLines(flaggedLineCount: number): string {
+  return formatCount(flaggedLineCount, 'line differs', 'lines differ');
 }

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { ListRow, Meter, StatusChip, Text } from '../../components';
-import { formatQuantity } from '../../domain/formatQuantity';
 import { getProgress } from '../../domain/receiving/shipmentRules';
 import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
 import type { SplitSelection } from '../../hooks/useSplitSelection';
@@ -24,14 +23,12 @@ export function ShipmentRow({
   const damagedQuantity = shipment.status === 'received' ? countDamagedPieces(shipment) : 0;
   const isPartial = shipment.status === 'partially_received';
   const detail = isPartial ? formatProgress(shipment.lines) : arrival.text;
-  const damageText = damagedQuantity > 0 ? `, ${formatQuantity(damagedQuantity)} damaged` : '';
   return (
     <ListRow
       title={shipment.supplierName}
       subtitle={`${shipment.number} · ${shipment.carrier}`}
       icon={status.icon}
       tone={arrival.isOverdue ? 'danger' : status.tone}
-      aria-label={`Shipment ${shipment.number}, ${shipment.supplierName}, ${status.label}, ${detail}${damageText}`}
       isSelected={shipment.id === selectedId}
       onPress={() => onSelect(shipment.id)}
     >
@@ -49,7 +46,7 @@ export function ShipmentRow({
         </Text>
       </View>
       {isPartial && (
-        <View className="mt-1.5">
+        <View aria-hidden className="mt-1.5">
           <Meter label="Received" value={receivedQty} maximum={expectedQty} tone="warning" />
         </View>
       )}

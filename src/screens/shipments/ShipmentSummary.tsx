@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, Divider, ListRow, StatusChip, Text } from '../../components';
+import { Card, StatusChip, Text } from '../../components';
+import { OrderLinkRow } from '../../components/OrderLinkRow';
 import { TrackingRow } from '../../components/TrackingRow';
 import { formatDateTime, formatDay } from '../../domain/formatDate';
 import { SHIPMENT_STATUSES } from '../../domain/shipmentStatus';
@@ -14,7 +14,6 @@ interface ShipmentSummaryProps {
 }
 
 export function ShipmentSummary({ shipment, hasUnsentReceipt }: ShipmentSummaryProps) {
-  const navigation = useNavigation();
   const arrival = describeArrival(shipment);
   return (
     <Card hasPadding={false}>
@@ -39,13 +38,7 @@ export function ShipmentSummary({ shipment, hasUnsentReceipt }: ShipmentSummaryP
         </View>
         <TrackingRow carrier={shipment.carrier} trackingNumber={shipment.trackingNumber} />
       </View>
-      <Divider />
-      <ListRow
-        variant="plain"
-        title={`Order ${shipment.orderNumber}`}
-        hasChevron
-        onPress={() => navigation.navigate('OrderDetail', { orderId: shipment.orderId })}
-      />
+      <OrderLinkRow orderId={shipment.orderId} orderNumber={shipment.orderNumber} />
     </Card>
   );
 }

@@ -55,8 +55,8 @@ export function LowStockScreen() {
         detail={selectedId && <UnitDetail key={selectedId} storageUnitId={selectedId} />}
         placeholder={{
           icon: 'tray-full',
-          title: 'Select a unit',
-          message: 'Its level, open orders and history appear here.',
+          title: 'No unit selected',
+          message: 'Choose a unit to see its level, open orders and history.',
         }}
       />
       <LabelsSheet isOpen={isLabelsSheetOpen} onClose={() => setIsLabelsSheetOpen(false)} />

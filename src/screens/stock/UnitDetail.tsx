@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import {
-  ActionBar,
   Banner,
   Button,
   DetailSkeleton,
@@ -23,6 +21,7 @@ import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import type { StorageUnit } from '../../services/generated';
 import { LabelsSheet } from './LabelsSheet';
+import { UnitActionBar } from './UnitActionBar';
 import { UnitActivity } from './UnitActivity';
 import { UnitSummary } from './UnitSummary';
 
@@ -68,30 +67,7 @@ function UnitContent({ unit }: { unit: StorageUnit }) {
           onPress={() => setOpenSheet('labels')}
         />
       </ScrollContent>
-      <ActionBar>
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Count"
-            icon="tally-mark-5"
-            variant={plan === null ? 'primary' : 'secondary'}
-            className="grow"
-            onPress={() => setOpenSheet('count')}
-          />
-          {plan && (
-            <Button
-              label={plan.edit.seenQuantity > 0 ? 'Edit in cart' : 'Add to cart'}
-              icon="cart-plus"
-              className="grow"
-              onPress={() =>
-                navigation.navigate('Allocation', {
-                  productId: plan.product.id,
-                  storageUnitId: unit.id,
-                })
-              }
-            />
-          )}
-        </View>
-      </ActionBar>
+      <UnitActionBar plan={plan} onCount={() => setOpenSheet('count')} />
       <CountSheet
         isOpen={openSheet === 'count'}
         unit={unit}
