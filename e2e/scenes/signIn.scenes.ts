@@ -79,3 +79,12 @@ scene('sites-no-match', async ({ createWarehouse, openDevice }) => {
   await device.page.getByText('No matching sites').waitFor();
   return device;
 });
+
+scene('sites-error', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse();
+  const device = await openDevice();
+  await device.failRequests(/^\/sites$/);
+  await device.page.evaluate(session => window.appShortcuts.signIn(session, null), buyer.session);
+  await device.page.getByText('Something went wrong').waitFor();
+  return device;
+});

@@ -1,8 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 import { Text } from '../../components';
 import { StowlineMark } from '../../components/StowlineMark';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../theme/useTheme';
 
 const WINDOW_HEIGHT_FRACTION = 0.36;
@@ -52,28 +53,45 @@ function ShelfPattern() {
   );
 }
 
-export function Brand() {
-  const { height } = useWindowDimensions();
-  const isCompact = useIsShortWindow();
+function BrandName() {
+  // At large text, the full name would push the form out of view.
+  const isCompact = useIsLargeText();
   return (
     <View
-      className="justify-center bg-primary-fill"
-      style={{ minHeight: isCompact ? 0 : height * WINDOW_HEIGHT_FRACTION }}
+      className={`items-center justify-center gap-1 px-6 ${isCompact ? 'flex-row flex-wrap' : ''}`}
     >
-      <ShelfPattern />
-      <View
-        className={`items-center justify-center gap-1 px-6 pb-16 pt-4 ${isCompact ? 'flex-row' : ''}`}
-      >
-        <StowlineMark size={isCompact ? 40 : 72} />
-        <Text role="heading" variant="display" color="onFill">
-          Stowline
+      <StowlineMark size={isCompact ? 48 : 72} />
+      <Text role="heading" variant="display" color="onFill">
+        Stowline
+      </Text>
+      {!isCompact && (
+        <Text color="onFill" className="text-center">
+          Restock, order and receive parts
         </Text>
-        {!isCompact && (
-          <Text color="onFill" className="text-center">
-            Restock, order and receive parts
-          </Text>
-        )}
-      </View>
+      )}
+    </View>
+  );
+}
+
+/** Stands above the form, whose card overlaps its lower edge. */
+export function BrandHeader() {
+  const { height } = useWindowDimensions();
+  const minHeight = useIsLargeText() ? 0 : height * WINDOW_HEIGHT_FRACTION;
+  return (
+    <View className="justify-center bg-primary-fill pb-16 pt-4" style={{ minHeight }}>
+      <ShelfPattern />
+      <BrandName />
+    </View>
+  );
+}
+
+/** Stands beside the form on a phone in landscape. */
+export function BrandPane() {
+  const { left } = useSafeAreaInsets();
+  return (
+    <View className="w-2/5 justify-center bg-primary-fill" style={{ paddingLeft: left }}>
+      <ShelfPattern />
+      <BrandName />
     </View>
   );
 }

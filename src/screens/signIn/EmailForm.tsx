@@ -46,7 +46,7 @@ export function EmailForm({ initialEmail, onSubmit }: EmailFormProps) {
         control={control}
         name="email"
         label="Work email"
-        placeholder="name@company.com"
+        placeholder="you@company.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -56,7 +56,7 @@ export function ServerAddress() {
       >
         <TextField
           label="Server address"
-          hint="Your administrator can tell you your organization's address."
+          hint="Ask your administrator for this address."
           placeholder="https://stowline.company.com"
           value={text}
           error={errorMessage}

@@ -5,7 +5,8 @@ import { Banner, Card } from '../../components';
 import { FormScrollView } from '../../components/FormScrollView';
 import { selectIsSessionExpired } from '../../features/session/sessionSlice';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { Brand } from './Brand';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { BrandHeader, BrandPane } from './Brand';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { ServerAddress } from './ServerAddress';
@@ -13,6 +14,7 @@ import { useCodeRequest } from './useCodeRequest';
 
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
+  const isSideBySide = useIsShortWindow();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const codeRequest = useCodeRequest();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
@@ -25,32 +27,39 @@ export function SignInScreen() {
   return (
     <View className="flex-1 bg-background">
       <View className="bg-primary-fill" style={{ height: insets.top }} />
-      <FormScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Brand />
-        <View
-          className="-mt-12 w-full max-w-md grow justify-between gap-3 self-center px-4"
-          style={{ paddingBottom: insets.bottom + 8 }}
+      <View className="flex-1 flex-row" style={{ paddingRight: isSideBySide ? insets.right : 0 }}>
+        {isSideBySide && <BrandPane />}
+        <FormScrollView
+          style={styles.scrollView}
+          bounces={false}
+          contentContainerStyle={styles.content}
         >
-          <Card hasPadding={false} className="gap-4 p-5">
-            {isSessionExpired && !isEnteringCode && (
-              <Banner
-                tone="info"
-                icon="clock-outline"
-                title="Your session has ended"
-                message="Sign in again. Anything unsent is still saved on this device."
-              />
-            )}
-            {isEnteringCode ? (
-              <CodeForm codeRequest={codeRequest} onBack={() => setIsEnteringCode(false)} />
-            ) : (
-              <EmailForm initialEmail={codeRequest.email} onSubmit={sendFirstCode} />
-            )}
-          </Card>
-          {!isEnteringCode && <ServerAddress />}
-        </View>
-      </FormScrollView>
+          {!isSideBySide && <BrandHeader />}
+          <View
+            className={`w-full max-w-md grow justify-between gap-3 self-center px-4 ${isSideBySide ? 'mt-3' : '-mt-12'}`}
+            style={{ paddingBottom: insets.bottom + 8 }}
+          >
+            <Card hasPadding={false} className={isSideBySide ? 'gap-2 p-4' : 'gap-4 p-5'}>
+              {isSessionExpired && !isEnteringCode && (
+                <Banner
+                  tone="info"
+                  icon="clock-outline"
+                  title="Your session has ended"
+                  message="Sign in again. Anything unsent is still saved on this device."
+                />
+              )}
+              {isEnteringCode ? (
+                <CodeForm codeRequest={codeRequest} onBack={() => setIsEnteringCode(false)} />
+              ) : (
+                <EmailForm initialEmail={codeRequest.email} onSubmit={sendFirstCode} />
+              )}
+            </Card>
+            {!isEnteringCode && <ServerAddress />}
+          </View>
+        </FormScrollView>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ scrollView: { flex: 1 }, content: { flexGrow: 1 } });
