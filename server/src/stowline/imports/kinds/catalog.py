@@ -2,14 +2,27 @@
 
 from abc import abstractmethod
 from typing import Any, ClassVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Interval, exists, func, literal, select, update
+from sqlalchemy import ColumnElement, Interval, Uuid, cast, exists, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from stowline.catalog.clock import TIMESTAMP_STEP, reserve_timestamps
 from stowline.catalog.models import Product, StorageUnit
 from stowline.imports.kinds.base import Importer, RowT
+
+ROW_NUMBER_DIGIT_COUNT = 8
+
+
+def generate_row_ids() -> ColumnElement[UUID]:
+    """Give the selected rows one random prefix, followed by their row numbers.
+
+    Such identifiers make the catalog's download a third smaller than wholly random ones do, and are
+    appended to indexes, on the server and on devices, instead of being scattered over them.
+    """
+    prefix = uuid4().hex[:-ROW_NUMBER_DIGIT_COUNT]
+    suffix = func.lpad(func.to_hex(func.row_number().over()), ROW_NUMBER_DIGIT_COUNT, "0")
+    return cast(func.concat(prefix, suffix), Uuid)
 
 
 class CatalogImporter(Importer[RowT]):
@@ -60,13 +73,14 @@ class CatalogImporter(Importer[RowT]):
     ) -> None:
         """Store `values` for each staged row that is new or changed, and restore a removed one."""
         values = values | {
+            "id": generate_row_ids(),
             "site_id": literal(self.site_id),
             "is_deleted": literal(False),
             "updated_at": updated_at,
         }
         rows = select(*values.values()).where(~self.staging.c.is_unchanged)
         statement = insert(self.model).from_select(list(values), rows, include_defaults=False)
-        kept_names = {"site_id", *key_names, *insert_only_names}
+        kept_names = {"id", "site_id", *key_names, *insert_only_names}
         await self.session.execute(
             statement.on_conflict_do_update(
                 index_elements=["site_id", *key_names],
