@@ -19,6 +19,7 @@ from stowline.orders.schemas import OrderAllocationInput, OrderSubmission
 from stowline.orders.submission import create_order
 from stowline.orders.workspace_schemas import OrderApproval
 from stowline.orders.workspace_service import approve_order, cancel_order
+from stowline.sites.models import Site
 
 StockedUnits = Sequence[tuple[StorageUnit, Product]]
 
@@ -49,7 +50,10 @@ async def place_order(
     submission = OrderSubmission(
         client_request_id=uuid4(), site_id=cart.site_id, allocations=allocations
     )
-    return await create_order(context.session, actor=actor, cart=cart, submission=submission)
+    site = await context.session.get_one(Site, cart.site_id)
+    return await create_order(
+        context.session, actor=actor, cart=cart, site=site, submission=submission
+    )
 
 
 async def backdate_order(context: SeedContext, *, order_id: UUID, time: datetime) -> None:

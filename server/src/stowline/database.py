@@ -5,6 +5,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -42,6 +43,9 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The connection that was used last has its statements prepared and its caches warm.
+        pool_use_lifo=True,
+        json_deserializer=from_json,
         # Keeps users' data out of exception messages, and so out of the log.
         hide_parameters=True,
         connect_args={

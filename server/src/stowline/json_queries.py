@@ -1,15 +1,60 @@
-"""Builds JSON in PostgreSQL, so that a nested resource is read with one statement."""
+"""Builds API schemas as JSON in PostgreSQL, so that a nested resource is read with one statement.
+
+A large response is sent as PostgreSQL built it, which spares Python an object for each value.
+"""
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, func, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Numeric,
+    Select,
+    Text,
+    cast,
+    func,
+    literal_column,
+    select,
+)
+
+from stowline.schemas import ApiModel
+
+AnySelect = Select[*tuple[Any, ...]]
+
+# As Pydantic writes it. Every connection's time zone is UTC.
+TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 
 
-def aggregate_as_json(statement: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
-    """Return the rows of `statement`, in its order, as an array of objects keyed by label.
+def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    if isinstance(column.type, DateTime):
+        return func.to_char(column, TIMESTAMP_FORMAT)
+    if isinstance(column.type, Numeric):
+        # As a JSON number, a decimal would be parsed into a float.
+        return cast(column, Text)
+    return column
 
-    Cast a NUMERIC column to text first: as a JSON number it would be parsed into a float.
-    """
-    rows = statement.subquery()
-    array = func.coalesce(func.json_agg(rows.table_valued()), literal_column("'[]'"))
-    return select(array).scalar_subquery()
+
+def select_fields(schema: type[ApiModel], statement: AnySelect) -> ColumnElement[Any]:
+    """`statement` must have a column for each field of `schema`. Its other columns are left out."""
+    columns = [
+        format_column(statement.selected_columns[name]).label(field.alias)
+        for name, field in schema.model_fields.items()
+    ]
+    rows = statement.with_only_columns(*columns)
+    return rows.subquery().table_valued()
+
+
+def convert_to_json(schema: type[ApiModel], statement: AnySelect) -> ColumnElement[Any]:
+    """Return the only row of `statement` as a `schema` object, or NULL if it has none."""
+    return select(func.row_to_json(select_fields(schema, statement))).scalar_subquery()
+
+
+def aggregate_as_json(schema: type[ApiModel], statement: AnySelect) -> ColumnElement[Any]:
+    """Return the rows of `statement`, in its order, as an array of `schema` objects."""
+    array = func.json_agg(select_fields(schema, statement))
+    return select(func.coalesce(array, literal_column("'[]'"))).scalar_subquery()
+
+
+def select_json_text(schema: type[ApiModel], statement: AnySelect) -> Select[str]:
+    """Select each row of `statement` as the JSON text of a `schema` object."""
+    return select(cast(func.row_to_json(select_fields(schema, statement)), Text))

@@ -1,6 +1,7 @@
 """The ASGI application: `uvicorn --factory stowline.main:create_app`."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -21,9 +22,12 @@ from stowline.settings import Settings
 from stowline.sign_on.provider import create_provider_client
 from stowline.sign_on.router import SIGN_ON_PATH
 
-GZIP_LEVEL = 5
+# Higher levels take twice as long for a tenth fewer bytes.
+GZIP_LEVEL = 3
 GZIP_MINIMUM_BYTE_COUNT = 2_000
 SIGN_ON_COOKIE_SECONDS = 600
+# At Python's default of 700, the objects of one page of shipments start several collections.
+GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
@@ -45,6 +49,7 @@ async def run_resources(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     settings = settings or Settings()
     app = create_api(lifespan=run_resources)
     app.state.settings = settings

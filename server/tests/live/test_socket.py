@@ -3,12 +3,13 @@
 import asyncio
 import json
 from contextlib import AsyncExitStack
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import make_url, text
 from websockets.asyncio.client import connect
 
-from stowline.live.events import SiteChangedEvent
+from stowline.live.events import NotificationCreatedEvent, SiteChangedEvent
 from stowline.live.publish import publish_event
 from tests.factories.orders import create_allocation, create_change, post_order, put_cart
 from tests.fixtures.server import run_worker
@@ -80,6 +81,19 @@ async def test_event_of_another_site_is_not_delivered(
 
     event = await receive_event(socket, "site.changed")
     assert event["siteId"] == str(warehouse.site.id)
+
+
+async def test_events_beyond_the_size_of_one_payload_arrive_in_order(
+    socket, buyer, begin_transaction
+):
+    notification_ids = [str(uuid4()) for _ in range(200)]
+    async with begin_transaction() as session:
+        for identifier in notification_ids:
+            event = NotificationCreatedEvent(user_id=buyer.id, notification_id=identifier)
+            publish_event(session, event)
+
+    events = [await receive_event(socket, "notification.created") for _ in notification_ids]
+    assert [event["notificationId"] for event in events] == notification_ids
 
 
 async def test_notification_of_another_permitted_site_is_delivered(

@@ -50,6 +50,20 @@ async def test_search_matches_a_part_number(submit_product, get_page):
     assert list_names(await get_page(search="qsfp")) == ["Optic"]
 
 
+async def test_search_ignores_the_case_of_any_letter(submit_product, get_page):
+    await submit_product(name="Überspannungsschutz")
+    await submit_product(name="Cable")
+
+    assert list_names(await get_page(search="überSPANNUNG")) == ["Überspannungsschutz"]
+
+
+async def test_search_matches_an_order_number(submit_product, get_page):
+    order = (await submit_product(name="Optic")).json()
+    await submit_product(name="Cable")
+
+    assert list_names(await get_page(search=order["number"])) == ["Optic"]
+
+
 async def test_search_treats_a_wildcard_as_text(submit_product, get_page):
     await submit_product(name="Alcohol 99%")
     await submit_product(name="Cable")

@@ -69,6 +69,12 @@ async def test_search_matches_a_part_number(buyer, create_shipment):
     assert await list_numbers(buyer, search=search) == [shipment["number"]]
 
 
+async def test_search_matches_the_supplier(warehouse, buyer, create_shipment):
+    shipment = await create_shipment(5)
+
+    assert await list_numbers(buyer, search=warehouse.supplier.name.upper()) == [shipment["number"]]
+
+
 async def test_list_omits_shipments_of_another_site(other_site, create_shipment):
     await create_shipment(5)
 

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import UTC, datetime
 from itertools import permutations
 
@@ -7,10 +8,22 @@ from sqlalchemy import func, select
 from stowline.catalog.models import StorageUnit
 from stowline.stock.models import StockMovement, StockMovementKind
 from stowline.stock.movements import NewMovement, record_stock_movements
+from tests.fixtures.database import wait_until_blocked
 
 COUNT = StockMovementKind.COUNT
 RECEIPT = StockMovementKind.RECEIPT
 REVERSAL = StockMovementKind.REVERSAL
+
+
+async def record_movement(session, unit, kind, quantity, hour):
+    movement = NewMovement(
+        storage_unit_id=unit.id,
+        kind=kind,
+        quantity=quantity,
+        occurred_at=datetime(2026, 3, 2, hour, tzinfo=UTC),
+        created_by=None,
+    )
+    await record_stock_movements(session, site_id=unit.site_id, movements=[movement])
 
 
 @pytest.fixture
@@ -18,16 +31,9 @@ def record_movements(warehouse, unit):
     """Record each (kind, quantity, hour) in a transaction of its own, and return `on_hand`."""
 
     async def record(*movements):
-        for kind, quantity, hour in movements:
-            movement = NewMovement(
-                storage_unit_id=unit.id,
-                kind=kind,
-                quantity=quantity,
-                occurred_at=datetime(2026, 3, 2, hour, tzinfo=UTC),
-                created_by=None,
-            )
+        for movement in movements:
             async with warehouse.begin_transaction() as session:
-                await record_stock_movements(session, site_id=unit.site_id, movements=[movement])
+                await record_movement(session, unit, *movement)
         async with warehouse.begin_transaction() as session:
             return (await session.get_one(StorageUnit, unit.id)).on_hand
 
@@ -63,3 +69,14 @@ async def test_on_hand_equals_the_sum_of_applied_changes(record_movements, unit,
     async with begin_transaction() as session:
         total = select(func.sum(StockMovement.applied_change))
         assert await session.scalar(total.filter_by(storage_unit_id=unit.id)) == on_hand
+
+
+async def test_movement_that_waited_for_the_lock_adds_to_the_new_level(
+    record_movements, unit, begin_transaction
+):
+    async with begin_transaction() as session:
+        await record_movement(session, unit, RECEIPT, 5, 9)
+        waiting_movement = asyncio.create_task(record_movements((RECEIPT, 7, 10)))
+        await wait_until_blocked(session)
+
+    assert await waiting_movement == 12

@@ -1,6 +1,7 @@
 """Reads and writes of cart rows, shared by cart edits and orders."""
 
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from sqlalchemy import ARRAY, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.bulk_rows import create_bulk_insert, encode_rows
+from stowline.bulk_rows import combine_writes, create_bulk_insert, create_bulk_update, encode_rows
 from stowline.cart import schemas
 from stowline.cart.models import Cart, CartAllocation
 from stowline.cart.schemas import AllocationKey, AllocationReference
@@ -17,23 +18,44 @@ from stowline.live.publish import publish_event
 from stowline.notifications.models import NotificationType, TargetType
 from stowline.notifications.service import NotificationContent, notify_users
 from stowline.orders.models import Order
+from stowline.row_models import fetch_models
 from stowline.users.models import User
 
 StoredAllocations = Mapping[AllocationKey, schemas.CartAllocation]
 
-LOCK_CART = select(Cart).where(Cart.site_id == bindparam("site_id")).with_for_update(key_share=True)
+
+@dataclass(frozen=True)
+class LockedCart:
+    """A `Cart` as it was when it was locked. A lock covers one write and one order."""
+
+    site_id: UUID
+    revision: int
+    order_count: int
+
+
+@dataclass(frozen=True)
+class OrderReference:
+    id: UUID
+    number: str
+
+
+LOCK_CART = (
+    select(Cart.site_id, Cart.revision, Cart.order_count)
+    .where(Cart.site_id == bindparam("site_id"))
+    .with_for_update(key_share=True)
+)
 
 SELECT_ALLOCATIONS = (
     select(
-        CartAllocation.product_id.label("productId"),
-        CartAllocation.storage_unit_id.label("storageUnitId"),
+        CartAllocation.product_id,
+        CartAllocation.storage_unit_id,
         CartAllocation.quantity,
         CartAllocation.version,
-        CartAllocation.order_id.label("orderId"),
-        Order.number.label("orderNumber"),
-        CartAllocation.updated_by.label("updatedBy"),
-        User.display_name.label("updatedByName"),
-        CartAllocation.updated_at.label("updatedAt"),
+        CartAllocation.order_id,
+        Order.number.label("order_number"),
+        CartAllocation.updated_by,
+        User.display_name.label("updated_by_name"),
+        CartAllocation.updated_at,
     )
     .join(User, User.id == CartAllocation.updated_by)
     .outerjoin(Order, Order.id == CartAllocation.order_id)
@@ -54,15 +76,16 @@ SELECT_REQUESTED_ALLOCATIONS = SELECT_ALLOCATIONS.where(
 
 KEY_COLUMNS = ("site_id", "product_id", "storage_unit_id")
 VALUE_COLUMNS = ("quantity", "version", "revision", "order_id", "updated_by", "updated_at")
-INSERT_ALLOCATIONS = create_bulk_insert(CartAllocation, *KEY_COLUMNS, *VALUE_COLUMNS)
+INSERT_ALLOCATIONS = create_bulk_insert(CartAllocation)
 UPSERT_ALLOCATIONS = INSERT_ALLOCATIONS.on_conflict_do_update(
     index_elements=KEY_COLUMNS,
     set_={name: INSERT_ALLOCATIONS.excluded[name] for name in VALUE_COLUMNS},
 )
+WRITE_REVISION = combine_writes(create_bulk_update(Cart, "revision"), UPSERT_ALLOCATIONS)
 
 
-async def lock_cart(session: AsyncSession, *, site_id: UUID) -> Cart:
-    return (await session.scalars(LOCK_CART, {"site_id": site_id})).one()
+async def lock_cart(session: AsyncSession, *, site_id: UUID) -> LockedCart:
+    return LockedCart(*(await session.execute(LOCK_CART, {"site_id": site_id})).one())
 
 
 def create_unwritten_allocation(reference: AllocationReference) -> schemas.CartAllocation:
@@ -83,8 +106,9 @@ async def get_stored_allocations(
         "product_ids": [reference.product_id for reference in references],
         "unit_ids": [reference.storage_unit_id for reference in references],
     }
-    rows = (await session.execute(SELECT_REQUESTED_ALLOCATIONS, parameters)).mappings()
-    allocations = [schemas.CartAllocation.model_validate(dict(row)) for row in rows]
+    allocations = await fetch_models(
+        session, schemas.CartAllocation, SELECT_REQUESTED_ALLOCATIONS, parameters
+    )
     written = {allocation.key: allocation for allocation in allocations}
     return {
         reference.key: written.get(reference.key) or create_unwritten_allocation(reference)
@@ -96,16 +120,15 @@ async def write_allocations(
     session: AsyncSession,
     *,
     actor: Actor,
-    cart: Cart,
+    cart: LockedCart,
     stored: StoredAllocations,
     quantities: Mapping[AllocationKey, int],
-    order: Order | None = None,
+    order: OrderReference | None = None,
 ) -> None:
-    """Write the next version of each allocation in `quantities`. The cart must be locked."""
-    cart.revision += 1
+    """Write the next version of each allocation in `quantities`."""
+    cart_row = {"site_id": cart.site_id, "revision": cart.revision + 1}
     shared_values = {
-        "site_id": cart.site_id,
-        "revision": cart.revision,
+        **cart_row,
         "order_id": order.id if order else None,
         "updated_by": actor.id,
         "updated_at": datetime.now(UTC),
@@ -120,8 +143,10 @@ async def write_allocations(
         }
         for key, quantity in quantities.items()
     ]
-    await session.execute(UPSERT_ALLOCATIONS, encode_rows(rows))
-    publish_event(session, CartChangedEvent(site_id=cart.site_id, revision=cart.revision))
+    await session.execute(
+        WRITE_REVISION, encode_rows(Cart, [cart_row]) | encode_rows(CartAllocation, rows)
+    )
+    publish_event(session, CartChangedEvent(site_id=cart.site_id, revision=cart.revision + 1))
     replaced = [stored[key] for key in quantities]
     await notify_teammates(session, actor=actor, cart=cart, replaced=replaced, order=order)
 
@@ -130,9 +155,9 @@ async def notify_teammates(
     session: AsyncSession,
     *,
     actor: Actor,
-    cart: Cart,
+    cart: LockedCart,
     replaced: Sequence[schemas.CartAllocation],
-    order: Order | None,
+    order: OrderReference | None,
 ) -> None:
     editor_ids = {
         allocation.updated_by

@@ -1,33 +1,33 @@
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, cast, func, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
 from stowline.cart import schemas
 from stowline.cart.allocations import (
     SELECT_ALLOCATIONS,
+    LockedCart,
     get_stored_allocations,
     lock_cart,
     write_allocations,
 )
 from stowline.cart.models import Cart, CartAllocation, CartWrite
 from stowline.cart.schemas import CartChange, CartConflictDetails, CartUpdate, WrittenVersion
-from stowline.catalog.service import get_products_by_id, get_storage_units_by_id
+from stowline.catalog.references import get_products_by_id, get_storage_units_by_id
 from stowline.errors import ConflictError, NotFoundError
-from stowline.json_queries import aggregate_as_json
+from stowline.json_queries import aggregate_as_json, select_json_text
 
 CHANGED_ALLOCATIONS = SELECT_ALLOCATIONS.where(
     CartAllocation.revision > bindparam("since_revision")
 ).order_by(CartAllocation.revision)
 
 # One statement, so that the revision and the rows come from the same snapshot.
-CART = (
-    select(Cart.revision, aggregate_as_json(CHANGED_ALLOCATIONS).label("allocations"))
-    .where(Cart.site_id == bindparam("site_id"))
-    .subquery()
-)
-SELECT_CART_JSON = select(cast(func.row_to_json(CART.table_valued()), Text))
+CART = select(
+    Cart.revision,
+    aggregate_as_json(schemas.CartAllocation, CHANGED_ALLOCATIONS).label("allocations"),
+).where(Cart.site_id == bindparam("site_id"))
+SELECT_CART_JSON = select_json_text(schemas.Cart, CART)
 
 
 async def get_cart_json(session: AsyncSession, *, site_id: UUID, since_revision: int) -> str:
@@ -57,7 +57,7 @@ def is_conflict(change: CartChange, stored: schemas.CartAllocation) -> bool:
 
 
 async def apply_changes(
-    session: AsyncSession, *, actor: Actor, cart: Cart, changes: list[CartChange]
+    session: AsyncSession, *, actor: Actor, cart: LockedCart, changes: list[CartChange]
 ) -> list[WrittenVersion]:
     stored = await get_stored_allocations(session, site_id=cart.site_id, references=changes)
     if additions := [change for change in changes if stored[change.key].version == 0]:
@@ -94,7 +94,7 @@ async def apply_changes(
 
 
 async def apply_changes_once(
-    session: AsyncSession, *, actor: Actor, cart: Cart, update: CartUpdate
+    session: AsyncSession, *, actor: Actor, cart: LockedCart, update: CartUpdate
 ) -> list[WrittenVersion]:
     if update.client_request_id is None:
         return await apply_changes(session, actor=actor, cart=cart, changes=update.changes)

@@ -9,25 +9,31 @@ from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Interval, Uuid, bindparam, func, update
+from sqlalchemy import ARRAY, Interval, Result, Uuid, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stowline.bulk_rows import get_table
 from stowline.catalog.models import CatalogClock, StorageUnit
 from stowline.live.events import CatalogChangedEvent
 from stowline.live.publish import publish_event
 
 TIMESTAMP_STEP = timedelta(microseconds=1)
 
+CLOCKS = get_table(CatalogClock)
+UNITS = get_table(StorageUnit)
+STEP = bindparam("step", TIMESTAMP_STEP, type_=Interval)
+DURATION = bindparam("duration", type_=Interval)
+
 ADVANCE_CLOCK = (
-    update(CatalogClock)
-    .where(CatalogClock.site_id == bindparam("clock_site_id"))
+    update(CLOCKS)
+    .where(CLOCKS.c.site_id == bindparam("clock_site_id"))
     .values(
-        last_timestamp=func.greatest(func.clock_timestamp(), CatalogClock.last_timestamp)
-        + bindparam("duration", type_=Interval)
+        last_timestamp=func.greatest(func.clock_timestamp(), CLOCKS.c.last_timestamp) + DURATION
     )
-    .returning(CatalogClock.last_timestamp)
-    .execution_options(synchronize_session=False)
+    .returning((CLOCKS.c.last_timestamp - DURATION + STEP).label("first_timestamp"))
 )
+
+FIRST_TIMESTAMP = select(ADVANCE_CLOCK.cte()).scalar_subquery()
 
 NUMBERED_UNITS = (
     func.unnest(bindparam("unit_ids", type_=ARRAY(Uuid)))
@@ -35,14 +41,13 @@ NUMBERED_UNITS = (
     .render_derived()
 )
 
+# A unit's new value needs the clock's, so the clock is locked before any unit is. An UPDATE that
+# has waited for a lock continues with the latest version of each row, and returns that.
 TOUCH_STORAGE_UNITS = (
-    update(StorageUnit)
-    .where(StorageUnit.id == NUMBERED_UNITS.c.id)
-    .values(
-        updated_at=bindparam("first_timestamp", type_=DateTime(timezone=True))
-        + (NUMBERED_UNITS.c.number - 1) * bindparam("step", TIMESTAMP_STEP, type_=Interval)
-    )
-    .execution_options(synchronize_session=False)
+    update(UNITS)
+    .where(UNITS.c.id == NUMBERED_UNITS.c.id)
+    .values(updated_at=FIRST_TIMESTAMP + (NUMBERED_UNITS.c.number - 1) * STEP)
+    .returning(UNITS.c.id, UNITS.c.on_hand, UNITS.c.counted_at)
 )
 
 
@@ -52,18 +57,20 @@ async def lock_catalog(session: AsyncSession, *, site_id: UUID) -> None:
 
 async def reserve_timestamps(session: AsyncSession, *, site_id: UUID, row_count: int) -> datetime:
     """Lock the site's catalog and return the first of `row_count` consecutive timestamps."""
-    duration = row_count * TIMESTAMP_STEP
-    result = await session.execute(ADVANCE_CLOCK, {"clock_site_id": site_id, "duration": duration})
+    parameters = {"clock_site_id": site_id, "duration": row_count * TIMESTAMP_STEP}
     publish_event(session, CatalogChangedEvent(site_id=site_id))
-    return result.scalar_one() - duration + TIMESTAMP_STEP
+    first_timestamp: datetime = (await session.execute(ADVANCE_CLOCK, parameters)).scalar_one()
+    return first_timestamp
 
 
 async def touch_storage_units(
     session: AsyncSession, *, site_id: UUID, storage_unit_ids: Collection[UUID]
-) -> None:
-    """Lock the site's catalog and put the units in its feed. Call it before changing their rows."""
+) -> Result[UUID, int, datetime | None]:
+    """Lock the site's catalog and put the units in its feed. Call it before changing their rows.
+
+    Return the `id`, `on_hand` and `counted_at` of each unit.
+    """
     unit_ids = list(set(storage_unit_ids))
-    first_timestamp = await reserve_timestamps(session, site_id=site_id, row_count=len(unit_ids))
-    await session.execute(
-        TOUCH_STORAGE_UNITS, {"unit_ids": unit_ids, "first_timestamp": first_timestamp}
-    )
+    parameters = {"clock_site_id": site_id, "duration": len(unit_ids) * TIMESTAMP_STEP}
+    publish_event(session, CatalogChangedEvent(site_id=site_id))
+    return await session.execute(TOUCH_STORAGE_UNITS, parameters | {"unit_ids": unit_ids})

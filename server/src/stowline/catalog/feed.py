@@ -20,8 +20,9 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from stowline.catalog import schemas
 from stowline.catalog.models import Product, StorageUnit, Supplier
-from stowline.json_queries import aggregate_as_json
+from stowline.json_queries import aggregate_as_json, select_json_text
 from stowline.orders.models import IS_ON_ORDER, ON_ORDER_QUANTITY, OrderAllocation, OrderLine
 
 FeedModel = type[Product] | type[StorageUnit]
@@ -51,23 +52,9 @@ def select_on_order_quantities() -> ColumnElement[Any]:
     return select(func.coalesce(by_product, literal_column("'{}'"))).scalar_subquery()
 
 
-PAGE_PRODUCTS = select(
-    Product.id,
-    Product.site_id.label("siteId"),
-    Product.supplier_id.label("supplierId"),
-    Product.part_number.label("partNumber"),
-    Product.manufacturer,
-    Product.name,
-    Product.supplier_sku.label("supplierSku"),
-    Product.gtin,
-    Product.pack_quantity.label("packQuantity"),
-    Product.specs,
-    cast(Product.unit_price, Text).label("unitPrice"),
-    Product.moq,
-    Product.lead_time_days.label("leadTimeDays"),
-    Product.updated_at.label("updatedAt"),
-    Product.is_deleted.label("deleted"),
-).where(is_in_page(Product))
+PAGE_PRODUCTS = select(Product.__table__, Product.is_deleted.label("deleted")).where(
+    is_in_page(Product)
+)
 
 PAGE_SUPPLIER_IDS = select(Product.supplier_id).where(is_in_page(Product)).distinct()
 
@@ -77,32 +64,21 @@ PAGE_SUPPLIERS = select(Supplier.id, Supplier.name).where(
 )
 
 PAGE_STORAGE_UNITS = select(
-    StorageUnit.id,
-    StorageUnit.site_id.label("siteId"),
-    StorageUnit.product_id.label("productId"),
-    StorageUnit.building,
-    StorageUnit.module,
-    StorageUnit.unit_code.label("unitCode"),
-    StorageUnit.kind,
-    StorageUnit.barcode,
-    StorageUnit.restock_target.label("restockTarget"),
-    StorageUnit.on_hand.label("onHand"),
-    StorageUnit.counted_at.label("countedAt"),
-    select_on_order_quantities().label("onOrderQuantities"),
-    StorageUnit.updated_at.label("updatedAt"),
+    StorageUnit.__table__,
+    select_on_order_quantities().label("on_order_quantities"),
     StorageUnit.is_deleted.label("deleted"),
 ).where(is_in_page(StorageUnit))
 
 PAGE = select(
-    aggregate_as_json(PAGE_PRODUCTS).label("products"),
-    aggregate_as_json(PAGE_SUPPLIERS).label("suppliers"),
-    aggregate_as_json(PAGE_STORAGE_UNITS).label("storageUnits"),
-    bindparam("next_since", type_=Text).label("nextSince"),
-    cast(bindparam("has_more"), Boolean).label("hasMore"),
-    bindparam("remaining_count", type_=Integer).label("remainingCount"),
-).subquery()
+    aggregate_as_json(schemas.Product, PAGE_PRODUCTS).label("products"),
+    aggregate_as_json(schemas.Supplier, PAGE_SUPPLIERS).label("suppliers"),
+    aggregate_as_json(schemas.StorageUnit, PAGE_STORAGE_UNITS).label("storage_units"),
+    bindparam("next_since", type_=Text).label("next_since"),
+    cast(bindparam("has_more"), Boolean).label("has_more"),
+    bindparam("remaining_count", type_=Integer).label("remaining_count"),
+)
 
-SELECT_PAGE_JSON = select(cast(func.row_to_json(PAGE.table_valued()), Text))
+SELECT_PAGE_JSON = select_json_text(schemas.CatalogPage, PAGE)
 
 
 def select_change_times(model: FeedModel) -> Select[datetime]:

@@ -12,22 +12,23 @@ class Supplier(ApiModel):
     name: str
 
 
+# The fields that seldom differ between rows are adjacent, so that a page compresses better.
 class Product(ApiModel):
     id: UUID
-    site_id: UUID
-    supplier_id: UUID
     part_number: str
-    manufacturer: str
+    unit_price: Money
+    specs: dict[str, str]
+    lead_time_days: int | None
     name: str
+    manufacturer: str
+    moq: int
+    supplier_id: UUID
     supplier_sku: str | None
     gtin: str | None = Field(description="14 digits")
     pack_quantity: int = Field(description="The pieces that one scan of the GTIN stands for")
-    specs: dict[str, str]
-    unit_price: Money
-    moq: int
-    lead_time_days: int | None
-    updated_at: datetime
     deleted: bool
+    site_id: UUID
+    updated_at: datetime
 
 
 class StorageUnit(ApiModel):

@@ -1,37 +1,14 @@
-from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
 from stowline.catalog.clock import touch_storage_units
-from stowline.catalog.models import Product, StorageUnit
+from stowline.catalog.models import StorageUnit
+from stowline.catalog.references import get_products_by_id
 from stowline.catalog.schemas import StorageUnitMatch
 from stowline.errors import NotFoundError
-
-SELECT_PRODUCTS = select(Product).where(
-    Product.site_id == bindparam("site_id"), Product.id == any_(bindparam("ids"))
-)
-SELECT_STORAGE_UNITS = select(StorageUnit).where(
-    StorageUnit.site_id == bindparam("site_id"), StorageUnit.id == any_(bindparam("ids"))
-)
-
-
-async def get_products_by_id(
-    session: AsyncSession, *, site_id: UUID, product_ids: Collection[UUID]
-) -> dict[UUID, Product]:
-    """Include removed products, and leave out identifiers that are not of this site."""
-    parameters = {"site_id": site_id, "ids": list(product_ids)}
-    return {product.id: product for product in await session.scalars(SELECT_PRODUCTS, parameters)}
-
-
-async def get_storage_units_by_id(
-    session: AsyncSession, *, site_id: UUID, storage_unit_ids: Collection[UUID]
-) -> dict[UUID, StorageUnit]:
-    """Include removed units, and leave out identifiers that are not of this site."""
-    parameters = {"site_id": site_id, "ids": list(storage_unit_ids)}
-    return {unit.id: unit for unit in await session.scalars(SELECT_STORAGE_UNITS, parameters)}
 
 
 async def get_permitted_storage_unit(

@@ -3,18 +3,18 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, cast, func, or_, select
+from sqlalchemy import ColumnElement, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from stowline.catalog.models import Supplier
-from stowline.errors import NotFoundError
 from stowline.invoices import schemas
 from stowline.invoices.models import Invoice, InvoiceCharge, InvoiceLine, InvoiceStatus
-from stowline.json_queries import aggregate_as_json
+from stowline.json_queries import aggregate_as_json, convert_to_json
 from stowline.orders.models import Order, OrderLine
 from stowline.orders.queries import sum_shipment_lines
 from stowline.pagination import Page, PageRequest, create_page, select_page
+from stowline.row_models import fetch_models, require_model
 from stowline.shipments.models import ShipmentLine
 from stowline.sites.models import Site
 
@@ -56,13 +56,13 @@ LINE_COMPARISON = (
         RECEIVED_QUANTITY.label("received_quantity"),
         BILLED_QUANTITY.label("billed_quantity"),
         QUANTITY_DIFFERENCE.label("quantity_difference"),
-        cast(OrderLine.unit_price, Text).label("ordered_unit_price"),
-        cast(PRICE_DIFFERENCE, Text).label("price_difference"),
+        OrderLine.unit_price.label("ordered_unit_price"),
+        PRICE_DIFFERENCE.label("price_difference"),
         IS_FLAGGED.label("is_flagged"),
     )
     .where(OrderLine.id == InvoiceLine.order_line_id)
     .correlate(InvoiceLine)
-).subquery()
+)
 
 INVOICE_LINES = (
     select(
@@ -70,9 +70,9 @@ INVOICE_LINES = (
         InvoiceLine.order_line_id,
         InvoiceLine.description,
         InvoiceLine.quantity,
-        cast(InvoiceLine.unit_price, Text).label("unit_price"),
-        cast(InvoiceLine.amount, Text).label("amount"),
-        select(func.to_json(LINE_COMPARISON.table_valued())).label("comparison"),
+        InvoiceLine.unit_price,
+        InvoiceLine.amount,
+        convert_to_json(schemas.InvoiceLineComparison, LINE_COMPARISON).label("comparison"),
     )
     .where(InvoiceLine.invoice_id == Invoice.id)
     .order_by(InvoiceLine.position)
@@ -80,27 +80,25 @@ INVOICE_LINES = (
 )
 
 INVOICE_CHARGES = (
-    select(InvoiceCharge.id, InvoiceCharge.label, cast(InvoiceCharge.amount, Text).label("amount"))
+    select(InvoiceCharge.id, InvoiceCharge.label, InvoiceCharge.amount)
     .where(InvoiceCharge.invoice_id == Invoice.id)
     .order_by(InvoiceCharge.position)
     .correlate(Invoice)
 )
 
-SELECT_DETAILS = SELECT_SUMMARIES.add_columns(
-    aggregate_as_json(INVOICE_LINES).label("lines"),
-    aggregate_as_json(INVOICE_CHARGES).label("charges"),
-)
+SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
+    aggregate_as_json(schemas.InvoiceLine, INVOICE_LINES).label("lines"),
+    aggregate_as_json(schemas.InvoiceCharge, INVOICE_CHARGES).label("charges"),
+).where(Invoice.id == bindparam("invoice_id"), Invoice.site_id == any_(bindparam("site_ids")))
 
 
 async def get_invoice_detail(
     session: AsyncSession, *, invoice_id: UUID, site_ids: Sequence[UUID]
 ) -> schemas.Invoice:
     """Raise `NotFoundError` unless the invoice belongs to one of `site_ids`."""
-    statement = SELECT_DETAILS.where(Invoice.id == invoice_id, Invoice.site_id.in_(site_ids))
-    row = (await session.execute(statement)).mappings().one_or_none()
-    if row is None:
-        raise NotFoundError("invoice", invoice_id)
-    return schemas.Invoice.model_validate(dict(row))
+    parameters = {"invoice_id": invoice_id, "site_ids": list(site_ids)}
+    invoices = await fetch_models(session, schemas.Invoice, SELECT_DETAIL, parameters)
+    return require_model(invoices, "invoice", invoice_id)
 
 
 def matches_search(search: str) -> ColumnElement[bool]:
@@ -125,6 +123,5 @@ async def list_invoices(
     statement = select_page(
         statement, created_at=Invoice.created_at, identifier=Invoice.id, page=page
     )
-    rows = (await session.execute(statement)).mappings()
-    items = [schemas.InvoiceSummary.model_validate(dict(row)) for row in rows]
-    return create_page(items, page=page)
+    invoices = await fetch_models(session, schemas.InvoiceSummary, statement)
+    return create_page(invoices, page=page)

@@ -16,16 +16,16 @@ from stowline.settings import AppSettings
 router = APIRouter(prefix="/invoices", tags=["invoices"])
 
 StatusFilter = Annotated[
-    list[InvoiceStatus], Query(alias="status", default_factory=list, max_length=len(InvoiceStatus))
+    tuple[InvoiceStatus, ...], Query(alias="status", max_length=len(InvoiceStatus))
 ]
 
 
 @router.get("")
 async def list_invoices(
     site_id: QuerySiteId,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[InvoiceSummary]:
     """List invoices, newest first. `search` matches an invoice or order number, or a supplier."""

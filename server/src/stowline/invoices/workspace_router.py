@@ -21,9 +21,9 @@ router = APIRouter(prefix="/workspace/invoices", tags=["workspace"])
 @router.get("")
 async def list_workspace_invoices(
     site_ids: FilteredSiteIds,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[InvoiceSummary]:
     """List the invoices of one site or of the whole organization, newest first."""

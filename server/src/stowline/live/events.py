@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, RootModel
+from pydantic import ConfigDict, Field, RootModel
 
 from stowline.schemas import ApiModel
 
@@ -24,6 +24,8 @@ class HeartbeatEvent(ApiModel):
 
 
 class SiteEvent(ApiModel):
+    model_config = ConfigDict(frozen=True)
+
     site_id: UUID
 
 
@@ -61,6 +63,8 @@ class TicketChangedEvent(SiteEvent):
 
 
 class UserEvent(ApiModel):
+    model_config = ConfigDict(frozen=True)
+
     user_id: UUID
 
 

@@ -9,7 +9,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from stowline.database import CONNECT_TIMEOUT_SECONDS, get_driver_url
 from stowline.live.events import LiveEvent, SiteEvent, UserEvent
@@ -20,6 +20,7 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_SECONDS = 1
 LISTENER_CHECK_INTERVAL_SECONDS = 10
 MAXIMUM_BACKLOG_SIZE = 1_000
+PAYLOAD_ADAPTER = TypeAdapter(list[LiveEvent])
 
 
 @dataclass(eq=False)
@@ -84,12 +85,12 @@ class LiveHub:
 
     def _dispatch_payload(self, payload: str) -> None:
         try:
-            event = LiveEvent.model_validate_json(payload).root
+            events = [item.root for item in PAYLOAD_ADAPTER.validate_json(payload)]
         except ValidationError:
-            # During a rolling upgrade, a newer worker may publish a type that this one lacks.
-            logger.warning("Ignored an unknown live event: %s", payload)
+            logger.warning("Ignored a payload that is not a list of live events: %s", payload)
             return
-        if isinstance(event, SiteEvent | UserEvent):
-            audience_id = event.site_id if isinstance(event, SiteEvent) else event.user_id
-            for subscription in self._subscriptions.get(audience_id, ()):
-                subscription.deliver_event(event)
+        for event in events:
+            if isinstance(event, SiteEvent | UserEvent):
+                audience_id = event.site_id if isinstance(event, SiteEvent) else event.user_id
+                for subscription in self._subscriptions.get(audience_id, ()):
+                    subscription.deliver_event(event)

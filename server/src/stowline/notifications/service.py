@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.dml import ReturningInsert
 
 from stowline.auth.actor import Actor
+from stowline.bulk_rows import get_table
 from stowline.errors import NotFoundError
 from stowline.live.events import NotificationCreatedEvent, NotificationsReadEvent
 from stowline.live.publish import publish_event
@@ -42,7 +43,7 @@ def create_insert(is_recipient: ColumnElement[bool]) -> ReturningInsert[UUID, UU
         .where(SiteMembership.site_id == CONTENT_PARAMETERS["site_id"])
         .where(User.is_active, is_recipient)
     )
-    table = Notification.metadata.tables[Notification.__tablename__]
+    table = get_table(Notification)
     return (
         insert(table)
         .from_select(["user_id", "read", *CONTENT_PARAMETERS], recipients, include_defaults=False)

@@ -4,6 +4,7 @@ from sqlalchemy import bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
+from stowline.bulk_rows import get_table
 from stowline.catalog.clock import touch_storage_units
 from stowline.orders import transitions
 from stowline.orders.models import Order, OrderAllocation, OrderLine, OrderStatus
@@ -44,14 +45,13 @@ CANCELLATIONS = (
     .subquery()
 )
 UPDATE_CANCELLED_QUANTITIES = (
-    update(OrderAllocation)
+    update(get_table(OrderAllocation))
     .where(
         OrderAllocation.id == CANCELLATIONS.c.id,
         OrderAllocation.cancelled_quantity != CANCELLATIONS.c.quantity,
     )
     .values(cancelled_quantity=CANCELLATIONS.c.quantity)
     .returning(OrderAllocation.storage_unit_id)
-    .execution_options(synchronize_session=False)
 )
 
 

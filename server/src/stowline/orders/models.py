@@ -49,6 +49,8 @@ class Order(Entity):
     is_remainder_closed: Mapped[bool] = mapped_column(default=False)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[CreationTime]
+    # The number, and each line's name and part number.
+    search_text: Mapped[str] = mapped_column(deferred=True)
 
 
 class OrderLine(Entity):

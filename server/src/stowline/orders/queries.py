@@ -3,16 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, any_, bindparam, cast, exists, func, select
+from sqlalchemy import ColumnElement, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from stowline.catalog.models import StorageUnit, Supplier
-from stowline.errors import NotFoundError
 from stowline.json_queries import aggregate_as_json
 from stowline.orders import schemas
 from stowline.orders.models import Order, OrderAllocation, OrderEvent, OrderLine, OrderStatus
 from stowline.pagination import Page, PageRequest, create_page, select_page
+from stowline.row_models import fetch_models, require_model
+from stowline.search_text import contains_search
 from stowline.shipments.models import Shipment, ShipmentLine
 from stowline.users.models import User
 
@@ -27,7 +28,7 @@ FIRST_LINE_NAME = (
 ).scalar_subquery()
 
 SELECT_SUMMARIES = select(
-    Order.__table__,
+    *(column for column in Order.__table__.columns if column.name != "search_text"),
     Order.failure["code"].as_string().label("fail_reason"),
     FIRST_LINE_NAME.label("first_line_name"),
     User.display_name.label("created_by_name"),
@@ -35,10 +36,7 @@ SELECT_SUMMARIES = select(
 
 LINE_ALLOCATIONS = (
     select(
-        OrderAllocation.storage_unit_id,
-        OrderAllocation.quantity,
-        OrderAllocation.received_quantity,
-        OrderAllocation.base_version,
+        OrderAllocation.__table__,
         StorageUnit.building,
         StorageUnit.module,
         StorageUnit.unit_code,
@@ -51,20 +49,11 @@ LINE_ALLOCATIONS = (
 
 ORDER_LINES = (
     select(
-        OrderLine.id,
-        OrderLine.product_id,
-        OrderLine.supplier_id,
+        OrderLine.__table__,
         Supplier.name.label("supplier_name"),
-        OrderLine.name,
-        OrderLine.part_number,
-        OrderLine.manufacturer,
-        OrderLine.supplier_sku,
-        OrderLine.quantity,
         sum_shipment_lines(ShipmentLine.expected_qty).label("shipped_quantity"),
         sum_shipment_lines(ShipmentLine.received_qty).label("received_quantity"),
-        cast(OrderLine.unit_price, Text).label("unit_price"),
-        cast(OrderLine.amount, Text).label("amount"),
-        aggregate_as_json(LINE_ALLOCATIONS).label("allocations"),
+        aggregate_as_json(schemas.OrderAllocation, LINE_ALLOCATIONS).label("allocations"),
     )
     .join(Supplier)
     .where(OrderLine.order_id == Order.id)
@@ -76,9 +65,7 @@ EventAuthor = aliased(User)
 
 ORDER_EVENTS = (
     select(
-        OrderEvent.status,
-        OrderEvent.reason,
-        OrderEvent.created_at,
+        OrderEvent.__table__,
         EventAuthor.display_name.label("created_by_name"),
     )
     .join(EventAuthor, EventAuthor.id == OrderEvent.created_by)
@@ -96,9 +83,9 @@ ORDER_SHIPMENTS = (
 )
 
 SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
-    aggregate_as_json(ORDER_LINES).label("lines"),
-    aggregate_as_json(ORDER_EVENTS).label("events"),
-    aggregate_as_json(ORDER_SHIPMENTS).label("shipments"),
+    aggregate_as_json(schemas.OrderLine, ORDER_LINES).label("lines"),
+    aggregate_as_json(schemas.OrderEvent, ORDER_EVENTS).label("events"),
+    aggregate_as_json(schemas.OrderShipment, ORDER_SHIPMENTS).label("shipments"),
 ).where(Order.id == bindparam("order_id"), Order.site_id == any_(bindparam("site_ids")))
 
 
@@ -107,19 +94,8 @@ async def get_order_detail(
 ) -> schemas.Order:
     """Raise `NotFoundError` unless the order belongs to one of `site_ids`."""
     parameters = {"order_id": order_id, "site_ids": list(site_ids)}
-    row = (await session.execute(SELECT_DETAIL, parameters)).mappings().one_or_none()
-    if row is None:
-        raise NotFoundError("order", order_id)
-    return schemas.Order.model_validate(dict(row))
-
-
-def matches_search(search: str) -> ColumnElement[bool]:
-    has_matching_line = exists().where(
-        OrderLine.order_id == Order.id,
-        OrderLine.name.icontains(search, autoescape=True)
-        | OrderLine.part_number.icontains(search, autoescape=True),
-    )
-    return Order.number.icontains(search, autoescape=True) | has_matching_line
+    orders = await fetch_models(session, schemas.Order, SELECT_DETAIL, parameters)
+    return require_model(orders, "order", order_id)
 
 
 async def list_orders(
@@ -135,7 +111,7 @@ async def list_orders(
     if statuses:
         statement = statement.where(Order.status.in_(statuses))
     if search:
-        statement = statement.where(matches_search(search))
+        statement = statement.where(contains_search(Order.search_text, search))
     statement = select_page(statement, created_at=Order.created_at, identifier=Order.id, page=page)
-    rows = (await session.execute(statement)).mappings()
-    return create_page([schemas.OrderSummary.model_validate(dict(row)) for row in rows], page=page)
+    orders = await fetch_models(session, schemas.OrderSummary, statement)
+    return create_page(orders, page=page)

@@ -14,7 +14,7 @@ from stowline.schemas import SearchText
 router = APIRouter(prefix="/orders", tags=["orders"])
 
 StatusFilter = Annotated[
-    list[OrderStatus], Query(alias="status", default_factory=list, max_length=len(OrderStatus))
+    tuple[OrderStatus, ...], Query(alias="status", max_length=len(OrderStatus))
 ]
 
 
@@ -29,9 +29,9 @@ async def submit_order(
 @router.get("")
 async def list_orders(
     site_id: QuerySiteId,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[OrderSummary]:
     """List orders, newest first. `search` matches an order number, a part number or a name."""

@@ -1,8 +1,10 @@
 """Changes an order's status, with its history entry, notification and live event."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import set_committed_value
 
 from stowline.auth.actor import Actor
+from stowline.bulk_rows import combine_writes, create_bulk_insert, create_bulk_update, encode_rows
 from stowline.live.events import OrderChangedEvent
 from stowline.live.publish import publish_event
 from stowline.notifications.models import NotificationType, TargetType
@@ -45,6 +47,8 @@ NOTIFICATIONS_BY_ACTION = {
     ),
 }
 
+WRITE_STATUS = combine_writes(create_bulk_update(Order, "status"), create_bulk_insert(OrderEvent))
+
 
 async def change_order_status(
     session: AsyncSession,
@@ -55,10 +59,14 @@ async def change_order_status(
     reason: str | None = None,
 ) -> None:
     """`order` must be locked."""
-    order.status = transition.get_next_status(order.status)
-    session.add(
-        OrderEvent(order_id=order.id, status=order.status, reason=reason, created_by=actor.id)
+    status = transition.get_next_status(order.status)
+    order_row = {"id": order.id, "status": status}
+    event_row = {"order_id": order.id, "status": status, "reason": reason, "created_by": actor.id}
+    await session.execute(
+        WRITE_STATUS, encode_rows(Order, [order_row]) | encode_rows(OrderEvent, [event_row])
     )
+    set_committed_value(order, "status", status)
+
     notification_type, title, default_body = NOTIFICATIONS_BY_ACTION[transition.action]
     content = NotificationContent(
         site_id=order.site_id,

@@ -1,26 +1,28 @@
 """Creates an order from cart allocations, exactly once for each `clientRequestId`."""
 
 from collections import defaultdict
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.cart.allocations import get_stored_allocations, lock_cart, write_allocations
-from stowline.cart.models import Cart
+from stowline.cart.allocations import (
+    LockedCart,
+    OrderReference,
+    get_stored_allocations,
+    lock_cart,
+    write_allocations,
+)
 from stowline.cart.schemas import WrittenVersion
 from stowline.catalog.clock import touch_storage_units
-from stowline.catalog.service import get_products_by_id, get_storage_units_by_id
+from stowline.catalog.references import get_products_by_id, get_storage_units_by_id
 from stowline.errors import RecordedError
-from stowline.live.events import OrderChangedEvent
-from stowline.live.publish import publish_event
-from stowline.money import calculate_order_costs
 from stowline.notifications.models import NotificationType, TargetType
 from stowline.notifications.service import NotificationContent, notify_users
 from stowline.orders import schemas
-from stowline.orders.lines import NewLine, insert_lines
-from stowline.orders.models import Order, OrderEvent, OrderStatus
+from stowline.orders.insertion import create_line, insert_order
+from stowline.orders.models import Order
 from stowline.orders.queries import get_order_detail
 from stowline.orders.schemas import (
     OrderAllocationInput,
@@ -40,8 +42,13 @@ FAILURE_TEXTS = {
     OrderProblemCode.BELOW_MOQ: "A quantity is below the supplier's minimum.",
 }
 
-SELECT_EARLIER_ORDER_ID = select(Order.id).where(
-    Order.site_id == bindparam("site_id"), Order.client_request_id == bindparam("request_id")
+EARLIER_ORDER_ID = (
+    select(Order.id)
+    .where(Order.site_id == Site.id, Order.client_request_id == bindparam("request_id"))
+    .scalar_subquery()
+)
+SELECT_SITE_AND_EARLIER_ORDER = select(Site, EARLIER_ORDER_ID).where(
+    Site.id == bindparam("site_id")
 )
 
 
@@ -49,71 +56,35 @@ class OrderRejectedError(RecordedError):
     status_code = 409
 
 
-async def insert_order(
-    session: AsyncSession,
-    *,
-    actor: Actor,
-    cart: Cart,
-    site: Site,
-    client_request_id: UUID,
-    lines: list[NewLine],
-    failure: OrderFailure | None,
-) -> Order:
-    costs = calculate_order_costs(
-        (line.amount for line in lines),
-        tax_rate=site.tax_rate,
-        freight_fee=site.freight_fee,
-        currency=site.currency,
-    )
-    cart.order_count += 1
-    order = Order(
-        id=uuid4(),
-        site_id=site.id,
-        number=f"{site.code}-{cart.order_count:05d}",
-        client_request_id=client_request_id,
-        status=OrderStatus.FAILED if failure else OrderStatus.PENDING,
-        po_number=site.blanket_po_number,
-        ship_to_address=site.ship_to_address,
-        currency=site.currency,
-        line_count=len(lines),
-        subtotal=costs.subtotal,
-        tax=costs.tax,
-        freight=costs.freight,
-        total=costs.total,
-        failure=failure.model_dump(mode="json") if failure else None,
-        created_by=actor.id,
-    )
-    session.add(order)
-    await session.flush()
-    session.add(OrderEvent(order_id=order.id, status=order.status, created_by=actor.id))
-    await insert_lines(session, order=order, lines=lines)
-    publish_event(session, OrderChangedEvent(site_id=site.id, order_id=order.id))
-    return order
-
-
-async def notify_failure(session: AsyncSession, *, order: Order, failure: OrderFailure) -> None:
+async def notify_failure(
+    session: AsyncSession, *, actor: Actor, site: Site, order: OrderReference, failure: OrderFailure
+) -> None:
     content = NotificationContent(
-        site_id=order.site_id,
+        site_id=site.id,
         type=NotificationType.ORDER_FAILED,
         target_type=TargetType.ORDER,
         target_id=order.id,
         title=f"Order {order.number} was not placed",
         body=FAILURE_TEXTS[failure.code],
     )
-    await notify_users(session, content=content, user_ids=[order.created_by])
+    await notify_users(session, content=content, user_ids=[actor.id])
 
 
 async def create_order(
-    session: AsyncSession, *, actor: Actor, cart: Cart, submission: OrderSubmission
+    session: AsyncSession,
+    *,
+    actor: Actor,
+    cart: LockedCart,
+    site: Site,
+    submission: OrderSubmission,
 ) -> UUID:
-    """Store the order as pending, or as failed with its causes. The cart must be locked."""
+    """Store the order as pending, or as failed with its causes."""
     allocations = submission.allocations
     allocations_by_product: dict[UUID, list[OrderAllocationInput]] = defaultdict(list)
     for allocation in allocations:
         allocations_by_product[allocation.product_id].append(allocation)
     unit_ids = {allocation.storage_unit_id for allocation in allocations}
 
-    site = await session.get_one(Site, cart.site_id)
     stored = await get_stored_allocations(session, site_id=site.id, references=allocations)
     products = await get_products_by_id(
         session, site_id=site.id, product_ids=allocations_by_product
@@ -125,10 +96,10 @@ async def create_order(
 
     # A failed order may name products or units that this site never had; those are not stored.
     lines = [
-        NewLine(
+        create_line(
             products[product_id],
             [item for item in items if item.storage_unit_id in units],
-            site.currency,
+            currency=site.currency,
         )
         for product_id, items in allocations_by_product.items()
         if product_id in products
@@ -144,7 +115,7 @@ async def create_order(
     )
 
     if failure:
-        await notify_failure(session, order=order, failure=failure)
+        await notify_failure(session, actor=actor, site=site, order=order, failure=failure)
     else:
         tombstones = dict.fromkeys(stored, 0)
         await write_allocations(
@@ -172,9 +143,11 @@ async def submit_order(
     actor.require_site(submission.site_id)
     cart = await lock_cart(session, site_id=submission.site_id)
     request_key = {"site_id": cart.site_id, "request_id": submission.client_request_id}
-    order_id = await session.scalar(SELECT_EARLIER_ORDER_ID, request_key)
+    site, order_id = (await session.execute(SELECT_SITE_AND_EARLIER_ORDER, request_key)).one()
     if order_id is None:
-        order_id = await create_order(session, actor=actor, cart=cart, submission=submission)
+        order_id = await create_order(
+            session, actor=actor, cart=cart, site=site, submission=submission
+        )
 
     order = await get_order_detail(session, order_id=order_id, site_ids=[cart.site_id])
     if order.failure:

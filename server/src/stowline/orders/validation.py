@@ -4,7 +4,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from uuid import UUID
 
 from stowline.cart.allocations import StoredAllocations
-from stowline.catalog.models import Product, StorageUnit
+from stowline.catalog.references import ProductTerms, UnitState
 from stowline.orders.schemas import (
     OrderAllocationInput,
     OrderFailure,
@@ -16,7 +16,7 @@ AllocationsByProduct = Mapping[UUID, Sequence[OrderAllocationInput]]
 
 
 def find_allocation_problems(
-    allocation: OrderAllocationInput, *, stored: StoredAllocations, unit: StorageUnit | None
+    allocation: OrderAllocationInput, *, stored: StoredAllocations, unit: UnitState | None
 ) -> Iterator[OrderProblem]:
     current = stored[allocation.key]
     if allocation.base_version != current.version:
@@ -39,7 +39,7 @@ def find_allocation_problems(
 
 
 def find_line_problems(
-    allocations: Sequence[OrderAllocationInput], *, product_id: UUID, product: Product | None
+    allocations: Sequence[OrderAllocationInput], *, product_id: UUID, product: ProductTerms | None
 ) -> Iterator[OrderProblem]:
     if product is None or product.is_deleted:
         yield OrderProblem(code=OrderProblemCode.PRODUCT_UNAVAILABLE, product_id=product_id)
@@ -60,8 +60,8 @@ def find_order_failure(
     allocations_by_product: AllocationsByProduct,
     *,
     stored: StoredAllocations,
-    products: Mapping[UUID, Product],
-    units: Mapping[UUID, StorageUnit],
+    products: Mapping[UUID, ProductTerms],
+    units: Mapping[UUID, UnitState],
 ) -> OrderFailure | None:
     problems: list[OrderProblem] = []
     for product_id, allocations in allocations_by_product.items():

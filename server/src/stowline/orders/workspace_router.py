@@ -18,9 +18,9 @@ router = APIRouter(prefix="/workspace/orders", tags=["workspace"])
 @router.get("")
 async def list_workspace_orders(
     site_ids: FilteredSiteIds,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[OrderSummary]:
     """List the organization's orders, newest first."""

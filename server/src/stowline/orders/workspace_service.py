@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -22,15 +22,22 @@ from stowline.sites.blanket_po import record_blanket_po_entry
 from stowline.sites.models import BlanketPoEntryKind, Site
 from stowline.supplier_mail.messages import queue_cancellation_messages, queue_order_messages
 
+LOCK_ORDER = (
+    select(Order)
+    .join(Site)
+    .where(Order.id == bindparam("order_id"), Site.organization_id == bindparam("organization_id"))
+    .with_for_update(of=Order, key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+SELECT_HAS_REMAINDER = select(
+    exists().where(OrderLine.order_id == bindparam("order_id"), UNSHIPPED_QUANTITY > 0)
+)
+
 
 async def lock_organization_order(session: AsyncSession, *, actor: Actor, order_id: UUID) -> Order:
-    order = await session.scalar(
-        select(Order)
-        .join(Site)
-        .where(Order.id == order_id, Site.organization_id == actor.organization_id)
-        .with_for_update(of=Order, key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    parameters = {"order_id": order_id, "organization_id": actor.organization_id}
+    order = await session.scalar(LOCK_ORDER, parameters)
     if order is None:
         raise NotFoundError("order", order_id)
     return order
@@ -95,8 +102,8 @@ async def close_order_remainder(
     await change_order_status(
         session, actor=actor, order=order, transition=transitions.CLOSE_REMAINDER, reason=reason
     )
-    has_remainder = exists().where(OrderLine.order_id == order.id, UNSHIPPED_QUANTITY > 0)
-    if order.is_remainder_closed or not await session.scalar(select(has_remainder)):
+    has_remainder = await session.scalar(SELECT_HAS_REMAINDER, {"order_id": order.id})
+    if order.is_remainder_closed or not has_remainder:
         raise ConflictError("no_remainder", f"order {order.number} has nothing left to ship")
     order.is_remainder_closed = True
     await update_fulfillment(session, actor=actor, order=order)

@@ -2,7 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from stowline.model_base import CreationTime, Entity
@@ -22,6 +23,7 @@ class Shipment(Entity):
         UniqueConstraint("order_id", "client_request_id"),
         Index(None, "site_id", "created_at", "id"),
         Index(None, "site_id", "status", "created_at", "id"),
+        Index(None, "identifiers", postgresql_using="gin"),
     )
 
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
@@ -36,6 +38,10 @@ class Shipment(Entity):
     eta: Mapped[date]
     arrived_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
+    # The number, tracking number, SSCC and order number, after `normalize_identifier`.
+    identifiers: Mapped[list[str]] = mapped_column(ARRAY(Text), deferred=True)
+    # Each line's name and part number.
+    search_text: Mapped[str] = mapped_column(deferred=True)
 
 
 class ShipmentLine(Entity):

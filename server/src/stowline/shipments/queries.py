@@ -3,16 +3,18 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Text, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from stowline.catalog.models import Product, Supplier
 from stowline.errors import NotFoundError
-from stowline.json_queries import aggregate_as_json
-from stowline.orders.models import Order, OrderAllocation, OrderLine
+from stowline.json_queries import aggregate_as_json, select_json_text
+from stowline.orders.models import Order, OrderLine
 from stowline.orders.queries import LINE_ALLOCATIONS
-from stowline.pagination import Page, PageRequest, create_page, select_page
+from stowline.pagination import Page, PageItem, PageRequest, create_page, select_page
+from stowline.row_models import fetch_models
+from stowline.search_text import contains_search
 from stowline.shipments import schemas
 from stowline.shipments.models import Receipt, ReceiptLine, Shipment, ShipmentLine, ShipmentStatus
 from stowline.users.models import User
@@ -27,7 +29,7 @@ SHIPMENT_LINES = (
         OrderLine.supplier_sku,
         Product.gtin,
         Product.pack_quantity,
-        aggregate_as_json(LINE_ALLOCATIONS.add_columns(OrderAllocation.id)).label("allocations"),
+        aggregate_as_json(schemas.ShipmentAllocation, LINE_ALLOCATIONS).label("allocations"),
     )
     .join(OrderLine, OrderLine.id == ShipmentLine.order_line_id)
     .join(Product, Product.id == OrderLine.product_id)
@@ -47,7 +49,7 @@ SHIPMENT_RECEIPTS = (
         Receipt.__table__,
         User.display_name.label("created_by_name"),
         Reverser.display_name.label("reversed_by_name"),
-        aggregate_as_json(RECEIPT_LINES).label("lines"),
+        aggregate_as_json(schemas.ReceiptLine, RECEIPT_LINES).label("lines"),
     )
     .join(User, User.id == Receipt.created_by)
     .outerjoin(Reverser, Reverser.id == Receipt.reversed_by)
@@ -56,26 +58,33 @@ SHIPMENT_RECEIPTS = (
     .correlate(Shipment)
 )
 
-SELECT_SHIPMENTS = (
+SHIPMENTS = (
     select(
         Shipment.__table__,
         Order.number.label("order_number"),
         Supplier.name.label("supplier_name"),
-        aggregate_as_json(SHIPMENT_LINES).label("lines"),
-        aggregate_as_json(SHIPMENT_RECEIPTS).label("receipts"),
+        aggregate_as_json(schemas.ShipmentLine, SHIPMENT_LINES).label("lines"),
+        aggregate_as_json(schemas.Receipt, SHIPMENT_RECEIPTS).label("receipts"),
     )
     .join(Order, Order.id == Shipment.order_id)
     .join(Supplier, Supplier.id == Shipment.supplier_id)
 )
 
-SELECT_DETAIL = SELECT_SHIPMENTS.where(
-    Shipment.id == bindparam("shipment_id"), Shipment.site_id == any_(bindparam("site_ids"))
+SELECT_DETAIL_JSON = select_json_text(
+    schemas.Shipment,
+    SHIPMENTS.where(
+        Shipment.id == bindparam("shipment_id"), Shipment.site_id == any_(bindparam("site_ids"))
+    ),
 )
 
-IDENTIFIERS = [
-    func.upper(func.replace(column, " ", ""))
-    for column in (Shipment.number, Shipment.tracking_number, Shipment.sscc, Order.number)
-]
+LISTED_SHIPMENTS = SHIPMENTS.where(Shipment.id == any_(bindparam("shipment_ids"))).order_by(
+    Shipment.created_at.desc(), Shipment.id.desc()
+)
+PAGE = select(
+    aggregate_as_json(schemas.Shipment, LISTED_SHIPMENTS).label("items"),
+    bindparam("next_cursor", type_=Text).label("next_cursor"),
+)
+SELECT_PAGE_JSON = select_json_text(Page[schemas.Shipment], PAGE)
 
 
 async def get_shipment_detail(
@@ -83,10 +92,10 @@ async def get_shipment_detail(
 ) -> schemas.Shipment:
     """Raise `NotFoundError` unless the shipment belongs to one of `site_ids`."""
     parameters = {"shipment_id": shipment_id, "site_ids": list(site_ids)}
-    row = (await session.execute(SELECT_DETAIL, parameters)).mappings().one_or_none()
-    if row is None:
+    shipment_json = await session.scalar(SELECT_DETAIL_JSON, parameters)
+    if shipment_json is None:
         raise NotFoundError("shipment", shipment_id)
-    return schemas.Shipment.model_validate(dict(row))
+    return schemas.Shipment.model_validate_json(shipment_json)
 
 
 def normalize_identifier(text: str) -> str:
@@ -94,25 +103,16 @@ def normalize_identifier(text: str) -> str:
 
 
 def matches_search(search: str) -> ColumnElement[bool]:
-    has_matching_line = exists().where(
-        ShipmentLine.shipment_id == Shipment.id,
-        ShipmentLine.order_line_id == OrderLine.id,
-        OrderLine.name.icontains(search, autoescape=True)
-        | OrderLine.part_number.icontains(search, autoescape=True),
-    )
+    identifiers = func.array_to_string(Shipment.identifiers, "\n", type_=Text)
+    supplier_ids = select(Supplier.id).where(Supplier.name.icontains(search, autoescape=True))
     return or_(
-        *(column.contains(normalize_identifier(search), autoescape=True) for column in IDENTIFIERS),
-        Supplier.name.icontains(search, autoescape=True),
-        has_matching_line,
+        identifiers.contains(normalize_identifier(search), autoescape=True),
+        Shipment.supplier_id.in_(supplier_ids),
+        contains_search(Shipment.search_text, search),
     )
 
 
-def matches_identifiers(identifiers: Sequence[str]) -> ColumnElement[bool]:
-    candidates = [normalize_identifier(identifier) for identifier in identifiers]
-    return or_(*(column.in_(candidates) for column in IDENTIFIERS))
-
-
-async def list_shipments(
+async def build_shipment_page(
     session: AsyncSession,
     *,
     site_ids: Sequence[UUID],
@@ -120,17 +120,23 @@ async def list_shipments(
     statuses: Sequence[ShipmentStatus] = (),
     search: str = "",
     identifiers: Sequence[str] = (),
-) -> Page[schemas.Shipment]:
-    """An empty `statuses`, `search` or `identifiers` matches every shipment."""
-    statement = SELECT_SHIPMENTS.where(Shipment.site_id.in_(site_ids))
+) -> str:
+    """Return a `Page[Shipment]` as JSON. An empty filter matches every shipment."""
+    # The filters vary, so they are kept apart from the large statement, which is planned once.
+    statement = select(Shipment.id, Shipment.created_at).where(Shipment.site_id.in_(site_ids))
     if statuses:
         statement = statement.where(Shipment.status.in_(statuses))
     if search:
         statement = statement.where(matches_search(search))
     if identifiers:
-        statement = statement.where(matches_identifiers(identifiers))
+        candidates = [normalize_identifier(identifier) for identifier in identifiers]
+        statement = statement.where(Shipment.identifiers.overlap(candidates))
     statement = select_page(
         statement, created_at=Shipment.created_at, identifier=Shipment.id, page=page
     )
-    rows = (await session.execute(statement)).mappings()
-    return create_page([schemas.Shipment.model_validate(dict(row)) for row in rows], page=page)
+    matches = create_page(await fetch_models(session, PageItem, statement), page=page)
+    parameters = {
+        "shipment_ids": [item.id for item in matches.items],
+        "next_cursor": matches.next_cursor,
+    }
+    return (await session.execute(SELECT_PAGE_JSON, parameters)).scalar_one()

@@ -1,12 +1,14 @@
 """Records a receipt, exactly once for each `clientRequestId`."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.bulk_rows import create_bulk_insert, encode_rows
+from stowline.bulk_rows import combine_writes, create_bulk_insert, encode_rows
 from stowline.media.service import attach_media
 from stowline.orders.fulfillment import update_fulfillment
 from stowline.shipments import transitions
@@ -19,29 +21,32 @@ from stowline.shipments.totals import update_line_totals, update_stock
 from stowline.stock.models import StockMovementKind
 from stowline.stock.movements import NewMovement
 
-INSERT_RECEIPT_LINES = create_bulk_insert(
-    ReceiptLine,
-    "receipt_id",
-    "shipment_line_id",
-    "quantity",
-    "damaged_quantity",
-    "is_closed_short",
-    "note",
-    "image_keys",
+
+@dataclass(frozen=True, kw_only=True)
+class NewReceipt:
+    id: UUID = field(default_factory=uuid4)
+    shipment_id: UUID
+    client_request_id: UUID
+    received_at: datetime
+    created_by: UUID
+
+
+INSERT_RECEIPT = combine_writes(
+    create_bulk_insert(Receipt, has_ids=True), create_bulk_insert(ReceiptLine)
 )
 
 
 async def insert_receipt(
-    session: AsyncSession, *, receipt: Receipt, lines: Sequence[ReceiptLineInput]
+    session: AsyncSession, *, receipt: NewReceipt, lines: Sequence[ReceiptLineInput]
 ) -> None:
-    session.add(receipt)
-    await session.flush()
-    rows = [dict(line) | {"receipt_id": receipt.id, "note": line.note or None} for line in lines]
-    await session.execute(INSERT_RECEIPT_LINES, encode_rows(rows))
+    rows = [vars(line) | {"receipt_id": receipt.id, "note": line.note or None} for line in lines]
+    await session.execute(
+        INSERT_RECEIPT, encode_rows(Receipt, [vars(receipt)]) | encode_rows(ReceiptLine, rows)
+    )
 
 
 def list_movements(
-    shipment: Shipment, receipt: Receipt, lines: Sequence[ReceiptLineInput]
+    shipment: Shipment, receipt: NewReceipt, lines: Sequence[ReceiptLineInput]
 ) -> list[NewMovement]:
     quantities = {line.shipment_line_id: line.quantity for line in lines}
     return [
@@ -74,8 +79,7 @@ async def receive_shipment(
     image_keys = [key for line in lines for key in line.image_keys]
     await attach_media(session, actor=actor, site_id=shipment.site_id, keys=image_keys)
 
-    receipt = Receipt(
-        id=uuid4(),
+    receipt = NewReceipt(
         shipment_id=shipment.id,
         client_request_id=values.client_request_id,
         received_at=values.received_at,

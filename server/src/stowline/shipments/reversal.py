@@ -3,10 +3,11 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
+from stowline.bulk_rows import create_bulk_update, encode_rows
 from stowline.errors import NotFoundError
 from stowline.orders.fulfillment import update_fulfillment
 from stowline.shipments import schemas, transitions
@@ -18,13 +19,18 @@ from stowline.state_machine import Transition
 from stowline.stock.models import StockMovement, StockMovementKind
 from stowline.stock.movements import NewMovement
 
+SELECT_SHIPMENT_ID = (
+    select(Shipment.id)
+    .join(Receipt)
+    .where(Receipt.id == bindparam("receipt_id"), Shipment.site_id == any_(bindparam("site_ids")))
+)
+SELECT_MOVEMENTS = select(StockMovement).where(StockMovement.receipt_id == bindparam("receipt_id"))
+MARK_REVERSED = create_bulk_update(Receipt, "reversed_by", "reversed_at")
+
 
 async def get_shipment_id(session: AsyncSession, *, actor: Actor, receipt_id: UUID) -> UUID:
-    shipment_id = await session.scalar(
-        select(Shipment.id)
-        .join(Receipt)
-        .where(Receipt.id == receipt_id, Shipment.site_id.in_(actor.site_ids))
-    )
+    parameters = {"receipt_id": receipt_id, "site_ids": actor.site_ids}
+    shipment_id = await session.scalar(SELECT_SHIPMENT_ID, parameters)
     if shipment_id is None:
         raise NotFoundError("receipt", receipt_id)
     return shipment_id
@@ -34,7 +40,6 @@ async def list_reversing_movements(
     session: AsyncSession, *, actor: Actor, receipt_id: UUID
 ) -> list[NewMovement]:
     """Each keeps the receipt's time, so that a count made since then stays as it is."""
-    statement = select(StockMovement).where(StockMovement.receipt_id == receipt_id)
     return [
         NewMovement(
             storage_unit_id=movement.storage_unit_id,
@@ -45,7 +50,7 @@ async def list_reversing_movements(
             receipt_id=receipt_id,
             order_allocation_id=movement.order_allocation_id,
         )
-        for movement in await session.scalars(statement)
+        for movement in await session.scalars(SELECT_MOVEMENTS, {"receipt_id": receipt_id})
     ]
 
 
@@ -67,11 +72,8 @@ async def reverse_receipt(
         return shipment
 
     now = datetime.now(UTC)
-    await session.execute(
-        update(Receipt)
-        .where(Receipt.id == receipt_id)
-        .values(reversed_by=actor.id, reversed_at=now)
-    )
+    receipt_row = {"id": receipt_id, "reversed_by": actor.id, "reversed_at": now}
+    await session.execute(MARK_REVERSED, encode_rows(Receipt, [receipt_row]))
     transition = select_transition(
         open_line_count=await update_line_totals(session, shipment_id=shipment.id),
         has_other_receipts=len(active_ids) > 1,

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from stowline.auth.dependencies import CurrentUser, QuerySiteId
 from stowline.database import DatabaseSession
@@ -16,30 +16,30 @@ MAXIMUM_IDENTIFIER_COUNT = 20
 router = APIRouter(tags=["shipments"])
 
 StatusFilter = Annotated[
-    list[ShipmentStatus],
-    Query(alias="status", default_factory=list, max_length=len(ShipmentStatus)),
+    tuple[ShipmentStatus, ...],
+    Query(alias="status", max_length=len(ShipmentStatus)),
 ]
 IdentifierFilter = Annotated[
-    list[ShortText],
-    Query(alias="identifier", default_factory=list, max_length=MAXIMUM_IDENTIFIER_COUNT),
+    tuple[ShortText, ...],
+    Query(alias="identifier", max_length=MAXIMUM_IDENTIFIER_COUNT),
 ]
 
 
-@router.get("/shipments")
+@router.get("/shipments", response_model=Page[Shipment])
 async def list_shipments(
     site_id: QuerySiteId,
-    statuses: StatusFilter,
-    identifiers: IdentifierFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
+    identifiers: IdentifierFilter = (),
     search: SearchText = "",
-) -> Page[Shipment]:
+) -> Response:
     """List shipments, newest first.
 
     An `identifier` is a whole tracking number, shipment number, SSCC or order number. `search`
     matches a part of these, of the supplier's name, or of a line's name or part number.
     """
-    return await queries.list_shipments(
+    page_json = await queries.build_shipment_page(
         session,
         site_ids=[site_id],
         statuses=statuses,
@@ -47,6 +47,7 @@ async def list_shipments(
         identifiers=identifiers,
         page=page,
     )
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/shipments/{shipment_id}")

@@ -8,6 +8,7 @@ from sqlalchemy import any_, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
+from stowline.bulk_rows import get_table
 from stowline.errors import NotFoundError
 from stowline.live.events import ShipmentChangedEvent
 from stowline.live.publish import publish_event
@@ -45,13 +46,12 @@ LOCK_ORDER = (
 )
 
 UPDATE_STATUS = (
-    update(Shipment)
+    update(get_table(Shipment))
     .where(Shipment.id == bindparam("shipment_id"))
     .values(
         status=bindparam("next_status"),
         arrived_at=func.coalesce(Shipment.arrived_at, bindparam("occurred_at")),
     )
-    .execution_options(synchronize_session=False)
 )
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stowline.bulk_rows import create_bulk_update, encode_rows
+from stowline.bulk_rows import create_bulk_update, encode_rows, get_table
 from stowline.orders.models import OrderAllocation
 from stowline.shipments import schemas
 from stowline.shipments.models import IS_LINE_OPEN, Receipt, ReceiptLine, ShipmentLine
@@ -35,7 +35,7 @@ LATEST_NOTE = (
 )
 
 UPDATE_LINE_TOTALS = (
-    update(ShipmentLine)
+    update(get_table(ShipmentLine))
     .where(ShipmentLine.shipment_id == bindparam("updated_shipment_id"))
     .values(
         received_qty=aggregate_receipts(func.sum(ReceiptLine.quantity), default=0),
@@ -46,7 +46,6 @@ UPDATE_LINE_TOTALS = (
         note=LATEST_NOTE.scalar_subquery(),
     )
     .returning(IS_LINE_OPEN)
-    .execution_options(synchronize_session=False)
 )
 
 UPDATE_ALLOCATIONS = create_bulk_update(OrderAllocation, "received_quantity")
@@ -68,5 +67,5 @@ async def update_stock(
         for item in line.allocations
         if item.id in changes
     ]
-    await session.execute(UPDATE_ALLOCATIONS, encode_rows(rows))
+    await session.execute(UPDATE_ALLOCATIONS, encode_rows(OrderAllocation, rows))
     await record_stock_movements(session, site_id=shipment.site_id, movements=movements)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from stowline.auth.dependencies import Administrator
 from stowline.database import DatabaseSession
@@ -24,18 +24,19 @@ async def create_shipment(
     )
 
 
-@router.get("/shipments")
+@router.get("/shipments", response_model=Page[Shipment])
 async def list_workspace_shipments(
     site_ids: FilteredSiteIds,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
-) -> Page[Shipment]:
+) -> Response:
     """List the organization's shipments, newest first."""
-    return await queries.list_shipments(
+    page_json = await queries.build_shipment_page(
         session, site_ids=site_ids, statuses=statuses, search=search, page=page
     )
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/shipments/{shipment_id}")

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
@@ -13,10 +13,11 @@ from stowline.database import DatabaseSession
 from stowline.sites.models import Site
 from stowline.sites.service import get_organization_site
 
+SELECT_SITE_IDS = select(Site.id).where(Site.organization_id == bindparam("organization_id"))
+
 
 async def list_organization_site_ids(session: AsyncSession, *, actor: Actor) -> list[UUID]:
-    statement = select(Site.id).where(Site.organization_id == actor.organization_id)
-    return list(await session.scalars(statement))
+    return list(await session.scalars(SELECT_SITE_IDS, {"organization_id": actor.organization_id}))
 
 
 async def get_managed_site_ids(actor: Administrator, session: DatabaseSession) -> list[UUID]:

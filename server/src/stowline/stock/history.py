@@ -8,8 +8,8 @@ from stowline.catalog.service import get_permitted_storage_unit
 from stowline.json_queries import aggregate_as_json
 from stowline.orders.models import IS_ON_ORDER, ON_ORDER_QUANTITY, Order, OrderAllocation, OrderLine
 from stowline.shipments.models import Receipt, Shipment
+from stowline.stock import schemas
 from stowline.stock.models import StockMovement
-from stowline.stock.schemas import StorageUnitHistory
 from stowline.users.models import User
 
 HISTORY_LENGTH = 30
@@ -53,14 +53,14 @@ RECENT_MOVEMENTS = (
 )
 
 SELECT_HISTORY = select(
-    aggregate_as_json(OPEN_ORDERS).label("open_orders"),
-    aggregate_as_json(RECENT_MOVEMENTS).label("movements"),
+    aggregate_as_json(schemas.UnitOpenOrder, OPEN_ORDERS).label("open_orders"),
+    aggregate_as_json(schemas.StockMovement, RECENT_MOVEMENTS).label("movements"),
 )
 
 
 async def get_unit_history(
     session: AsyncSession, *, actor: Actor, storage_unit_id: UUID
-) -> StorageUnitHistory:
+) -> schemas.StorageUnitHistory:
     unit = await get_permitted_storage_unit(session, actor=actor, storage_unit_id=storage_unit_id)
     result = await session.execute(SELECT_HISTORY, {"unit_id": unit.id})
-    return StorageUnitHistory.model_validate(result.one())
+    return schemas.StorageUnitHistory.model_validate(result.one())

@@ -15,7 +15,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from stowline.bulk_rows import create_bulk_insert, create_bulk_update, encode_rows
+from stowline.bulk_rows import combine_writes, create_bulk_insert, create_bulk_update, encode_rows
 from stowline.catalog.clock import touch_storage_units
 from stowline.catalog.models import StorageUnit
 from stowline.stock.models import StockMovement, StockMovementKind
@@ -60,37 +60,30 @@ class StockLevel:
         return self.on_hand - previous_on_hand
 
 
-UNIT_IDS = bindparam("unit_ids", type_=ARRAY(Uuid))
-
-SELECT_LEVELS = select(StorageUnit.id, StorageUnit.on_hand, StorageUnit.counted_at).where(
-    StorageUnit.id == any_(UNIT_IDS)
-)
-
 SELECT_CHANGES = select(
     StockMovement.storage_unit_id, StockMovement.occurred_at, StockMovement.quantity
 ).where(
-    StockMovement.storage_unit_id == any_(UNIT_IDS),
+    StockMovement.storage_unit_id == any_(bindparam("unit_ids", type_=ARRAY(Uuid))),
     StockMovement.occurred_at >= bindparam("since"),
     StockMovement.kind.not_in(LEVEL_KINDS),
 )
 
-UPDATE_LEVELS = create_bulk_update(StorageUnit, "on_hand", "counted_at")
-INSERT_MOVEMENTS = create_bulk_insert(
-    StockMovement, *NewMovement.__dataclass_fields__, "applied_change"
+WRITE_MOVEMENTS = combine_writes(
+    create_bulk_insert(StockMovement),
+    create_bulk_update(StorageUnit, "on_hand", "counted_at"),
 )
 
 
-async def get_stock_levels(
-    session: AsyncSession, *, movements: Sequence[NewMovement]
+async def lock_stock_levels(
+    session: AsyncSession, *, site_id: UUID, movements: Sequence[NewMovement]
 ) -> dict[UUID, StockLevel]:
-    parameters = {"unit_ids": [movement.storage_unit_id for movement in movements]}
-    levels = {
-        unit_id: StockLevel(on_hand, counted_at)
-        for unit_id, on_hand, counted_at in await session.execute(SELECT_LEVELS, parameters)
-    }
+    unit_ids = [movement.storage_unit_id for movement in movements]
+    units = await touch_storage_units(session, site_id=site_id, storage_unit_ids=unit_ids)
+    levels = {unit_id: StockLevel(on_hand, counted_at) for unit_id, on_hand, counted_at in units}
     count_times = [movement.occurred_at for movement in movements if movement.kind in LEVEL_KINDS]
     if count_times:
-        changes = await session.execute(SELECT_CHANGES, {**parameters, "since": min(count_times)})
+        parameters = {"unit_ids": unit_ids, "since": min(count_times)}
+        changes = await session.execute(SELECT_CHANGES, parameters)
         for unit_id, occurred_at, quantity in changes:
             levels[unit_id].changes.append((occurred_at, quantity))
     return levels
@@ -102,9 +95,7 @@ async def record_stock_movements(
     """Lock the site's catalog, store `movements` and update their units, which must be its own."""
     if not movements:
         return
-    unit_ids = [movement.storage_unit_id for movement in movements]
-    await touch_storage_units(session, site_id=site_id, storage_unit_ids=unit_ids)
-    levels = await get_stock_levels(session, movements=movements)
+    levels = await lock_stock_levels(session, site_id=site_id, movements=movements)
 
     movement_rows = []
     for movement in movements:
@@ -114,5 +105,7 @@ async def record_stock_movements(
         {"id": unit_id, "on_hand": level.on_hand, "counted_at": level.counted_at}
         for unit_id, level in levels.items()
     ]
-    await session.execute(INSERT_MOVEMENTS, encode_rows(movement_rows))
-    await session.execute(UPDATE_LEVELS, encode_rows(level_rows))
+    await session.execute(
+        WRITE_MOVEMENTS,
+        encode_rows(StockMovement, movement_rows) | encode_rows(StorageUnit, level_rows),
+    )

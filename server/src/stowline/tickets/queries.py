@@ -3,16 +3,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, func, select, true
+from sqlalchemy import ColumnElement, any_, bindparam, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from stowline.auth.actor import Actor
-from stowline.errors import NotFoundError
 from stowline.invoices.models import Invoice
 from stowline.json_queries import aggregate_as_json
 from stowline.orders.models import Order
 from stowline.pagination import Page, PageRequest, create_page, select_page
+from stowline.row_models import fetch_models, require_model
 from stowline.shipments.models import Shipment
 from stowline.sites.models import Site
 from stowline.tickets import schemas
@@ -69,18 +69,18 @@ TICKET_MESSAGES = (
     .correlate(Ticket)
 )
 
-SELECT_DETAILS = SELECT_SUMMARIES.add_columns(aggregate_as_json(TICKET_MESSAGES).label("messages"))
+SELECT_DETAIL = SELECT_SUMMARIES.add_columns(
+    aggregate_as_json(schemas.TicketMessage, TICKET_MESSAGES).label("messages")
+).where(Ticket.id == bindparam("ticket_id"), Ticket.site_id == any_(bindparam("site_ids")))
 
 
 async def get_ticket_detail(
     session: AsyncSession, *, actor: Actor, ticket_id: UUID, site_ids: Sequence[UUID]
 ) -> schemas.Ticket:
     """Raise `NotFoundError` unless the ticket belongs to one of `site_ids`."""
-    statement = SELECT_DETAILS.where(Ticket.id == ticket_id, Ticket.site_id.in_(site_ids))
-    row = (await session.execute(statement, {"reader_id": actor.id})).mappings().one_or_none()
-    if row is None:
-        raise NotFoundError("ticket", ticket_id)
-    return schemas.Ticket.model_validate(dict(row))
+    parameters = {"ticket_id": ticket_id, "site_ids": list(site_ids), "reader_id": actor.id}
+    tickets = await fetch_models(session, schemas.Ticket, SELECT_DETAIL, parameters)
+    return require_model(tickets, "ticket", ticket_id)
 
 
 def matches_search(search: str) -> ColumnElement[bool]:
@@ -107,5 +107,5 @@ async def list_tickets(
     statement = select_page(
         statement, created_at=Ticket.created_at, identifier=Ticket.id, page=page
     )
-    rows = (await session.execute(statement, {"reader_id": actor.id})).mappings()
-    return create_page([schemas.TicketSummary.model_validate(dict(row)) for row in rows], page=page)
+    tickets = await fetch_models(session, schemas.TicketSummary, statement, {"reader_id": actor.id})
+    return create_page(tickets, page=page)

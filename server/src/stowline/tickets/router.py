@@ -15,7 +15,7 @@ from stowline.tickets.schemas import Ticket, TicketInput, TicketMessageInput, Ti
 router = APIRouter(prefix="/tickets", tags=["tickets"])
 
 StatusFilter = Annotated[
-    list[TicketStatus], Query(alias="status", default_factory=list, max_length=len(TicketStatus))
+    tuple[TicketStatus, ...], Query(alias="status", max_length=len(TicketStatus))
 ]
 
 
@@ -23,9 +23,9 @@ StatusFilter = Annotated[
 async def list_tickets(
     actor: CurrentUser,
     site_id: QuerySiteId,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[TicketSummary]:
     """List tickets, newest first. `search` matches a subject or an order number."""

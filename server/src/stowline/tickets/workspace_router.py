@@ -17,9 +17,9 @@ router = APIRouter(prefix="/workspace/tickets", tags=["workspace"])
 @router.get("")
 async def list_workspace_tickets(
     actor: HelpdeskAgent,
-    statuses: StatusFilter,
     page: PageParameters,
     session: DatabaseSession,
+    statuses: StatusFilter = (),
     search: SearchText = "",
 ) -> Page[TicketSummary]:
     """List the tickets of all of the organization's sites, newest first."""

@@ -8,11 +8,11 @@ from stowline.console.pages.orders import get_order, list_unshipped_lines
 from stowline.console.rendering import redirect_to
 from stowline.console.views import View, choose_view
 from stowline.console.wording import Notice
-from stowline.pagination import PageParameters
+from stowline.pagination import Page, PageParameters
 from stowline.schemas import SearchText
 from stowline.shipments import queries, transitions, workspace_service
 from stowline.shipments.models import ShipmentStatus
-from stowline.shipments.schemas import ShipmentInput, ShipmentLineInput
+from stowline.shipments.schemas import Shipment, ShipmentInput, ShipmentLineInput
 
 VIEWS: dict[str, View[ShipmentStatus]] = {
     "open": View("Open", transitions.OPEN_STATUSES, "No open shipments"),
@@ -33,13 +33,14 @@ async def list_shipments(
 ) -> Response:
     sites = await context.get_sites()
     chosen_view = choose_view(VIEWS, view)
-    shipments = await queries.list_shipments(
+    page_json = await queries.build_shipment_page(
         context.session,
         site_ids=list(sites),
         statuses=chosen_view.statuses,
         search=search,
         page=page,
     )
+    shipments = Page[Shipment].model_validate_json(page_json)
     return await context.render(
         "shipments/list.html",
         shipments=shipments,
