@@ -22,6 +22,7 @@ export async function startMailInbox(
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onData(stream, session, callback) {
       simpleParser(stream).then(mail => {

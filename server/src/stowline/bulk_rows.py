@@ -3,7 +3,8 @@
 A statement's round trip costs more than its rows do, so the frequent writes use few of them.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
+from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -25,6 +26,9 @@ from sqlalchemy.dialects.postgresql import Insert, insert
 
 from stowline.model_base import Base
 
+# The values of a row, by column name.
+Row = dict[str, Any]
+
 
 def get_table(model: type[Base]) -> Table:
     return model.metadata.tables[model.__tablename__]
@@ -34,7 +38,7 @@ def get_parameter_name(model: type[Base]) -> str:
     return f"{model.__tablename__}_rows"
 
 
-def encode_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> dict[str, str]:
+def encode_rows(model: type[Base], rows: Sequence[Row]) -> dict[str, str]:
     """Return the parameters of a bulk insert or update of `model`: `rows` as one JSON array."""
     return {get_parameter_name(model): to_json(rows).decode()}
 

@@ -13,12 +13,12 @@ FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 def format_value(value: object) -> object:
     """An apostrophe keeps text from being run as a formula. A number needs none."""
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
-        return f"'{value}"
-    if isinstance(value, datetime):
-        return value.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%SZ")
+    if isinstance(value, str):
+        return f"'{value}" if value.lstrip().startswith(FORMULA_PREFIXES) else value
     if isinstance(value, Decimal):
         return f"{value:f}"
+    if isinstance(value, datetime):
+        return value.astimezone(UTC).strftime("%Y-%m-%dT%H:%M:%SZ")
     if isinstance(value, bool):
         return str(value).lower()
     return value

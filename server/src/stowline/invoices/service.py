@@ -36,10 +36,14 @@ async def get_invoice(
 
 
 async def announce_invoice(
-    session: AsyncSession, *, invoice: Invoice, notification_type: NotificationType, title: str
+    session: AsyncSession,
+    *,
+    invoice: Invoice,
+    supplier: Supplier,
+    notification_type: NotificationType,
+    title: str,
 ) -> None:
     """Publish the change and notify the site's users."""
-    supplier = await session.get_one(Supplier, invoice.supplier_id)
     total = format_currency(invoice.total, invoice.currency, locale="en_US")
     content = NotificationContent(
         site_id=invoice.site_id,
@@ -64,6 +68,7 @@ async def mark_invoice_paid(session: AsyncSession, *, actor: Actor, invoice_id: 
     await announce_invoice(
         session,
         invoice=invoice,
+        supplier=await session.get_one(Supplier, invoice.supplier_id),
         notification_type=NotificationType.INVOICE_PAID,
         title=f"Invoice {invoice.number} was paid",
     )

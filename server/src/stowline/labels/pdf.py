@@ -16,6 +16,7 @@ MINIMUM_FONT_SIZE = 6
 LINE_SPACING = 1.25
 # Any of the eight masks is valid. Scoring them all would make rendering five times slower.
 QR_MASK_PATTERN = 0
+FILL_OPERATOR = "f"
 
 
 @dataclass(frozen=True)
@@ -40,18 +41,19 @@ def draw_qr_code(canvas: Canvas, *, barcode: str, bottom: float) -> None:
     code.add_data(barcode)
     # The matrix includes the quiet zone.
     matrix = code.get_matrix()
-    path = canvas.beginPath()
+    # PDF operators, because ReportLab's path objects take longer than encoding the QR code does.
+    rectangles = []
     for y, modules in enumerate(reversed(matrix)):
         x = 0
         for is_dark, run in groupby(modules):
             width = len(list(run))
             if is_dark:
-                path.rect(x, y, width, 1)
+                rectangles.append(f"{x} {y} {width} 1 re")
             x += width
     canvas.saveState()
     canvas.translate(0, bottom)
     canvas.scale(QR_CODE_SIZE / len(matrix), QR_CODE_SIZE / len(matrix))
-    canvas.drawPath(path, stroke=0, fill=1)
+    canvas.addLiteral("\n".join([*rectangles, FILL_OPERATOR]))
     canvas.restoreState()
 
 

@@ -31,7 +31,6 @@ OUTSTANDING_LINES = (
     .where(Order.id == bindparam("order_id"))
     .subquery()
 )
-SELECT_OUTSTANDING_QUANTITY = select(func.sum(OUTSTANDING_LINES.c.quantity))
 
 # Receipts fill a line's allocations in order, so it is the last ones that go without.
 MISSING_QUANTITY = func.greatest(OrderAllocation.quantity - OrderAllocation.received_quantity, 0)
@@ -53,19 +52,27 @@ UPDATE_CANCELLED_QUANTITIES = (
     .values(cancelled_quantity=CANCELLATIONS.c.quantity)
     .returning(OrderAllocation.storage_unit_id)
 )
+UPDATE_OUTSTANDING_QUANTITIES = select(
+    func.array(select(UPDATE_CANCELLED_QUANTITIES.cte()).scalar_subquery()),
+    select(func.sum(OUTSTANDING_LINES.c.quantity)).scalar_subquery(),
+)
 
 
-async def update_cancelled_quantities(session: AsyncSession, *, order: Order) -> None:
-    """Leave on order only the pieces that may still arrive. `order` must be locked."""
-    unit_ids = (await session.scalars(UPDATE_CANCELLED_QUANTITIES, {"order_id": order.id})).all()
-    if unit_ids:
-        await touch_storage_units(session, site_id=order.site_id, storage_unit_ids=unit_ids)
+async def update_outstanding_quantities(session: AsyncSession, *, order: Order) -> int:
+    """Leave on order only the pieces that may still arrive, and return their count.
+
+    `order` must be locked.
+    """
+    result = await session.execute(UPDATE_OUTSTANDING_QUANTITIES, {"order_id": order.id})
+    changed_unit_ids, outstanding_quantity = result.one()
+    if changed_unit_ids:
+        await touch_storage_units(session, site_id=order.site_id, storage_unit_ids=changed_unit_ids)
+    return int(outstanding_quantity)
 
 
 async def update_fulfillment(session: AsyncSession, *, actor: Actor, order: Order) -> None:
     """Deliver or reopen a shipped or delivered `order`, which must be locked."""
-    await update_cancelled_quantities(session, order=order)
-    is_delivered = await session.scalar(SELECT_OUTSTANDING_QUANTITY, {"order_id": order.id}) == 0
+    is_delivered = await update_outstanding_quantities(session, order=order) == 0
     if is_delivered == (order.status == OrderStatus.DELIVERED):
         publish_order_change(session, order=order)
         return

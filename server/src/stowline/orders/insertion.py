@@ -8,7 +8,13 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from stowline.auth.actor import Actor
-from stowline.bulk_rows import combine_writes, create_bulk_insert, create_bulk_update, encode_rows
+from stowline.bulk_rows import (
+    Row,
+    combine_writes,
+    create_bulk_insert,
+    create_bulk_update,
+    encode_rows,
+)
 from stowline.cart.allocations import LockedCart, OrderReference
 from stowline.cart.models import Cart
 from stowline.catalog.references import ProductTerms
@@ -49,7 +55,7 @@ def create_line(
     return NewLine(uuid4(), product, allocations, quantity, unit_price, amount)
 
 
-def list_line_rows(lines: Sequence[NewLine], *, order_id: UUID) -> list[dict[str, object]]:
+def list_line_rows(lines: Sequence[NewLine], *, order_id: UUID) -> list[Row]:
     return [
         {
             "id": line.id,
@@ -69,7 +75,7 @@ def list_line_rows(lines: Sequence[NewLine], *, order_id: UUID) -> list[dict[str
     ]
 
 
-def list_allocation_rows(lines: Sequence[NewLine], *, is_failed: bool) -> list[dict[str, object]]:
+def list_allocation_rows(lines: Sequence[NewLine], *, is_failed: bool) -> list[Row]:
     return [
         {
             "order_line_id": line.id,

@@ -11,8 +11,8 @@ from stowline.money import OrderCosts, round_money
 from stowline.orders import schemas, transitions
 from stowline.orders.fulfillment import (
     UNSHIPPED_QUANTITY,
-    update_cancelled_quantities,
     update_fulfillment,
+    update_outstanding_quantities,
 )
 from stowline.orders.models import Order, OrderLine, OrderStatus
 from stowline.orders.queries import get_order_detail
@@ -90,7 +90,7 @@ async def cancel_order(
             created_by=actor.id,
             order_id=order.id,
         )
-    await update_cancelled_quantities(session, order=order)
+    await update_outstanding_quantities(session, order=order)
     return detail
 
 
