@@ -1,5 +1,13 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { formatQuantity } from '../domain/formatQuantity';
+import { GUTTER } from '../theme/tokens';
 import { Text } from './Text';
 
 interface FilterChipsProps<Value> {
@@ -15,9 +23,21 @@ export function FilterChips<Value extends string | null>({
   value,
   onChange,
 }: FilterChipsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // A chip that is selected from the start can lie beyond the edge.
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const offset = layout.x + layout.width + GUTTER - windowWidth;
+    if (offset > 0) {
+      scrollRef.current?.scrollTo({ x: offset, animated: false });
+    }
+  }
+
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -33,6 +53,7 @@ export function FilterChips<Value extends string | null>({
               key={String(option.value)}
               role="radio"
               aria-checked={isSelected}
+              onLayout={isSelected ? revealChip : undefined}
               onPress={() => onChange(option.value)}
               className="min-h-12 justify-center py-1 active:opacity-70"
             >

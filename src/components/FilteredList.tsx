@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { FilterBar } from './FilterBar';
 import { FilterChips } from './FilterChips';
@@ -63,22 +63,6 @@ export function FilteredList<Item extends { id: string }, Status extends string>
     message: 'Try other words, or another status.',
     action: { label: `Show all ${itemName}`, onPress: () => onFilterChange(EMPTY_FILTER) },
   };
-  const results = (
-    <QueryView query={query} skeleton={<ListSkeleton />}>
-      {({ pages }) => (
-        <PagedList
-          items={pages.flatMap(page => page.items)}
-          getKey={item => item.id}
-          renderItem={renderItem}
-          empty={<EmptyState {...(isFiltered ? noMatchState : emptyState)} />}
-          onRefresh={query.refetch}
-          onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-          isFetching={query.isFetching}
-          isLoadingMore={query.isFetchingNextPage}
-        />
-      )}
-    </QueryView>
-  );
 
   return (
     <View className="flex-1">
@@ -100,12 +84,20 @@ export function FilteredList<Item extends { id: string }, Status extends string>
           />
         }
       />
-      {/* The list scrolls by itself; the offline and error states may not fit a small phone. */}
-      {query.currentData ? (
-        results
-      ) : (
-        <ScrollView contentContainerClassName="grow">{results}</ScrollView>
-      )}
+      <QueryView query={query} skeleton={<ListSkeleton />}>
+        {({ pages }) => (
+          <PagedList
+            items={pages.flatMap(page => page.items)}
+            getKey={item => item.id}
+            renderItem={renderItem}
+            empty={<EmptyState {...(isFiltered ? noMatchState : emptyState)} />}
+            onRefresh={query.refetch}
+            onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+            isFetching={query.isFetching}
+            isLoadingMore={query.isFetchingNextPage}
+          />
+        )}
+      </QueryView>
     </View>
   );
 }

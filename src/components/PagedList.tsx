@@ -87,7 +87,12 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={hasInputs ? 'none' : 'on-drag'}
-      contentContainerStyle={{ paddingTop: CARD_GAP, paddingBottom: bottomInset }}
+      contentContainerStyle={{
+        // Growing centers the empty state.
+        flexGrow: items.length === 0 ? 1 : 0,
+        paddingTop: CARD_GAP,
+        paddingBottom: bottomInset,
+      }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { selectIsOffline } from '../features/connectivity/connectivitySlice';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { isConnectionFailure, toFailure } from '../services/AppError';
@@ -26,6 +27,22 @@ interface QueryViewProps<Data> {
   children(data: Data): ReactNode;
 }
 
+interface FailureStateProps extends Pick<QueryViewProps<unknown>, 'notFound'> {
+  /** Undefined while a request waits for a connection. */
+  error: unknown;
+  onRetry(): void;
+}
+
+function FailureState({ error, notFound, onRetry }: FailureStateProps) {
+  if (!error || isConnectionFailure(error)) {
+    return <OfflineState onRetry={onRetry} />;
+  }
+  if (notFound && toFailure(error).status === NOT_FOUND_STATUS) {
+    return <EmptyState icon="file-question-outline" tone="neutral" {...notFound} />;
+  }
+  return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+}
+
 /** Shows a query's data if it has any, and otherwise its loading, offline or error state. */
 export function QueryView<Data>({ query, skeleton, notFound, children }: QueryViewProps<Data>) {
   const isOffline = useAppSelector(selectIsOffline);
@@ -35,15 +52,13 @@ export function QueryView<Data>({ query, skeleton, notFound, children }: QueryVi
   if (data !== undefined) {
     return children(data);
   }
-  if (!error) {
-    // Offline, a request can take the whole timeout to fail.
-    return isOffline ? <OfflineState onRetry={query.refetch} /> : skeleton;
+  // Offline, a request can take the whole timeout to fail.
+  if (!error && !isOffline) {
+    return skeleton;
   }
-  if (isConnectionFailure(error)) {
-    return <OfflineState onRetry={query.refetch} />;
-  }
-  if (notFound && toFailure(error).status === NOT_FOUND_STATUS) {
-    return <EmptyState icon="file-question-outline" tone="neutral" {...notFound} />;
-  }
-  return <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />;
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+      <FailureState error={error} notFound={notFound} onRetry={query.refetch} />
+    </ScrollView>
+  );
 }

@@ -37,7 +37,7 @@ export function SearchBar({
           role="searchbox"
           aria-label={label}
           value={value}
-          placeholder={isLargeText ? label : placeholder}
+          placeholder={isLargeText ? 'Search' : placeholder}
           numberOfLines={1}
           maxLength={MAXIMUM_QUERY_LENGTH}
           autoCapitalize="none"
