@@ -41,15 +41,15 @@ scene('restock-content', async ({ openDevice, seed }) => {
 });
 
 scene('restock-offline-problems', async ({ openDevice, createWarehouse }) => {
-  const { buyer, units } = await createWarehouse({
+  const { buyer, getUnit } = await createWarehouse({
     products: [{ partNumber: 'OM4', name: LONG_PRODUCT.name, moq: 100, unitPrice: '12480.50' }],
     units: [{}, { partNumber: 'OM4', module: 'Cold aisle containment, north row' }],
   });
   const device = await openDevice({ user: buyer });
   await device.setOffline(true);
   await device.navigate('Restock');
-  for (const unit of units) {
-    await scanUnit(device, unit);
+  for (const barcode of ['BIN-1', 'BIN-2']) {
+    await scanUnit(device, getUnit(barcode));
   }
   return device;
 });

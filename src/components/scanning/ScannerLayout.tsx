@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 
 interface ScannerLayoutProps extends PropsWithChildren {
   panel: ReactNode;
@@ -10,19 +9,17 @@ interface ScannerLayoutProps extends PropsWithChildren {
   isQuantityFocused: boolean;
 }
 
-/** Shows a scanner panel above its list, or beside it in a wide window. */
+/** Shows a scanner panel above its list, or beside it in landscape. */
 export function ScannerLayout({ panel, isQuantityFocused, children }: ScannerLayoutProps) {
-  const isTablet = useIsTablet();
-  const isShortWindow = useIsShortWindow();
+  const isSideBySide = useIsLandscape();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isSideBySide = isTablet || isShortWindow;
   const stackedClass = isKeyboardVisible && isQuantityFocused ? 'hidden' : 'max-h-[50%]';
-  const panelClass = isSideBySide ? 'w-2/5 border-r border-card-border' : stackedClass;
+  const panelClass = isSideBySide ? 'w-[45%] border-r border-card-border' : stackedClass;
   return (
     <View className={`flex-1 ${isSideBySide ? 'flex-row' : ''}`}>
       <ScrollView
         className={`shrink-0 grow-0 ${panelClass}`}
-        contentContainerClassName="gap-3 px-4 pb-1 pt-4"
+        contentContainerClassName="w-full max-w-content gap-3 self-center px-4 pb-1 pt-3"
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
       >

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useCamera } from '../../hooks/scanning/useCamera';
 import type { Scanner } from '../../hooks/scanning/useScanner';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useIsTablet } from '../../hooks/useIsTablet';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import type { EmptyStateProps } from '../EmptyState';
@@ -19,17 +18,17 @@ import { ScanChoiceSheet } from './ScanChoiceSheet';
 import { ScanFrame } from './ScanFrame';
 import { ScanResultRow } from './ScanResultRow';
 
-// Of the window's height. On a tablet and in landscape, the panel stands beside the list.
+// Of the window's height. In landscape, the panel stands beside the list.
 const CAMERA_HEIGHT_FRACTIONS = { aboveList: 0.2, besideList: 0.44 };
 const MINIMUM_CAMERA_HEIGHT = 124;
 
 function CameraAdvice({ message, action }: Pick<EmptyStateProps, 'message' | 'action'>) {
   return (
-    <View className="flex-row items-center gap-3">
-      <Text variant="caption" className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <Text variant="caption" className="grow-[100] basis-40">
         {message}
       </Text>
-      {action && <Button {...action} variant="secondary" size="medium" />}
+      {action && <Button {...action} variant="secondary" size="medium" className="grow" />}
     </View>
   );
 }
@@ -45,8 +44,7 @@ interface ScannerPanelProps {
 /** A camera that stays open above a list, with the latest result and manual entry. */
 export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
   const { height: windowHeight } = useWindowDimensions();
-  const isTablet = useIsTablet();
-  const isShortWindow = useIsShortWindow();
+  const isLandscape = useIsLandscape();
   const isLargeText = useIsLargeText();
   const [isCameraHidden, setIsCameraHidden] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
@@ -57,8 +55,7 @@ export function ScannerPanel({ scanner, prompt, onExpand }: ScannerPanelProps) {
     isCameraEnabled && camera.problem ? describeCameraProblem(camera.problem, camera) : undefined;
   const isCameraShown = isCameraEnabled && problem === undefined;
   const isEntryShown = isTyping || problem !== undefined;
-  const heightFraction =
-    CAMERA_HEIGHT_FRACTIONS[isTablet || isShortWindow ? 'besideList' : 'aboveList'];
+  const heightFraction = CAMERA_HEIGHT_FRACTIONS[isLandscape ? 'besideList' : 'aboveList'];
   const cameraHeight = Math.max(windowHeight * heightFraction, MINIMUM_CAMERA_HEIGHT);
   const [latestRecord] = scanner.records;
   // The first result takes the advice's space, and large text leaves none for its button.

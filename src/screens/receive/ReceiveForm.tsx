@@ -14,6 +14,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import type { Shipment, ShipmentLine } from '../../services/generated';
+import { CARD_GAP } from '../../theme/tokens';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { ReceiveAllTitle } from './ReceiveAllTitle';
 import { ReceiveLineCard } from './ReceiveLineCard';
@@ -54,7 +55,7 @@ export function ReceiveForm({ shipment, onRefresh }: ReceiveFormProps) {
   function revealLine(lineId: string) {
     setScannedLineId(lineId);
     const index = lines.findIndex(line => line.id === lineId);
-    listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    listRef.current?.scrollToIndex({ index, viewOffset: -CARD_GAP });
   }
 
   function openDetails(line: ShipmentLine) {

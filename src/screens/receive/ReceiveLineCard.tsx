@@ -1,5 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
-import { Button, Card, Icon, IconButton, Stepper, Text } from '../../components';
+import { View } from 'react-native';
+import { Button, Card, Icon, Stepper, Text } from '../../components';
 import { formatCount, formatQuantity } from '../../domain/formatQuantity';
 import {
   applyCount,
@@ -12,8 +12,7 @@ import type { ShipmentLine } from '../../services/generated';
 import { LineChips } from '../shipments/LineChips';
 import { LineProgress } from '../shipments/LineProgress';
 import { UnitShares } from '../shipments/UnitShares';
-
-const MINIMUM_WIDE_WINDOW_WIDTH = 1100;
+import { LineDetailsButton } from './LineDetailsButton';
 
 interface ReceiveLineCardProps {
   line: ShipmentLine;
@@ -40,33 +39,8 @@ function NoteSummary({ count }: { count: LineCount }) {
   );
 }
 
-interface DetailsButtonProps {
-  partNumber: string;
-  /** False while the remainder's button needs the space. */
-  hasLabel: boolean;
-  onPress(): void;
-}
-
-function DetailsButton({ partNumber, hasLabel, onPress }: DetailsButtonProps) {
-  const icon = 'note-edit-outline';
-  const accessibleName = `Damage, note and photos for ${partNumber}`;
-  return hasLabel ? (
-    <Button
-      label="Damage"
-      aria-label={accessibleName}
-      icon={icon}
-      variant="secondary"
-      size="medium"
-      onPress={onPress}
-    />
-  ) : (
-    <IconButton icon={icon} label={accessibleName} variant="tinted" onPress={onPress} />
-  );
-}
-
 export function ReceiveLineCard(props: ReceiveLineCardProps) {
   const { line, count, isLastScanned, onChange, onFocusChange, onOpenDetails } = props;
-  const isWide = useWindowDimensions().width >= MINIMUM_WIDE_WINDOW_WIDTH;
   const countedLine = applyCount(line, count);
   const uncountedQuantity = getUncountedQuantity(countedLine);
   const isInvalid = isNoteMissing(line, count);
@@ -97,11 +71,7 @@ export function ReceiveLineCard(props: ReceiveLineCardProps) {
               />
             )}
           </View>
-          <DetailsButton
-            partNumber={line.partNumber}
-            hasLabel={isWide || uncountedQuantity === 0}
-            onPress={onOpenDetails}
-          />
+          <LineDetailsButton partNumber={line.partNumber} onPress={onOpenDetails} />
         </View>
       </View>
     </Card>

@@ -11,6 +11,7 @@ import { useReceiptDraft } from '../../features/shipments/useReceiptDraft';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToast } from '../../hooks/useToast';
 import type { Shipment, ShipmentLine } from '../../services/generated';
 import { formatProgress } from '../shipments/formatProgress';
@@ -26,6 +27,7 @@ export function SubmitReceiptBar({ shipment, onOpenLine }: SubmitReceiptBarProps
   const { haptics } = useServices();
   const showToast = useToast();
   const isOffline = useAppSelector(selectIsOffline);
+  const isLargeText = useIsLargeText();
   const draft = useReceiptDraft(shipment.id);
 
   const countedLines = applyDraftToLines(shipment.lines, draft);
@@ -34,6 +36,7 @@ export function SubmitReceiptBar({ shipment, onOpenLine }: SubmitReceiptBarProps
   );
   const canSubmit = listCounts(draft).some(hasCountedPieces) && !lineMissingNote;
   const isComplete = !countedLines.some(isLineOpen);
+  const summary = { label: 'Counted', value: formatProgress(countedLines) };
 
   const [submit, isSubmitting] = useAsyncAction(async () => {
     await dispatch(submitReceipt(shipment.id));
@@ -55,8 +58,9 @@ export function SubmitReceiptBar({ shipment, onOpenLine }: SubmitReceiptBarProps
     />
   );
 
+  // At large text, the camera and the summary together would leave no room for a row.
   return (
-    <ActionBar label="Counted" value={formatProgress(countedLines)} notice={notice}>
+    <ActionBar {...(!isLargeText && summary)} notice={notice}>
       <Button
         label="Submit receipt"
         icon={isComplete ? 'check' : undefined}
