@@ -15,7 +15,7 @@ export function Skeleton({ className }: { className: string }) {
   return <View className={`rounded-lg bg-neutral-tint ${className}`} />;
 }
 
-function SkeletonGroup({ children }: PropsWithChildren) {
+export function SkeletonGroup({ children }: PropsWithChildren) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -35,7 +35,7 @@ function SkeletonGroup({ children }: PropsWithChildren) {
   );
 }
 
-function RowSkeleton() {
+export function RowSkeleton() {
   return (
     <Card className="flex-row items-center gap-3">
       <Skeleton className="h-11 w-11" />

@@ -70,7 +70,7 @@ export function ProductPickerSheet({ isOpen, unit, onSelect, onClose }: ProductP
       isOpen={isOpen}
       onClose={onClose}
       title={`What goes in ${unit.unitCode}?`}
-      subtitle="Stowline remembers your choice for the whole team."
+      subtitle="Your choice is saved for the whole team."
     >
       <ProductChoices onSelect={selectProduct} />
     </Sheet>

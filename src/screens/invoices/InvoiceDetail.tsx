@@ -52,7 +52,7 @@ function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh():
             tone="warning"
             icon="flag-outline"
             title={describeFlaggedLines(flaggedLineCount)}
-            message="A quantity or price doesn't match your records."
+            message="A quantity or price doesn't match."
             action={{ label: 'Report a problem', onPress: reportProblem }}
           />
         )}

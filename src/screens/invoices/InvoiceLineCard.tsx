@@ -34,7 +34,9 @@ export function InvoiceLineCard({ line, currency }: { line: InvoiceLine; currenc
         {comparison && <Text variant="caption">{comparison.partNumber}</Text>}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text color="secondaryText">{pricing}</Text>
-          <Text variant="number">{formatMoney(line.amount, currency)}</Text>
+          <Text variant="number" className="ml-auto">
+            {formatMoney(line.amount, currency)}
+          </Text>
         </View>
       </View>
       {comparison && (

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-import { Button, Text } from '../../components';
+import { Button, EdgeBar, Text } from '../../components';
 import { announce } from '../../components/announce';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -12,23 +11,24 @@ export function UnreadSummary({ unreadCount }: { unreadCount: number }) {
     announce('All notifications marked as read');
   });
   return (
-    <View className="border-b border-card-border bg-card">
-      <View className="min-h-14 w-full max-w-content flex-row flex-wrap content-center items-center justify-between gap-x-4 self-center px-4 py-1">
-        <Text variant="strong">
-          {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
-        </Text>
-        {unreadCount > 0 && (
-          <Button
-            label="Mark all as read"
-            icon="check-all"
-            variant="text"
-            size="medium"
-            className="-mx-4"
-            isLoading={isMarking}
-            onPress={markAllRead}
-          />
-        )}
-      </View>
-    </View>
+    <EdgeBar
+      edge="top"
+      className="min-h-14 flex-row flex-wrap content-center items-center justify-between gap-x-4 px-4 py-1"
+    >
+      <Text variant="strong" className="py-1">
+        {unreadCount > 0 ? `${formatQuantity(unreadCount)} unread` : "You're all caught up"}
+      </Text>
+      {unreadCount > 0 && (
+        <Button
+          label="Mark all as read"
+          icon="check-all"
+          variant="text"
+          size="medium"
+          className="-mx-4"
+          isLoading={isMarking}
+          onPress={markAllRead}
+        />
+      )}
+    </EdgeBar>
   );
 }

@@ -48,10 +48,12 @@ export function ReceiptCard(props: ReceiptCardProps) {
   return (
     <Card aria-label={`Receipt by ${authorName}, ${time}`} className="gap-3">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <Avatar name={authorName} />
-        <View className="min-w-28 flex-1">
-          <Text variant="strong">{authorName}</Text>
-          <Text variant="caption">{time}</Text>
+        <View className="shrink grow flex-row items-center gap-3">
+          <Avatar name={authorName} />
+          <View className="shrink">
+            <Text variant="strong">{authorName}</Text>
+            <Text variant="caption">{time}</Text>
+          </View>
         </View>
         {status && <StatusChip {...status} />}
       </View>

@@ -33,10 +33,7 @@ export function ShipmentRow({
       onPress={() => onSelect(shipment.id)}
     >
       <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink flex-row flex-wrap gap-1.5">
-          <StatusChip {...status} />
-          <LineChips damagedQuantity={damagedQuantity} />
-        </View>
+        <StatusChip {...status} />
         <Text
           variant="captionStrong"
           color={arrival.isOverdue ? 'danger' : 'text'}
@@ -45,6 +42,11 @@ export function ShipmentRow({
           {detail}
         </Text>
       </View>
+      {damagedQuantity > 0 && (
+        <View className="mt-1">
+          <LineChips damagedQuantity={damagedQuantity} />
+        </View>
+      )}
       {isPartial && (
         <View aria-hidden className="mt-1.5">
           <Meter label="Received" value={receivedQty} maximum={expectedQty} tone="warning" />

@@ -1,25 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton, Screen, SearchBar, SegmentedControl, SplitView } from '../../components';
+import { Screen, SplitView } from '../../components';
 import { ScanFeedback } from '../../components/scanning/ScanFeedback';
 import { useScanner } from '../../hooks/scanning/useScanner';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useSplitSelection } from '../../hooks/useSplitSelection';
 import { InboundShipmentList } from './InboundShipmentList';
 import { ReceivedShipmentList } from './ReceivedShipmentList';
 import { ShipmentDetail } from './ShipmentDetail';
+import { ShipmentFilters, type ShipmentView } from './ShipmentFilters';
 import { ShipmentSearchResults } from './ShipmentSearchResults';
 import { useShipmentScanHandler } from './useShipmentScanHandler';
 
-const VIEWS = [
-  { value: 'inbound', label: 'Inbound' },
-  { value: 'received', label: 'Received' },
-] as const;
-
-type ShipmentView = (typeof VIEWS)[number]['value'];
-
 export function ShipmentsScreen() {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const [view, setView] = useState<ShipmentView>('inbound');
   const [searchText, setSearchText] = useState('');
   const selection = useSplitSelection(shipmentId =>
@@ -33,29 +29,15 @@ export function ShipmentsScreen() {
 
   const list = (
     <>
-      <View className="w-full max-w-content gap-3 self-center px-4 pb-1 pt-4">
-        <SearchBar
-          label="Search shipments"
-          placeholder="Tracking, order or part"
-          value={searchText}
-          onChangeText={setSearchText}
-          trailing={
-            <IconButton
-              icon="barcode-scan"
-              label="Scan a shipping label"
-              variant="filled"
-              onPress={() => navigation.navigate('Scanner', { mode: 'shipment' })}
-            />
-          }
+      <View
+        className={`w-full max-w-content gap-3 self-center px-4 pb-1 ${isShortWindow ? 'pt-2' : 'pt-4'}`}
+      >
+        <ShipmentFilters
+          searchText={searchText}
+          onSearchTextChange={setSearchText}
+          view={view}
+          onViewChange={setView}
         />
-        {!search && (
-          <SegmentedControl<ShipmentView>
-            label="Shipments"
-            options={VIEWS}
-            value={view}
-            onChange={setView}
-          />
-        )}
         <ScanFeedback scanner={scanner} />
       </View>
       {search ? (

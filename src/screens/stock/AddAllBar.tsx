@@ -27,7 +27,7 @@ export function AddAllBar({ unitCount, loadUnits }: AddAllBarProps) {
       showToast({ tone: 'info', message });
       return;
     }
-    await applyEditsWithUndo(edits, `Added stock for ${formatCount(edits.length, 'unit')}`);
+    await applyEditsWithUndo(edits, `Added stock for ${formatCount(edits.length, 'storage unit')}`);
     openTab('Cart');
   });
 

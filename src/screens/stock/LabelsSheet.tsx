@@ -46,7 +46,7 @@ function ScopeChips({ allLabel, names = [], ...chipProps }: ScopeChipsProps) {
   return (
     <View>
       <Text variant="label">{chipProps.label}</Text>
-      <View className="-mx-4">
+      <View className="-mx-5 pl-1">
         <FilterChips options={options} {...chipProps} />
       </View>
     </View>
@@ -99,14 +99,16 @@ export function LabelsSheet({ isOpen, initialScope, onClose }: LabelsSheetProps)
           onChange={name => setScope({ building, module: name })}
         />
       )}
-      <Text variant="label">Paper</Text>
-      <SegmentedControl<Paper>
-        label="Paper"
-        options={PAPER_OPTIONS}
-        value={paper}
-        onChange={setPaper}
-      />
-      <Text variant="caption">{PAPER_HINTS[paper]}</Text>
+      <View className="gap-1.5">
+        <Text variant="label">Paper</Text>
+        <SegmentedControl<Paper>
+          label="Paper"
+          options={PAPER_OPTIONS}
+          value={paper}
+          onChange={setPaper}
+        />
+        <Text variant="caption">{PAPER_HINTS[paper]}</Text>
+      </View>
       {isOffline && (
         <Banner tone="warning" icon="cloud-off-outline" message="Available when online" />
       )}

@@ -4,6 +4,7 @@ import { OnOrderChip } from '../../components/stock/OnOrderChip';
 import { StockMeter } from '../../components/stock/StockMeter';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { useRestockPlan } from '../../features/stock/useRestockPlan';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { StorageUnit } from '../../services/generated';
 
 interface LowStockRowProps {
@@ -14,6 +15,7 @@ interface LowStockRowProps {
 
 export function LowStockRow({ unit, isSelected, onPress }: LowStockRowProps) {
   const plan = useRestockPlan(unit);
+  const isLargeText = useIsLargeText();
   const cartQuantity = plan?.edit.seenQuantity ?? 0;
   const isEmpty = unit.onHand <= 0;
   return (
@@ -23,8 +25,12 @@ export function LowStockRow({ unit, isSelected, onPress }: LowStockRowProps) {
       isSelected={isSelected}
       onPress={onPress}
       trailing={
-        <View className="min-w-20 gap-1">
-          <Text variant="number" color={isEmpty ? 'danger' : 'text'} className="text-right">
+        <View className={`gap-1 ${isLargeText ? 'w-full' : 'min-w-20'}`}>
+          <Text
+            variant="number"
+            color={isEmpty ? 'danger' : 'text'}
+            className={isLargeText ? '' : 'text-right'}
+          >
             {formatQuantity(unit.onHand)}
             <Text variant="caption"> / {formatQuantity(unit.restockTarget)}</Text>
           </Text>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner, ListRow, SectionTitle, Skeleton, StatusChip, Text } from '../../components';
+import { Banner, ListRow, RowSkeleton, SectionTitle, StatusChip, Text } from '../../components';
 import { formatQuantity } from '../../domain/formatQuantity';
 import { ORDER_STATUSES } from '../../domain/orderStatus';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
@@ -41,7 +41,7 @@ export function UnitActivity({ storageUnitId }: { storageUnitId: string }) {
       const action = { label: 'Try again', onPress: refetch };
       return <Banner tone="warning" message={getErrorMessage(error)} action={action} />;
     }
-    return <Skeleton className="h-20 rounded-card" />;
+    return <RowSkeleton />;
   }
 
   return (

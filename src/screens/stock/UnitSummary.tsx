@@ -7,6 +7,7 @@ import {
   getRecommendedQuantity,
   STORAGE_UNIT_KINDS,
 } from '../../domain/storageUnit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { StorageUnit } from '../../services/generated';
 
 interface UnitSummaryProps {
@@ -15,13 +16,14 @@ interface UnitSummaryProps {
 }
 
 export function UnitSummary({ unit, onOrderQuantity }: UnitSummaryProps) {
+  const isLargeText = useIsLargeText();
   const kind = STORAGE_UNIT_KINDS[unit.kind];
   const shortage = getRecommendedQuantity(unit);
   return (
     <>
       <Card className="gap-3">
         <View className="flex-row items-center gap-3">
-          <IconSquare icon={kind.icon} />
+          {!isLargeText && <IconSquare icon={kind.icon} />}
           <View className="flex-1">
             <Text role="heading" variant="title">
               {unit.unitCode}

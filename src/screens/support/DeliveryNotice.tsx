@@ -1,6 +1,6 @@
-import { Banner } from '../../components';
+import { Banner, Text } from '../../components';
 
-const DRAFT_KEPT = 'Your draft is kept on this device.';
+const OFFLINE_MESSAGE = 'Available when online. Your draft is kept on this device.';
 
 interface DeliveryNoticeProps {
   isOffline: boolean;
@@ -21,7 +21,7 @@ export function DeliveryNotice({
       <Banner
         tone="danger"
         title="Not sent"
-        message={isOffline || !errorMessage ? `Available when online. ${DRAFT_KEPT}` : errorMessage}
+        message={isOffline || !errorMessage ? OFFLINE_MESSAGE : errorMessage}
         action={onRetry && { label: 'Retry', onPress: onRetry }}
       />
     );
@@ -30,13 +30,11 @@ export function DeliveryNotice({
     return <Banner tone="danger" title="Draft not saved" message={errorMessage} />;
   }
   if (isOffline) {
+    // One line, because a draft is written offline with the keyboard open.
     return (
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title="Available when online"
-        message={DRAFT_KEPT}
-      />
+      <Text variant="caption" className="text-center">
+        <Text variant="captionStrong">Available when online</Text> · Your draft is kept
+      </Text>
     );
   }
   return null;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { IconButton, Input, Spinner } from '../../components';
+import { EdgeBar, IconButton, Input, Spinner } from '../../components';
 import { EditablePhotoGallery } from '../../components/photos/EditablePhotoGallery';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
 import {
@@ -10,7 +10,6 @@ import {
   messageContentSchema,
 } from '../../features/tickets/ticketForm';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { AddPhotosButton } from './AddPhotosButton';
 import { DeliveryNotice } from './DeliveryNotice';
 import { useMessageDraft } from './useMessageDraft';
@@ -18,7 +17,6 @@ import { useMessageDraft } from './useMessageDraft';
 const EMPTY_MESSAGE: MessageContent = { body: '', attachments: [] };
 
 export function MessageComposer({ ticketId }: { ticketId: string }) {
-  const bottomInset = useBottomInset();
   const isOffline = useAppSelector(selectIsOffline);
   const draft = useMessageDraft(`reply/${ticketId}`, messageContentSchema);
   const [content, setContent] = useState(draft.savedContent ?? EMPTY_MESSAGE);
@@ -45,67 +43,62 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
   }
 
   return (
-    <View
-      className="shrink border-t border-card-border bg-card"
-      style={{ paddingBottom: bottomInset }}
-    >
-      <View className="w-full max-w-content shrink gap-1 self-center px-3 pb-2 pt-1">
-        {/* Scrolls when the keyboard leaves too little room above the input. */}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          className="shrink grow-0"
-          contentContainerClassName={`gap-1.5 ${hasNotice ? 'py-1' : ''}`}
-        >
-          <DeliveryNotice
-            isOffline={isOffline}
-            hasFailed={draft.upload?.status === 'failed'}
-            errorMessage={draft.errorMessage}
-            onRetry={sendReply}
-          />
-          {attachments.length > 0 && (
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="pb-1 pr-4"
-            >
-              <EditablePhotoGallery
-                attachments={attachments}
-                upload={draft.upload}
-                onChange={remaining => changeContent({ attachments: remaining })}
-              />
-            </ScrollView>
-          )}
-        </ScrollView>
-        <View className="flex-row items-end gap-2">
-          <AddPhotosButton
-            attachmentCount={attachments.length}
-            isDisabled={isSending}
-            onAdd={photos => changeContent({ attachments: [...attachments, ...photos] })}
-          />
-          <Input
-            multiline
-            aria-label="Reply"
-            placeholder="Write a reply"
-            maxLength={MAXIMUM_BODY_LENGTH}
-            value={body}
-            onChangeText={text => changeContent({ body: text })}
-            className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3"
-          />
-          {isSending ? (
-            <View className="h-12 w-12 justify-center">
-              <Spinner label="Sending" />
-            </View>
-          ) : (
-            <IconButton
-              variant="filled"
-              icon="send"
-              label="Send reply"
-              isDisabled={isOffline || isMessageEmpty(content)}
-              onPress={sendReply}
+    <EdgeBar edge="bottom" className="shrink gap-1 px-3 pb-2 pt-1">
+      {/* Scrolls when the keyboard leaves too little room above the input. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="shrink grow-0"
+        contentContainerClassName={`gap-1.5 ${hasNotice ? 'py-1' : ''}`}
+      >
+        <DeliveryNotice
+          isOffline={isOffline}
+          hasFailed={draft.upload?.status === 'failed'}
+          errorMessage={draft.errorMessage}
+          onRetry={sendReply}
+        />
+        {attachments.length > 0 && (
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="pb-1 pr-4"
+          >
+            <EditablePhotoGallery
+              attachments={attachments}
+              upload={draft.upload}
+              onChange={remaining => changeContent({ attachments: remaining })}
             />
-          )}
-        </View>
+          </ScrollView>
+        )}
+      </ScrollView>
+      <View className="flex-row items-end gap-2">
+        <AddPhotosButton
+          attachmentCount={attachments.length}
+          isDisabled={isSending}
+          onAdd={photos => changeContent({ attachments: [...attachments, ...photos] })}
+        />
+        <Input
+          multiline
+          aria-label="Reply"
+          placeholder="Write a reply"
+          maxLength={MAXIMUM_BODY_LENGTH}
+          value={body}
+          onChangeText={text => changeContent({ body: text })}
+          className="max-h-32 min-h-12 flex-1 rounded-xl border border-input-border bg-background px-3.5 py-3"
+        />
+        {isSending ? (
+          <View className="h-12 w-12 justify-center">
+            <Spinner label="Sending" />
+          </View>
+        ) : (
+          <IconButton
+            variant="filled"
+            icon="send"
+            label="Send reply"
+            isDisabled={isOffline || isMessageEmpty(content)}
+            onPress={sendReply}
+          />
+        )}
       </View>
-    </View>
+    </EdgeBar>
   );
 }

@@ -30,6 +30,7 @@ export function MessageList({ ticket, onRefresh }: { ticket: Ticket; onRefresh()
   return (
     <ScrollView
       ref={scrollRef}
+      tabIndex={0}
       refreshControl={refreshControl}
       // The layout changes when the keyboard opens or the composer grows.
       onLayout={showLastMessage}

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { StatusChip, Text } from '../../components';
+import { EdgeBar, StatusChip, Text } from '../../components';
 import { COMPACT_FONT_SCALE } from '../../components/Text';
 import type { Ticket } from '../../services/generated';
 import { TICKET_STATUSES } from './ticketAppearance';
@@ -9,7 +8,7 @@ import { TICKET_STATUSES } from './ticketAppearance';
 export function ThreadHeader({ ticket }: { ticket: Ticket }) {
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-b border-card-border bg-card px-4 py-3">
+    <EdgeBar edge="top" className="flex-row flex-wrap items-center gap-x-3 gap-y-2 px-4 py-3">
       <Text
         role="heading"
         variant="strong"
@@ -20,6 +19,6 @@ export function ThreadHeader({ ticket }: { ticket: Ticket }) {
         {ticket.subject}
       </Text>
       {!isKeyboardVisible && <StatusChip {...TICKET_STATUSES[ticket.status]} />}
-    </View>
+    </EdgeBar>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { DetailSkeleton, QueryView } from '../../components';
+import { QueryView } from '../../components';
 import { announce } from '../../components/announce';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { Ticket } from '../../services/generated';
@@ -10,6 +10,7 @@ import { useGetTicketQuery, useMarkTicketReadMutation } from '../../services/tic
 import { MessageComposer } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { ThreadHeader } from './ThreadHeader';
+import { ThreadSkeleton } from './ThreadSkeleton';
 
 const NOT_FOUND = {
   title: 'This ticket is no longer available',
@@ -49,7 +50,7 @@ function Conversation({ ticket, onRefresh }: { ticket: Ticket; onRefresh(): unkn
 export function TicketThread({ ticketId }: { ticketId: string }) {
   const query = useGetTicketQuery(ticketId);
   return (
-    <QueryView query={query} skeleton={<DetailSkeleton />} notFound={NOT_FOUND}>
+    <QueryView query={query} skeleton={<ThreadSkeleton />} notFound={NOT_FOUND}>
       {ticket => <Conversation ticket={ticket} onRefresh={query.refetch} />}
     </QueryView>
   );
