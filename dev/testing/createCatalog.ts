@@ -1,4 +1,4 @@
-import { saveCatalogPage } from '../../src/database/catalogPages';
+import { createPageStatements } from '../../src/database/catalogPages';
 import { CATALOG_MIGRATIONS, migrateDatabase } from '../../src/database/migrations';
 import type { CatalogPage } from '../../src/services/generated';
 import { createMemoryDatabases } from './createMemoryDatabases';
@@ -21,7 +21,7 @@ export async function createCatalog(...pages: Partial<CatalogPage>[]) {
   const database = await createMemoryDatabases().open('catalog');
   await migrateDatabase(database, CATALOG_MIGRATIONS);
   for (const page of pages) {
-    await saveCatalogPage(database, createCatalogPage(page));
+    await database.executeTransaction(createPageStatements(createCatalogPage(page)));
   }
   return database;
 }

@@ -72,15 +72,15 @@ function createProductStatements(products: Product[]): SqlStatement[] {
   ];
 }
 
-/** Saves the rows and the cursor in one transaction, so an interrupted sync resumes exactly. */
-export function saveCatalogPage(database: Database, page: CatalogPage): Promise<void> {
+/** These save the rows and the cursor. In one transaction, an interrupted sync resumes exactly. */
+export function createPageStatements(page: CatalogPage): SqlStatement[] {
   const syncedAt = page.hasMore ? null : new Date().toISOString();
-  return database.executeTransaction([
+  return [
     ...createProductStatements(page.products),
     ...createBulkStatements(UPSERT_SUPPLIERS, page.suppliers),
     ...createBulkStatements(UPSERT_STORAGE_UNITS, page.storageUnits),
     { sql: UPDATE_SYNC_STATE, parameters: [page.nextSince, syncedAt] },
-  ]);
+  ];
 }
 
 export async function getCatalogSyncState(database: Database): Promise<CatalogSyncState> {

@@ -4,8 +4,15 @@ import { CATALOG_MIGRATIONS, migrateDatabase } from '../database/migrations';
 import type { Database, DatabaseProvider } from '../platform/database';
 import { AppError } from '../services/AppError';
 
-// With SQLite's default of 2 MiB, a sync writes the same index pages many times in each transaction.
-const CACHE_KIBIBYTES = 32_768;
+// A sync inserts keys all over the indexes. These settings keep it from waiting for the disk.
+const CONNECTION_PRAGMAS = [
+  // Applies to a new file only.
+  'PRAGMA page_size = 16384',
+  // 32 MiB. With the default of 2 MiB, each transaction writes the same index pages many times.
+  'PRAGMA cache_size = -32768',
+  // Otherwise each bulk statement copies the pages that it changes to a temporary file.
+  'PRAGMA temp_store = MEMORY',
+];
 
 // Each SQLite binding has its own error type, but all of them pass on SQLite's message.
 const CORRUPTION_MESSAGE = /malformed|not a database|corrupt/i;
@@ -31,7 +38,9 @@ export function createCatalogDatabase(options: CatalogDatabaseOptions): CatalogD
 
   async function openDatabase(): Promise<Database> {
     const database = await databases.open(name);
-    await database.executeTransaction([{ sql: `PRAGMA cache_size = -${CACHE_KIBIBYTES}` }]);
+    for (const sql of CONNECTION_PRAGMAS) {
+      await database.query({ sql });
+    }
     await migrateDatabase(database, CATALOG_MIGRATIONS);
     return database;
   }

@@ -8,8 +8,11 @@ import { pullCatalog } from './pullCatalog';
 
 const PAGE_COUNT = 4;
 
-/** Serves four pages of one product. A page's cursor is its number. */
-async function setUp({ failingPageNumber = 0 } = {}) {
+/** After one such page, a transaction holds two pages. */
+const LARGE_PAGE_SIZE = 5_000;
+
+/** Serves four pages, of one product after the first. A page's cursor is its number. */
+async function setUp({ failingPageNumber = 0, firstPageSize = 1 } = {}) {
   const server = new TestServer();
   const failingPageNumbers = new Set([failingPageNumber]);
   server.setHandler('getCatalogPage', ({ query }) => {
@@ -17,8 +20,9 @@ async function setUp({ failingPageNumber = 0 } = {}) {
     if (failingPageNumbers.delete(pageNumber)) {
       return createErrorResponse(503, 'database_unavailable');
     }
+    const length = pageNumber === 1 ? firstPageSize : 1;
     return createCatalogPage({
-      products: pageNumber <= PAGE_COUNT ? [createProduct()] : [],
+      products: pageNumber <= PAGE_COUNT ? Array.from({ length }, () => createProduct()) : [],
       nextSince: String(Math.min(pageNumber, PAGE_COUNT)),
       hasMore: pageNumber < PAGE_COUNT,
       remainingCount: Math.max(0, PAGE_COUNT - pageNumber),
@@ -55,6 +59,27 @@ describe('pullCatalog', () => {
     await pull();
 
     expect(await countProducts(database)).toBe(PAGE_COUNT);
+  });
+
+  it('saves several pages in one transaction once the catalog is large', async () => {
+    const { database, pull } = await setUp({ firstPageSize: LARGE_PAGE_SIZE });
+    const executeTransaction = jest.spyOn(database, 'executeTransaction');
+
+    await pull();
+
+    expect(executeTransaction).toHaveBeenCalledTimes(PAGE_COUNT - 1);
+  });
+
+  it('loses no row when a download fails in the middle of a batch', async () => {
+    const { database, pull } = await setUp({
+      firstPageSize: LARGE_PAGE_SIZE,
+      failingPageNumber: 3,
+    });
+    await expect(pull()).rejects.toMatchObject({ status: 503 });
+
+    await pull();
+
+    expect(await countProducts(database)).toBe(LARGE_PAGE_SIZE + PAGE_COUNT - 1);
   });
 
   it('makes one request when nothing has changed', async () => {
