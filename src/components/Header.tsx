@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useContext } from 'react';
+import { memo, type ReactNode, useContext } from 'react';
 import { useUnreadCount } from '../features/notifications/useUnreadCount';
 import { useCurrentSite } from '../features/sites/useCurrentSite';
 import { useIsTablet } from '../hooks/useIsTablet';
@@ -37,7 +37,7 @@ function ScannerAndBell() {
   );
 }
 
-export function Header({ title, actions = <ScannerAndBell /> }: HeaderProps) {
+export const Header = memo(({ title, actions = <ScannerAndBell /> }: HeaderProps) => {
   const navigation = useNavigation();
   const site = useCurrentSite();
   const isTablet = useIsTablet();
@@ -68,4 +68,4 @@ export function Header({ title, actions = <ScannerAndBell /> }: HeaderProps) {
       {actions}
     </HeaderBar>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { memo, useCallback } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, type IconName } from '../components';
@@ -12,7 +13,13 @@ import type { RootStackParameters } from './routes';
 
 type RouteName = keyof RootStackParameters;
 
-const DESTINATIONS: { routeName: RouteName; label: string; icon: IconName }[] = [
+interface Destination {
+  routeName: RouteName;
+  label: string;
+  icon: IconName;
+}
+
+const DESTINATIONS: Destination[] = [
   { routeName: 'Tabs', label: 'Warehouse', icon: 'warehouse' },
   { routeName: 'Restock', label: 'Restock', icon: 'qrcode-scan' },
   { routeName: 'LowStock', label: 'Low stock', icon: 'gauge-low' },
@@ -22,23 +29,43 @@ const DESTINATIONS: { routeName: RouteName; label: string; icon: IconName }[] = 
   { routeName: 'Settings', label: 'Settings', icon: 'cog-outline' },
 ];
 
+interface DestinationItemProps extends Destination {
+  isRail: boolean;
+  isActive: boolean;
+  unreadCount: number;
+  onOpen(routeName: RouteName): void;
+}
+
+const DestinationItem = memo(({ routeName, onOpen, ...itemProps }: DestinationItemProps) => (
+  <DrawerItem {...itemProps} onPress={() => onOpen(routeName)} />
+));
+
+const SignOutItem = memo(({ isRail }: { isRail: boolean }) => {
+  const requestSignOut = useSignOut();
+  return <DrawerItem label="Sign out" icon="logout" isRail={isRail} onPress={requestSignOut} />;
+});
+
 interface DrawerContentProps extends DrawerContentComponentProps {
   isRail: boolean;
 }
 
+/** Every navigation renders the drawer, even a closed one, so its parts are memoized. */
 export function DrawerContent({ state, navigation, isRail }: DrawerContentProps) {
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const isOpen = useDrawerStatus() === 'open';
   const unreadCount = useUnreadCount();
-  const requestSignOut = useSignOut();
   const [mainRoute] = state.routes;
   const activeRouteName = (mainRoute && getFocusedRouteNameFromRoute(mainRoute)) ?? 'Tabs';
 
-  function openRoute(routeName: RouteName) {
-    navigation.closeDrawer();
-    navigation.navigate('Main', { screen: routeName, pop: true });
-  }
+  const openRoute = useCallback(
+    (routeName: RouteName) => {
+      navigation.closeDrawer();
+      navigation.navigate('Main', { screen: routeName, pop: true });
+    },
+    [navigation],
+  );
+  const openSiteSelector = useCallback(() => openRoute('SiteSelector'), [openRoute]);
 
   return (
     <View role="navigation" aria-hidden={!isTablet && !isOpen} className="flex-1 bg-card">
@@ -50,26 +77,25 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
         {isTablet ? (
           <TabletDrawerProfile isRail={isRail} />
         ) : (
-          <PhoneDrawerProfile onChangeSite={() => openRoute('SiteSelector')} />
+          <PhoneDrawerProfile onChangeSite={openSiteSelector} />
         )}
         <View
           className={`grow gap-1 py-3 ${isRail ? 'px-1.5' : 'px-3'} ${isTablet ? 'border-r border-card-border' : ''}`}
           style={{ marginLeft: insets.left }}
         >
-          {DESTINATIONS.map(({ routeName, label, icon }) => (
-            <DrawerItem
-              key={routeName}
-              label={label}
-              icon={icon}
+          {DESTINATIONS.map(destination => (
+            <DestinationItem
+              key={destination.routeName}
+              {...destination}
               isRail={isRail}
-              isActive={routeName === activeRouteName}
-              unreadCount={routeName === 'Notifications' ? unreadCount : 0}
-              onPress={() => openRoute(routeName)}
+              isActive={destination.routeName === activeRouteName}
+              unreadCount={destination.routeName === 'Notifications' ? unreadCount : 0}
+              onOpen={openRoute}
             />
           ))}
           <View className="grow" />
           <Divider />
-          <DrawerItem label="Sign out" icon="logout" isRail={isRail} onPress={requestSignOut} />
+          <SignOutItem isRail={isRail} />
         </View>
       </ScrollView>
     </View>

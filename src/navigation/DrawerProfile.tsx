@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, ListRow, Text } from '../components';
@@ -8,7 +9,7 @@ import { selectUser } from '../features/session/sessionSlice';
 import { useAppSelector } from '../hooks/useAppSelector';
 
 /** The top of the drawer that slides over a phone's screen. */
-export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
+export const PhoneDrawerProfile = memo(({ onChangeSite }: { onChangeSite(): void }) => {
   const insets = useSafeAreaInsets();
   const user = useAppSelector(selectUser);
   if (user === null) {
@@ -32,10 +33,10 @@ export function PhoneDrawerProfile({ onChangeSite }: { onChangeSite(): void }) {
       </View>
     </View>
   );
-}
+});
 
 /** The top of the permanent drawer. Its bar lines up with the header beside it. */
-export function TabletDrawerProfile({ isRail }: { isRail: boolean }) {
+export const TabletDrawerProfile = memo(({ isRail }: { isRail: boolean }) => {
   const insets = useSafeAreaInsets();
   const user = useAppSelector(selectUser);
   return (
@@ -64,4 +65,4 @@ export function TabletDrawerProfile({ isRail }: { isRail: boolean }) {
       )}
     </>
   );
-}
+});

@@ -2,7 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { memo, useCallback, useContext } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { Badge, Icon, type IconName, Text } from '../components';
 import { formatBadgedName } from '../components/Badge';
@@ -30,13 +30,15 @@ const TAB_BAR_ROLE =
     : ({ role: 'tablist' } as const);
 
 interface TabButtonProps {
+  routeKey: string;
   name: TabName;
   isActive: boolean;
   productCount: number;
-  onPress(): void;
+  onSelect(routeKey: string, name: TabName): void;
 }
 
-function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
+/** Memoized, because the navigator renders the bar several times for each change of tab. */
+const TabButton = memo(({ routeKey, name, isActive, productCount, onSelect }: TabButtonProps) => {
   const color = isActive ? 'primary' : 'secondaryText';
   // Reversed, so that the label precedes the badge in reading order, as in the accessible name.
   const layoutClass = useIsShortWindow()
@@ -49,7 +51,7 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
-      onPress={onPress}
+      onPress={() => onSelect(routeKey, name)}
       className={`min-h-12 flex-1 items-center active:opacity-70 ${layoutClass}`}
     >
       <Text
@@ -71,17 +73,20 @@ function TabButton({ name, isActive, productCount, onPress }: TabButtonProps) {
       </View>
     </Pressable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const cartLineCount = useCartLineCount();
 
-  function selectTab(route: (typeof state.routes)[number]) {
-    // Lists listen for tabPress to scroll to their top.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
-  }
+  const selectTab = useCallback(
+    (routeKey: string, name: TabName) => {
+      // Lists listen for tabPress to scroll to their top.
+      navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
 
   return (
     <View
@@ -93,10 +98,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
+          routeKey={route.key}
           name={route.name as TabName}
           isActive={index === state.index}
           productCount={route.name === 'Cart' ? cartLineCount : 0}
-          onPress={() => selectTab(route)}
+          onSelect={selectTab}
         />
       ))}
     </View>

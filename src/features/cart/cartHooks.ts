@@ -6,8 +6,10 @@ import { getAllocationKey } from '../../sync/serverCart';
 import { areDeeplyEqual } from '../areDeeplyEqual';
 import { selectIsOffline } from '../connectivity/connectivitySlice';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
+import { useCurrentSite } from '../sites/useCurrentSite';
 import {
   selectCartConflicts,
+  selectCartCosts,
   selectCartLine,
   selectCartLineCount,
   selectCartLines,
@@ -40,6 +42,11 @@ export function useCartLine(productId: string) {
 
 export function useCartLines() {
   return useAppSelector(selectCartLines);
+}
+
+export function useCartCosts() {
+  const site = useCurrentSite();
+  return useAppSelector(state => selectCartCosts(state, site));
 }
 
 export function useCartLineCount() {

@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { sumQuantities, type LineAllocation } from '../../domain/cartRules';
+import { calculateCartCosts, sumQuantities, type LineAllocation } from '../../domain/cartRules';
 import { compareNames } from '../../domain/compareNames';
+import type { CostRates } from '../../domain/money';
 import { formatUnitLocation } from '../../domain/storageUnit';
 import type { CartAllocation, Product } from '../../services/generated';
 import type { RootState } from '../../store';
@@ -114,6 +115,11 @@ export const selectCartProductIds = createSelector(
 export const selectCartLines = createSelector(
   [selectCartProductIds, selectLinesByProduct],
   (productIds, lines) => productIds.flatMap(productId => lines.get(productId) ?? []),
+);
+
+export const selectCartCosts = createSelector(
+  [selectCartLines, (_state: RootState, rates: CostRates) => rates],
+  calculateCartCosts,
 );
 
 export function selectCartLine(state: RootState, productId: string): CartLine | undefined {

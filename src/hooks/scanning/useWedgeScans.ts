@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useLayoutEffect, useRef } from 'react';
 import { WedgeScannerContext } from '../../context/WedgeScannerContext';
 
 /** Calls `onScan` with each code from a keyboard-wedge scanner while the screen is focused. */
@@ -8,11 +8,16 @@ export function useWedgeScans(onScan: (text: string) => void, isEnabled = true):
   if (subscribe === null) {
     throw new Error('useWedgeScans was called outside WedgeScannerProvider');
   }
-  const isListening = useIsFocused() && isEnabled;
-  const handleScan = useEffectEvent(onScan);
+  const latestHandler = useRef(onScan);
+  useLayoutEffect(() => {
+    latestHandler.current = onScan;
+  });
 
-  useEffect(
-    () => (isListening ? subscribe(text => handleScan(text)) : undefined),
-    [isListening, subscribe],
+  // Unlike useIsFocused, this does not render the screen again when the user leaves it.
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? subscribe(text => latestHandler.current(text)) : undefined),
+      [isEnabled, subscribe],
+    ),
   );
 }

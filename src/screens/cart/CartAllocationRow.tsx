@@ -57,6 +57,9 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
   const teammateName = useTeammateEdit(productId, storageUnitId);
   // A row in conflict shows the user's quantity, not the teammate's.
   const editorName = hasConflict ? null : teammateName;
+  const isFlashing = editorName !== null;
+  // An animated style is costly to create, so the flash is mounted only until it has faded.
+  const isFlashMounted = useDebouncedValue(isFlashing, FLASH_FADE_MS) || isFlashing;
   const isUnsent = useDebouncedValue(isPending, PENDING_MARK_DELAY_MS) && isPending;
   const unitCode = getUnitCode(storageUnit);
   const label = `${getProductName(product)} in ${unitCode}`;
@@ -85,7 +88,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
 
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 px-4 py-2">
-      <Flash isVisible={editorName !== null} />
+      {isFlashMounted && <Flash isVisible={isFlashing} />}
       <View className={isLargeText ? 'w-full' : 'min-w-24 flex-1'}>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="strong" color={isAvailable(storageUnit) ? 'text' : 'danger'}>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionBar, Button } from '../../components';
-import { calculateCartCosts, validateCartLine } from '../../domain/cartRules';
+import { validateCartLine } from '../../domain/cartRules';
 import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
-import { useCartConflicts, useCartLines } from '../../features/cart/cartHooks';
+import { useCartConflicts, useCartCosts, useCartLines } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatSubmitBlocker } from './formatSubmitBlocker';
@@ -16,6 +16,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const navigation = useNavigation();
   const site = useCurrentSite();
   const lines = useCartLines();
+  const costs = useCartCosts();
   const conflictCount = useCartConflicts().length;
   const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,7 +28,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const isBlocked = conflictCount > 0 || blockedLines.length > 0;
   // At large text, the blocker and the subtotal together would leave no room for the lines.
   const isSubtotalShown = !(isLargeText && isBlocked);
-  const subtotal = formatMoney(calculateCartCosts(lines, site).subtotal, site.currency);
+  const subtotal = formatMoney(costs.subtotal, site.currency);
 
   function openConfirmation() {
     // Blurring commits a quantity that is still being typed.

@@ -1,13 +1,12 @@
 import { Card, SectionTitle } from '../../components';
 import { CostSummary } from '../../components/CostSummary';
 import { DeliveryDetails } from '../../components/DeliveryDetails';
-import { calculateCartCosts } from '../../domain/cartRules';
-import { useCartLines } from '../../features/cart/cartHooks';
+import { useCartCosts } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 
 export function CartSummary() {
   const site = useCurrentSite();
-  const costs = calculateCartCosts(useCartLines(), site);
+  const costs = useCartCosts();
   return (
     <>
       <SectionTitle title="Summary" />

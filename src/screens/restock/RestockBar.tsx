@@ -1,9 +1,8 @@
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { ActionBar, Button } from '../../components';
-import { calculateCartCosts } from '../../domain/cartRules';
 import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
-import { useCartLines } from '../../features/cart/cartHooks';
+import { useCartCosts, useCartLines } from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -11,11 +10,12 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 export function RestockBar() {
   const site = useCurrentSite();
   const lines = useCartLines();
+  const costs = useCartCosts();
   const openTab = useOpenTab();
   const isLargeText = useIsLargeText();
   const summary = {
     label: `Cart · ${formatCount(lines.length, 'part')}`,
-    value: formatMoney(calculateCartCosts(lines, site).subtotal, site.currency),
+    value: formatMoney(costs.subtotal, site.currency),
   };
 
   async function reviewCart() {

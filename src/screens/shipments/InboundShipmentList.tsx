@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { EmptyState, ListSkeleton, PagedList, QueryView, SectionTitle } from '../../components';
 import { getArrivalGroup } from '../../domain/receiving/arrivalGroup';
 import { useOpenShipments } from '../../features/shipments/useOpenShipments';
@@ -22,10 +23,11 @@ const GROUP_TITLES = {
 /** Returns each group's title, followed by its shipments in the order of their ETA. */
 function listItems(shipments: Shipment[], idsToReview: string[], now: number) {
   const sortedShipments = [...shipments].sort((a, b) => a.eta.localeCompare(b.eta));
-  const getGroup = (shipment: Shipment) =>
-    idsToReview.includes(shipment.id) ? 'review' : getArrivalGroup(shipment, now);
+  const groups = sortedShipments.map(shipment =>
+    idsToReview.includes(shipment.id) ? 'review' : getArrivalGroup(shipment, now),
+  );
   return Object.entries(GROUP_TITLES).flatMap(([group, title]) => {
-    const members = sortedShipments.filter(shipment => getGroup(shipment) === group);
+    const members = sortedShipments.filter((_shipment, index) => groups[index] === group);
     return members.length > 0 ? [title, ...members] : [];
   });
 }
@@ -34,11 +36,15 @@ export function InboundShipmentList(selection: SplitSelection) {
   const { query, idsToReview } = useOpenShipments();
   const now = useNow(REGROUP_INTERVAL_MS);
   const openTab = useOpenTab();
+  const items = useMemo(
+    () => listItems(query.currentData ?? [], idsToReview, now),
+    [query.currentData, idsToReview, now],
+  );
   return (
     <QueryView query={query} skeleton={<ListSkeleton />}>
-      {shipments => (
+      {() => (
         <PagedList
-          items={listItems(shipments, idsToReview, now)}
+          items={items}
           getKey={item => (typeof item === 'string' ? item : item.id)}
           getItemType={item => typeof item}
           renderItem={item =>

@@ -53,17 +53,44 @@ function ScopeChips({ allLabel, names = [], ...chipProps }: ScopeChipsProps) {
   );
 }
 
+interface ScopePickerProps {
+  scope: LabelScope;
+  onChange(scope: LabelScope): void;
+}
+
+/** Apart from the sheet, so that the locations are read only once it opens. */
+function ScopePicker({ scope: { building, module }, onChange }: ScopePickerProps) {
+  const { data: buildings } = useBuildings();
+  const { data: modules } = useModules(building ?? '');
+  return (
+    <>
+      <ScopeChips
+        label="Building"
+        allLabel="Whole site"
+        names={buildings}
+        value={building}
+        onChange={name => onChange({ building: name, module: null })}
+      />
+      {building !== null && (
+        <ScopeChips
+          label="Module"
+          allLabel="All modules"
+          names={modules}
+          value={module}
+          onChange={name => onChange({ building, module: name })}
+        />
+      )}
+    </>
+  );
+}
+
 export function LabelsSheet({ isOpen, initialScope, onClose }: LabelsSheetProps) {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
-  const [{ building, module }, setScope] = useState(
-    initialScope ?? { building: null, module: null },
-  );
+  const [scope, setScope] = useState(initialScope ?? { building: null, module: null });
   const [paper, setPaper] = useState<Paper>('letter');
-  const { data: buildings } = useBuildings();
-  const { data: modules } = useModules(building ?? '');
   const [sharePdf, isSharing] = useAsyncAction(async () => {
-    await dispatch(shareLabels({ building, module, paper }));
+    await dispatch(shareLabels({ building: scope.building, module: scope.module, paper }));
     onClose();
   });
 
@@ -83,22 +110,7 @@ export function LabelsSheet({ isOpen, initialScope, onClose }: LabelsSheetProps)
         />
       }
     >
-      <ScopeChips
-        label="Building"
-        allLabel="Whole site"
-        names={buildings}
-        value={building}
-        onChange={name => setScope({ building: name, module: null })}
-      />
-      {building !== null && (
-        <ScopeChips
-          label="Module"
-          allLabel="All modules"
-          names={modules}
-          value={module}
-          onChange={name => setScope({ building, module: name })}
-        />
-      )}
+      <ScopePicker scope={scope} onChange={setScope} />
       <View className="gap-1.5">
         <Text variant="label">Paper</Text>
         <SegmentedControl<Paper>
