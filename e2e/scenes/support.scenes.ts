@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Warehouse } from '../../dev/fixtures/warehouse';
-import type { PageTicketSummary } from '../../src/services/generated';
+import type { PageTicketSummary, TicketStatus } from '../../src/services/generated';
 import { declareQueryScenes } from '../harness/declareQueryScenes';
 import type { Device } from '../harness/Device';
 import { scene } from '../harness/scene';
@@ -10,7 +10,7 @@ import { expect } from '../harness/test';
 const LONG_SUBJECT =
   'Pallet 3 of the QSFP28 100G SR4 transceiver delivery for Hall 2 was left in the rain overnight';
 
-async function openSeededThread(device: Device, seed: Warehouse, status: string) {
+async function openSeededThread(device: Device, seed: Warehouse, status: TicketStatus) {
   const path = `/tickets?siteId=${seed.site.id}&status=${status}`;
   const { items } = await seed.buyer.api.get<PageTicketSummary>(path);
   await device.navigate('Ticket', { ticketId: items[0]?.id });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   type LayoutChangeEvent,
   Pressable,
@@ -24,6 +24,7 @@ export function FilterChips<Value extends string | null>({
   onChange,
 }: FilterChipsProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
+  const [initialValue] = useState(value);
   const { width: windowWidth } = useWindowDimensions();
 
   // A chip that is selected from the start can lie beyond the edge.
@@ -53,7 +54,7 @@ export function FilterChips<Value extends string | null>({
               key={String(option.value)}
               role="radio"
               aria-checked={isSelected}
-              onLayout={isSelected ? revealChip : undefined}
+              onLayout={option.value === initialValue ? revealChip : undefined}
               onPress={() => onChange(option.value)}
               className="min-h-12 justify-center py-1 active:opacity-70"
             >
