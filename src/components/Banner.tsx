@@ -32,8 +32,8 @@ export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }
       role={isError ? 'alert' : undefined}
       className={`gap-3 rounded-2xl px-4 py-3 ${isLargeText ? '' : 'flex-row items-center'} ${TINT_CLASSES[tone]}`}
     >
-      <View className={`flex-row items-center gap-3 ${isLargeText ? '' : 'flex-1'}`}>
-        <Icon name={icon} color={tone} />
+      <View className={`flex-row gap-3 ${isLargeText ? 'items-start' : 'flex-1 items-center'}`}>
+        <Icon isInline name={icon} color={tone} />
         <View className="flex-1 gap-0.5">
           {title && (
             <Text variant="strong" color={tone}>

@@ -53,3 +53,9 @@ it('shows a toast inside the outlet that mounted last', () => {
   act(() => result.current({ message: 'Saved' }));
   expect(screen.getByTestId('upper-sheet')).toContainElement(screen.getByText('Saved'));
 });
+
+it('hides an earlier toast when an outlet mounts', () => {
+  showToasts({ message: 'Saved' });
+  screen.rerender(<ToastOutlet />);
+  expect(screen.queryByText('Saved')).toBeNull();
+});

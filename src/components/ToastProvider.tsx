@@ -32,6 +32,8 @@ export function ToastProvider({ isSignedIn, children }: ToastProviderProps) {
   const [outletIds, setOutletIds] = useState<string[]>([]);
 
   const addOutlet = useCallback((outletId: string) => {
+    // An earlier toast would cover the title and the close button of the sheet that opens.
+    setRequest(null);
     setOutletIds(ids => [...ids, outletId]);
     return () => setOutletIds(ids => ids.filter(id => id !== outletId));
   }, []);

@@ -5,7 +5,7 @@ export function MoqBanner({ moq, onTopUp }: { moq: number; onTopUp(): void }) {
   return (
     <Banner
       tone="warning"
-      message={`The minimum order is ${formatQuantity(moq)}.`}
+      message={`The minimum order is\u00a0${formatQuantity(moq)}.`}
       action={{ label: `Top up to ${formatQuantity(moq)}`, onPress: onTopUp }}
     />
   );

@@ -21,7 +21,7 @@ export function ProductHeading({ product }: { product: Product | null }) {
         </Text>
         {product && (
           <Text variant="caption">
-            {product.partNumber} · {formatUnitPrice(product.unitPrice, currency)} each
+            {product.partNumber} · {formatUnitPrice(product.unitPrice, currency)}&nbsp;each
           </Text>
         )}
       </View>

@@ -114,7 +114,7 @@ function CartLines({ productIds, header, onRefresh }: CartContentProps & { produ
             <CartSummary />
           </ScrollContent>
         )}
-        <CartSubmitBar onShowLine={showLine} />
+        <CartSubmitBar hasSubtotal={!hasSidePane} onShowLine={showLine} />
       </View>
     </View>
   );

@@ -12,7 +12,13 @@ import { formatSubmitBlocker } from './formatSubmitBlocker';
 import { SubmitBlocker } from './SubmitBlocker';
 import { SubmitSheet } from './SubmitSheet';
 
-export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): void }) {
+interface CartSubmitBarProps {
+  /** False where the cost summary stands directly above the bar. */
+  hasSubtotal: boolean;
+  onShowLine(productId: string): void;
+}
+
+export function CartSubmitBar({ hasSubtotal, onShowLine }: CartSubmitBarProps) {
   const navigation = useNavigation();
   const site = useCurrentSite();
   const lines = useCartLines();
@@ -27,7 +33,7 @@ export function CartSubmitBar({ onShowLine }: { onShowLine(productId: string): v
   const problem = blockedLine && validateCartLine(blockedLine);
   const isBlocked = conflictCount > 0 || blockedLines.length > 0;
   // At large text, the blocker and the subtotal together would leave no room for the lines.
-  const isSubtotalShown = !(isLargeText && isBlocked);
+  const isSubtotalShown = hasSubtotal && !(isLargeText && isBlocked);
   const subtotal = formatMoney(costs.subtotal, site.currency);
 
   function openConfirmation() {

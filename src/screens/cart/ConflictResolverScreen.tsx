@@ -107,7 +107,7 @@ export function ConflictResolverScreen() {
           icon="check-all"
           tone="success"
           title="Nothing to resolve"
-          message="Your changes and your teammates' changes agree."
+          message="Everyone's changes to the cart agree."
           action={{ label: 'Open the cart', onPress: () => openTab('Cart') }}
         />
       )}

@@ -63,7 +63,7 @@ export function SubmitSheet({ isOpen, readyLines, skippedLineCount, onClose }: S
         <Banner
           tone="warning"
           title="This cart needs more than one order"
-          message={`An order holds up to ${formatCount(MAXIMUM_ALLOCATION_COUNT, 'item')}. Place this one, then submit the cart again for the other ${formatQuantity(deferredCount)}.`}
+          message={`An order restocks up to ${formatCount(MAXIMUM_ALLOCATION_COUNT, 'storage unit')}. Place this one, then submit the cart again for the other ${formatQuantity(deferredCount)}.`}
         />
       )}
       {excess && (

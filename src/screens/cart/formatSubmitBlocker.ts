@@ -9,6 +9,6 @@ export function formatSubmitBlocker({ product }: LineContent, problem: CartLineP
     case 'storage_unit_unavailable':
       return `${product?.partNumber} is allocated to a removed unit`;
     case 'below_moq':
-      return `${product?.partNumber} is below its MOQ of ${formatQuantity(problem.moq)}`;
+      return `${product?.partNumber} is below its MOQ\u00a0of\u00a0${formatQuantity(problem.moq)}`;
   }
 }

@@ -10,7 +10,9 @@ function formatLowUnitCount(count: number | undefined): string {
   if (count === undefined) {
     return 'Waiting for the catalog';
   }
-  return count === 0 ? 'Nothing is below target' : `${formatCount(count, 'unit')} below target`;
+  return count === 0
+    ? 'Nothing is below target'
+    : `${formatCount(count, 'storage unit')} below target`;
 }
 
 /** The buyer's main job. In portrait, the card overlaps the bottom of SiteStatus. */
