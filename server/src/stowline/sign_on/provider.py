@@ -37,6 +37,8 @@ def create_provider_client(settings: Settings) -> StarletteOAuth2App | None:
             "scope": "openid email",
             "code_challenge_method": "S256",
             "timeout": PROVIDER_TIMEOUT_SECONDS,
+            # Authlib makes an HTTP client for each call, which would load the certificates again.
+            "verify": httpx2.create_ssl_context(),
         },
     )
 
