@@ -65,7 +65,6 @@ test('shares an order as a document that prints to a PDF', async ({ seed, openDe
   await device.navigate('OrderDetail', { orderId: items[0].id });
 
   await device.page.getByRole('button', { name: 'Export PDF' }).click();
-  await device.page.getByRole('button', { name: 'Whole order' }).click();
 
   expect((await device.printSharedFile()).toString()).toMatch(/^%PDF/);
 });

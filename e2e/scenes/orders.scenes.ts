@@ -135,7 +135,7 @@ scene('order-export', async ({ createWarehouse, openDevice }) => {
   const warehouse = await createWarehouse(BUYER_WAREHOUSE);
   await placeOrder(warehouse, warehouse.buyer, { LONG: 1, NUT: 500 });
   const device = await openOrder(openDevice, warehouse, 'pending');
-  await getButton(device.page, 'Export PDF').click();
-  await expect(getButton(device.page, 'Whole order')).toBeVisible();
+  await getButton(device.page, "Export a supplier's copy").click();
+  await expect(device.page.getByRole('dialog')).toBeVisible();
   return device;
 });

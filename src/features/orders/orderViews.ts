@@ -1,7 +1,14 @@
 import { calculateCartCosts, calculateCartLineAmount, sumQuantities } from '../../domain/cartRules';
 import type { LineAllocation } from '../../domain/cartRules';
 import { AppError } from '../../services/AppError';
-import type { OrderAllocation, OrderLine, Site, Supplier, User } from '../../services/generated';
+import type {
+  Order,
+  OrderAllocation,
+  OrderLine,
+  Site,
+  Supplier,
+  User,
+} from '../../services/generated';
 import { zOrderRejectionDetails } from '../../services/generated/zod.gen';
 import type { OrderView } from '../../sync/orderView';
 import { createEntryId, type QueueEntry } from '../../sync/queueEntry';
@@ -94,4 +101,11 @@ export function getEntryOrder({ payload, failure }: QueueEntry<'order'>): OrderV
   }
   const storedOrder = zOrderRejectionDetails.safeParse(failure.details).data?.order;
   return storedOrder ?? { ...payload, status: 'failed', failReason: failure.code };
+}
+
+/** Returns null for an order that is still queued, or that the server refused. */
+export function getPlacedOrder(order: OrderView): Order | null {
+  const { status, number } = order;
+  const isPlaced = status !== 'queued' && status !== 'failed' && number !== null;
+  return isPlaced ? { ...order, status, number } : null;
 }

@@ -7,7 +7,7 @@ import {
   returnOrderToCart,
   withdrawOrder,
 } from '../../features/orders/orderThunks';
-import type { OrderView } from '../../features/orders/orderViews';
+import { getPlacedOrder, type OrderView } from '../../features/orders/orderViews';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -104,17 +104,17 @@ interface OrderActionsProps extends ActionProps {
 }
 
 export function OrderActions({ canWithdraw, canReturnToCart, ...props }: OrderActionsProps) {
-  const { status, number, lines } = props.order;
-  if (status === 'queued') {
+  const placedOrder = getPlacedOrder(props.order);
+  if (props.order.status === 'queued') {
     return canWithdraw ? <QueuedOrderActions {...props} /> : null;
   }
-  if (status === 'failed' || number === null) {
+  if (placedOrder === null) {
     return canReturnToCart ? <FailedOrderActions {...props} /> : null;
   }
   return (
     <ButtonBar>
-      <ReorderButton lines={lines} />
-      <ExportPdfButton order={{ ...props.order, status, number }} />
+      <ReorderButton lines={placedOrder.lines} />
+      <ExportPdfButton order={placedOrder} />
     </ButtonBar>
   );
 }

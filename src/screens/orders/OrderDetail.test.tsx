@@ -100,8 +100,14 @@ describe('Reorder', () => {
 });
 
 describe('Export PDF', () => {
+  const rail = createProduct({ supplierId: '00000000-0000-4000-8000-000000000007' });
+  const linesOfTwoSuppliers = [
+    createOrderLine(optic, bin),
+    createOrderLine(rail, bin, { supplierName: 'Rackwell' }),
+  ];
+
   it('opens the share sheet with the file', async () => {
-    const { user, device } = await openOrder();
+    const { user, device } = await openOrder({ lines: linesOfTwoSuppliers });
 
     await user.press(screen.getByText('Export PDF'));
 
@@ -113,11 +119,9 @@ describe('Export PDF', () => {
   });
 
   it("offers each supplier's copy of an order with several suppliers", async () => {
-    const rail = createProduct({ supplierId: '00000000-0000-4000-8000-000000000007' });
-    const railLine = createOrderLine(rail, bin, { supplierName: 'Rackwell' });
-    const { user, device } = await openOrder({ lines: [createOrderLine(optic, bin), railLine] });
+    const { user, device } = await openOrder({ lines: linesOfTwoSuppliers });
 
-    await user.press(screen.getByText('Export PDF'));
+    await user.press(screen.getByText("Export a supplier's copy"));
     await user.press(await screen.findByText('Rackwell'));
 
     expect(device.services.pdfRenderer.render).toHaveBeenCalledWith(

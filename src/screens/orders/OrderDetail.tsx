@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import {
   Banner,
   Card,
   DetailSkeleton,
   Divider,
-  ListRow,
   QueryView,
   ScrollContent,
   SectionTitle,
@@ -14,9 +12,10 @@ import {
 } from '../../components';
 import { CostSummary } from '../../components/CostSummary';
 import { DeliveryDetails } from '../../components/DeliveryDetails';
+import { ReportProblemRow } from '../../components/ReportProblemRow';
 import { formatDateTime } from '../../domain/formatDate';
 import { ORDER_STATUSES } from '../../domain/orderStatus';
-import type { OrderView } from '../../features/orders/orderViews';
+import { getPlacedOrder, type OrderView } from '../../features/orders/orderViews';
 import { useOrder } from '../../features/orders/useOrder';
 import { OrderActions } from './OrderActions';
 import { OrderFailureCard } from './OrderFailureCard';
@@ -24,6 +23,7 @@ import { OrderLines } from './OrderLines';
 import { OrderShipments } from './OrderShipments';
 import { getOrderTitle } from './orderTexts';
 import { OrderTimeline } from './OrderTimeline';
+import { SupplierCopyRow } from './SupplierCopyRow';
 
 const NOT_FOUND = {
   title: 'Order not found',
@@ -50,21 +50,13 @@ function OrderHeader({ order }: { order: OrderView }) {
   );
 }
 
-function ReportProblemRow({ id, number }: { id: string; number: string }) {
-  const navigation = useNavigation();
+function ReportOrderRow({ id, number }: { id: string; number: string }) {
   const prefill = { subject: `Problem with order ${number}`, order: { id, number } };
-  return (
-    <ListRow
-      icon="lifebuoy"
-      title="Report a problem"
-      subtitle="Ask the helpdesk about this order"
-      hasChevron
-      onPress={() => navigation.navigate('NewTicket', { prefill })}
-    />
-  );
+  return <ReportProblemRow recordName="order" prefill={prefill} />;
 }
 
 function OrderSections({ order }: { order: OrderView }) {
+  const placedOrder = getPlacedOrder(order);
   return (
     <>
       {order.status === 'queued' && (
@@ -81,7 +73,8 @@ function OrderSections({ order }: { order: OrderView }) {
       <OrderLines order={order} />
       <SectionTitle title="Costs" />
       <CostSummary costs={order} currency={order.currency} />
-      {order.number && <ReportProblemRow id={order.id} number={order.number} />}
+      {placedOrder && <SupplierCopyRow order={placedOrder} />}
+      {order.number && <ReportOrderRow id={order.id} number={order.number} />}
     </>
   );
 }
