@@ -32,6 +32,26 @@ it('shows the quantities of a receipt', async () => {
   );
 });
 
+it("names a line's storage unit without a quantity to put away", async () => {
+  const partialLine = createShipmentLine({ expectedQty: 20, receivedQty: 12 });
+  const partialShipment = createShipment({ lines: [partialLine] });
+  const app = await renderShipments(partialShipment);
+
+  await app.navigate('ShipmentDetail', { shipmentId: partialShipment.id });
+
+  expect(await screen.findByText(/^B-014 · /)).toBeOnTheScreen();
+});
+
+it('starts a ticket about a shipment that has not arrived', async () => {
+  const lateShipment = createShipment();
+  const app = await renderShipments(lateShipment);
+  await app.navigate('ShipmentDetail', { shipmentId: lateShipment.id });
+
+  await app.user.press(await screen.findByText('Report a problem'));
+
+  expect(await screen.findByDisplayValue('Problem with shipment IAD1-00001-S1')).toBeOnTheScreen();
+});
+
 it('copies the tracking number', async () => {
   const { user, device } = await openDetail();
 

@@ -1,4 +1,6 @@
 import { DetailSkeleton, QueryView, ScrollContent, SectionTitle } from '../../components';
+import { ReportProblemRow } from '../../components/ReportProblemRow';
+import { createShipmentReport, hasProblemReceipt } from '../../domain/receiving/problemReport';
 import { useShipment } from '../../features/shipments/useShipment';
 import { ReceiptHistory } from './ReceiptHistory';
 import { ReceiptReviewCard } from './ReceiptReviewCard';
@@ -19,6 +21,9 @@ export function ShipmentDetail({ shipmentId }: { shipmentId: string }) {
             <SectionTitle title="Contents" />
             <ShipmentLines lines={shipment.lines} />
             <ReceiptHistory shipment={shipment} queuedEntries={queuedEntries} />
+            {!hasProblemReceipt(shipment) && (
+              <ReportProblemRow recordName="shipment" prefill={createShipmentReport(shipment)} />
+            )}
           </ScrollContent>
           {!entryToReview && <ReceiveBar shipment={shipment} />}
         </>

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from '../../components';
-import { getUncountedQuantity } from '../../domain/receiving/lineRules';
 import type { ShipmentLine } from '../../services/generated';
 import { LineChips } from './LineChips';
 import { LineProgress } from './LineProgress';
@@ -16,7 +15,7 @@ export function ShipmentLines({ lines }: { lines: ShipmentLine[] }) {
           <View className="gap-2.5 p-4">
             <LineProgress line={line} />
             <LineChips {...line} excessQuantity={line.receivedQty - line.expectedQty} />
-            <UnitShares allocations={line.allocations} quantity={getUncountedQuantity(line)} />
+            <UnitShares allocations={line.allocations} />
           </View>
         </Fragment>
       ))}

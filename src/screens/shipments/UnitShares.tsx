@@ -7,12 +7,12 @@ import type { ShipmentAllocation } from '../../services/generated';
 
 interface UnitSharesProps {
   allocations: ShipmentAllocation[];
-  /** The pieces to put away. With 0, the units are listed without quantities. */
-  quantity: number;
+  /** The pieces to put away. With none, the units are listed without quantities. */
+  quantity?: number;
 }
 
 /** Where a line's pieces go. */
-export function UnitShares({ allocations, quantity }: UnitSharesProps) {
+export function UnitShares({ allocations, quantity = 0 }: UnitSharesProps) {
   const shares = distributeQuantity(quantity, allocations).filter(
     share => quantity === 0 || share.quantity > 0,
   );
