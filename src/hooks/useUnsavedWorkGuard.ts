@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation, usePreventRemove, usePreventRemoveContext } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 import { type ConfirmationRequest, useConfirmation } from './useConfirmation';
 
 const DISCARD_REQUEST: ConfirmationRequest = {
@@ -31,4 +31,21 @@ export function useUnsavedWorkGuard(
   return useCallback(() => {
     isLeavingAllowed.current = true;
   }, []);
+}
+
+/**
+ * A site switch replaces the navigator, which closes every screen without asking its guard. Await
+ * the returned function first: it resolves with false if the user keeps a screen's unsaved work.
+ */
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const confirm = useConfirmation();
+  const { preventedRoutes } = usePreventRemoveContext();
+  // A scan result keeps the function while the user goes on editing.
+  const hasUnsavedWork = useRef(false);
+
+  useEffect(() => {
+    hasUnsavedWork.current = Object.values(preventedRoutes).some(route => route.preventRemove);
+  }, [preventedRoutes]);
+
+  return async () => !hasUnsavedWork.current || confirm(DISCARD_REQUEST);
 }

@@ -4,10 +4,9 @@ import {
   type ProductCodes,
 } from '../../database/productQueries';
 import { getStorageUnitByBarcode, getStorageUnitsById } from '../../database/storageUnitQueries';
-import type { Site, StorageUnit } from '../../services/generated';
-import { zStorageUnitMatches } from '../../services/generated/zod.gen';
+import type { StorageUnit } from '../../services/generated';
 import type { AppThunk } from '../../store';
-import { selectCurrentSiteId, selectSites } from '../sites/sitesSlice';
+import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { applyPendingChanges, selectPendingUnitChanges } from '../stock/pendingUnitChanges';
 import { rowsLoaded, selectCatalog, type CatalogTable } from './catalogSlice';
 import { readCatalog } from './readCatalog';
@@ -65,19 +64,4 @@ export function findStorageUnitByBarcode(
 
 export function findProductsByCode(codes: ProductCodes) {
   return readCatalog(database => getProductsByCode(database, codes));
-}
-
-/** Asks the server which of the user's other sites has a unit with this barcode. */
-export function findUnitSite(barcode: string): AppThunk<Promise<Site | null>> {
-  return async (_dispatch, getState, { getApiClient }) => {
-    const { items } = await getApiClient().request({
-      path: '/storage-units',
-      params: { barcode },
-      schema: zStorageUnitMatches,
-    });
-    const otherSites = selectSites(getState()).filter(
-      site => site.id !== selectCurrentSiteId(getState()),
-    );
-    return otherSites.find(site => items.some(unit => unit.siteId === site.id)) ?? null;
-  };
 }

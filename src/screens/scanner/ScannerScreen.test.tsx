@@ -140,6 +140,17 @@ describe('storage unit mode', () => {
     expect(await screen.findByLabelText(/^Change site, .*Dallas North/)).toBeOnTheScreen();
   });
 
+  it('asks before a site switch discards unsaved rows', async () => {
+    const app = await renderWarehouse();
+    await app.navigate('Allocation', { productId: product.id, storageUnitId: unit.id });
+    await screen.findByDisplayValue('32');
+    await scanWithCamera(app, parameters, otherSiteUnit.barcode);
+
+    await app.user.press(await screen.findByRole('button', { name: 'Switch to DAL2' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('says that the unit is not found when the server is unreachable', async () => {
     const app = await renderWarehouse();
     app.server.setReachable(false);
