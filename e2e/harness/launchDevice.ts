@@ -13,6 +13,8 @@ export interface DeviceOptions {
   isCameraAllowed?: boolean;
   /** The `stowline://` link that starts the app. */
   launchUrl?: string;
+  /** Runs before the app sends its first request for `user`. */
+  beforeSignIn?(device: Device): Promise<void>;
 }
 
 interface LaunchDependencies {
@@ -24,7 +26,7 @@ interface LaunchDependencies {
 
 export async function launchDevice(
   { browser, backend, sizeName, consoleProblems }: LaunchDependencies,
-  { user, site, isCameraAllowed = true, launchUrl }: DeviceOptions = {},
+  { user, site, isCameraAllowed = true, launchUrl, beforeSignIn }: DeviceOptions = {},
 ): Promise<Device> {
   const context = await browser.newContext({ permissions: ['clipboard-read', 'clipboard-write'] });
   watchConsole(context, backend.serverUrl, consoleProblems);
@@ -37,6 +39,7 @@ export async function launchDevice(
   await device.waitForLaunch();
   await device.setCameraAllowed(isCameraAllowed);
 
+  await beforeSignIn?.(device);
   if (user) {
     const siteId = site === null ? null : (site?.id ?? user.mainSiteId);
     await page.evaluate(request => window.appShortcuts.signIn(request.session, request.siteId), {

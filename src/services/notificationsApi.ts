@@ -16,12 +16,6 @@ export const notificationsApi = api.injectEndpoints({
       providesTags: ['Notification'],
       onQueryStarted: saveForOffline,
     }),
-    getUnreadCount: build.query<number, void>({
-      query: () => ({ path: '/notifications', params: { limit: 1 }, schema: zNotificationFeed }),
-      transformResponse: (feed: NotificationFeed) => feed.unreadCount,
-      providesTags: ['Notification'],
-      onQueryStarted: saveForOffline,
-    }),
     markNotificationRead: build.mutation<void, string>({
       query: id => ({ path: `/notifications/${id}/read`, method: 'POST', schema: z.void() }),
       invalidatesTags: ['Notification'],

@@ -98,8 +98,12 @@ it('marks all as read', async () => {
   expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
 });
 
-it('shows the saved feed offline', async () => {
-  const app = await renderFeed([createNotification()]);
+it('shows the feed offline without an earlier visit', async () => {
+  const app = await renderApp({
+    arrange: ({ server }) =>
+      server.setResponse('listNotifications', createFeed([createNotification()])),
+  });
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
   app.device.setOnline(false);
   await app.restart();
 
