@@ -10,11 +10,11 @@ export interface Session extends SignInResult {
 
 interface SessionState {
   current: Session | null;
-  /** True if the server, and not the user, ended the last session. */
-  isExpired: boolean;
+  /** The email of the last session if the server, and not the user, ended it. */
+  expiredEmail: string | null;
 }
 
-const initialState: SessionState = { current: null, isExpired: false };
+const initialState: SessionState = { current: null, expiredEmail: null };
 
 const sessionSlice = createSlice({
   name: 'session',
@@ -25,12 +25,15 @@ const sessionSlice = createSlice({
       { payload }: PayloadAction<{ session: Session; records: Records }>,
     ) => ({
       current: payload.session,
-      isExpired: false,
+      expiredEmail: null,
     }),
-    sessionEnded: (_state, { payload }: PayloadAction<{ isExpired: boolean }>) => ({
-      current: null,
-      isExpired: payload.isExpired,
-    }),
+    sessionEnded(state, { payload }: PayloadAction<{ isExpired: boolean }>) {
+      // Several requests may each report the same expiry.
+      if (state.current) {
+        state.expiredEmail = payload.isExpired ? state.current.user.email : null;
+        state.current = null;
+      }
+    },
     userRefreshed(state, { payload }: PayloadAction<User>) {
       if (state.current) {
         state.current.user = payload;
@@ -50,7 +53,7 @@ export function getAccountKey({ serverUrl, user }: Session): string {
 export const selectSession = (state: RootState) => state.session.current;
 export const selectUser = (state: RootState) => state.session.current?.user ?? null;
 export const selectToken = (state: RootState) => state.session.current?.token ?? null;
-export const selectIsSessionExpired = (state: RootState) => state.session.isExpired;
+export const selectExpiredEmail = (state: RootState) => state.session.expiredEmail;
 export const selectAccountKey = (state: RootState) =>
   state.session.current && getAccountKey(state.session.current);
 

@@ -10,7 +10,7 @@ export function useInboundSummary() {
   return {
     inboundCount: inboundShipments?.length,
     dueToday: listGroup('today'),
-    overdueCount: listGroup('overdue').length,
+    overdue: listGroup('overdue'),
     shipmentIdsToReview: idsToReview,
   };
 }

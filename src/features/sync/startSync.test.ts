@@ -18,7 +18,7 @@ import { selectCatalogStatus } from '../catalog/useCatalogStatus';
 import { foregroundChanged, selectIsOffline } from '../connectivity/connectivitySlice';
 import { selectUnsentWork } from '../queue/queueSelectors';
 import { selectSavedQuery } from '../records/recordsSelectors';
-import { selectIsSessionExpired } from '../session/sessionSlice';
+import { selectExpiredEmail } from '../session/sessionSlice';
 import { selectSavedOpenShipments } from '../shipments/receiptSelectors';
 import { selectCurrentSiteId } from '../sites/sitesSlice';
 import { switchSite } from '../sites/sitesThunks';
@@ -126,7 +126,7 @@ describe('the socket', () => {
 
     server.closeSockets(4401);
 
-    expect(selectIsSessionExpired(store.getState())).toBe(true);
+    expect(selectExpiredEmail(store.getState())).not.toBeNull();
   });
 
   it('leaves a site that the user has lost access to', async () => {

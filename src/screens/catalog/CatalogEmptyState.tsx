@@ -1,4 +1,5 @@
 import { EmptyState, ErrorState, ListSkeleton, OfflineState } from '../../components';
+import type { Action } from '../../components/Button';
 import { useCatalogStatus } from '../../features/catalog/useCatalogStatus';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -6,12 +7,12 @@ import { useSyncNow } from '../../hooks/useSyncNow';
 import { getErrorMessage } from '../../services/errorMessages';
 
 interface CatalogEmptyStateProps {
-  isFiltered: boolean;
-  onClearFilters(): void;
+  /** Removes a filter. Undefined while the list has none. */
+  widenAction: Action | undefined;
 }
 
 /** Says why the catalog lists nothing. */
-export function CatalogEmptyState({ isFiltered, onClearFilters }: CatalogEmptyStateProps) {
+export function CatalogEmptyState({ widenAction }: CatalogEmptyStateProps) {
   const isOffline = useAppSelector(selectIsOffline);
   const { syncedAt, error } = useCatalogStatus();
   const { syncNow } = useSyncNow();
@@ -31,13 +32,13 @@ export function CatalogEmptyState({ isFiltered, onClearFilters }: CatalogEmptySt
       <ListSkeleton />
     );
   }
-  if (isFiltered) {
+  if (widenAction) {
     return (
       <EmptyState
         icon="magnify"
         title="No matching products"
         message="Try part of the part number, the manufacturer or the name."
-        action={{ label: 'Show all products', onPress: onClearFilters }}
+        action={widenAction}
       />
     );
   }

@@ -59,6 +59,15 @@ it('offers all products when nothing matches', async () => {
   expect(await screen.findByText('Rail kit')).toBeOnTheScreen();
 });
 
+it('keeps the search term when it widens to all suppliers', async () => {
+  await renderCatalog();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Rackworks' }));
+  searchProducts('transceiver');
+  fireEvent.press(await screen.findByRole('button', { name: 'Search all suppliers' }));
+  await screen.findByText('10G SR transceiver');
+  expect(screen.getByLabelText('Search products')).toHaveDisplayValue('transceiver');
+});
+
 it('says when the site has no products', async () => {
   await renderCatalog({});
   expect(await screen.findByText('No products for this site.')).toBeOnTheScreen();

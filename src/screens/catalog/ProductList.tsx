@@ -38,9 +38,14 @@ export function ProductList({ selectedProductId, onSelect }: ProductListProps) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [term, supplierId]);
 
-  function clearFilters() {
-    setTerm('');
-    setSupplierId(null);
+  function getWidenAction() {
+    if (supplierId !== null) {
+      return { label: 'Search all suppliers', onPress: () => setSupplierId(null) };
+    }
+    if (term.trim() !== '') {
+      return { label: 'Show all products', onPress: () => setTerm('') };
+    }
+    return undefined;
   }
 
   function renderEmptyState() {
@@ -50,8 +55,7 @@ export function ProductList({ selectedProductId, onSelect }: ProductListProps) {
     if (search.error) {
       return <ErrorState message={getErrorMessage(search.error)} onRetry={refreshCatalog} />;
     }
-    const isFiltered = term.trim() !== '' || supplierId !== null;
-    return <CatalogEmptyState isFiltered={isFiltered} onClearFilters={clearFilters} />;
+    return <CatalogEmptyState widenAction={getWidenAction()} />;
   }
 
   return (

@@ -105,14 +105,26 @@ it('counts the orders that are queued offline', async () => {
   expect(await screen.findByText('Offline – 1 order queued')).toBeOnTheScreen();
 });
 
-it('opens the one shipment that arrives today', async () => {
-  const shipment = createShipment({ eta: format(Date.now(), 'yyyy-MM-dd') });
+it.each([
+  ['1 shipment arriving today', Date.now()],
+  ['1 shipment overdue', Date.now() - EIGHT_DAYS_MS],
+])('opens the shipment of "%s"', async (name, eta) => {
+  const shipment = createShipment({ eta: format(eta, 'yyyy-MM-dd') });
   await renderApp({
     arrange: ({ server }) => {
       server.setResponse('listShipments', { items: [shipment], nextCursor: null });
       server.setResponse('getShipment', shipment);
     },
   });
-  fireEvent.press(await screen.findByRole('button', { name: '1 shipment arriving today' }));
+  fireEvent.press(await screen.findByRole('button', { name }));
   expect(await screen.findByText(shipment.trackingNumber)).toBeOnTheScreen();
+});
+
+it('opens the one order that failed', async () => {
+  const app = await openCart();
+  app.server.setError('submitOrder', 422, 'invalid_request');
+  await submitCart(app);
+  await app.openTab('Home');
+  fireEvent.press(await screen.findByRole('button', { name: "1 order didn't go through" }));
+  expect(await screen.findByRole('button', { name: 'Return to cart' })).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ interface AttentionItem {
 function useReceivingItems(): AttentionItem[] {
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const { dueToday, overdueCount, shipmentIdsToReview } = useInboundSummary();
+  const { dueToday, overdue, shipmentIdsToReview } = useInboundSummary();
 
   function openShipments([shipmentId, ...otherIds]: string[]) {
     if (shipmentId !== undefined && otherIds.length === 0) {
@@ -41,12 +41,12 @@ function useReceivingItems(): AttentionItem[] {
       onPress: () => openShipments(shipmentIdsToReview),
     },
     {
-      count: overdueCount,
+      count: overdue.length,
       icon: 'truck-alert-outline',
       tone: 'warning',
-      title: `${formatCount(overdueCount, 'shipment')} overdue`,
+      title: `${formatCount(overdue.length, 'shipment')} overdue`,
       subtitle: 'Check with the carrier',
-      onPress: () => openTab('Shipments'),
+      onPress: () => openShipments(overdue.map(shipment => shipment.id)),
     },
     {
       count: dueToday.length,
@@ -65,18 +65,27 @@ export function useAttentionItems(): AttentionItem[] {
   const openTab = useOpenTab();
   const { data: summary } = useSiteSummary();
   const conflictCount = useCartConflicts().length;
-  const failedOrderCount = useAppSelector(state => selectFailedOrders(state).length);
+  const failedOrders = useAppSelector(selectFailedOrders);
   const receivingItems = useReceivingItems();
   const replyCount = summary?.unreadTicketCount ?? 0;
 
+  function openFailedOrders() {
+    const [order, ...otherOrders] = failedOrders;
+    if (order !== undefined && otherOrders.length === 0) {
+      navigation.navigate('OrderDetail', { orderId: order.id });
+    } else {
+      openTab('Orders');
+    }
+  }
+
   const items: AttentionItem[] = [
     {
-      count: failedOrderCount,
+      count: failedOrders.length,
       icon: 'alert-circle-outline',
       tone: 'danger',
-      title: `${formatCount(failedOrderCount, 'order')} didn't go through`,
+      title: `${formatCount(failedOrders.length, 'order')} didn't go through`,
       subtitle: 'See why and return the lines to the cart',
-      onPress: () => openTab('Orders'),
+      onPress: openFailedOrders,
     },
     {
       count: conflictCount,

@@ -65,6 +65,13 @@ describe('the email step', () => {
     await pressButton('Sync now');
     expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
   });
+
+  it('fills in the email of the expired session', async () => {
+    const { server } = await renderApp();
+    server.setError('getCatalogPage', 401, 'unauthorized');
+    await pressButton('Sync now');
+    expect(await screen.findByLabelText('Work email')).toHaveDisplayValue(EMAIL);
+  });
 });
 
 describe('the code step', () => {

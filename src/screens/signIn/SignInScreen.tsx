@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Card } from '../../components';
 import { FormScrollView } from '../../components/FormScrollView';
-import { selectIsSessionExpired } from '../../features/session/sessionSlice';
+import { selectExpiredEmail } from '../../features/session/sessionSlice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { BrandHeader, BrandPane } from './Brand';
@@ -15,7 +15,7 @@ import { useCodeRequest } from './useCodeRequest';
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const isSideBySide = useIsShortWindow();
-  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const expiredEmail = useAppSelector(selectExpiredEmail);
   const codeRequest = useCodeRequest();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
 
@@ -40,7 +40,7 @@ export function SignInScreen() {
             style={{ paddingBottom: insets.bottom + 8 }}
           >
             <Card hasPadding={false} className={isSideBySide ? 'gap-2 p-4' : 'gap-4 p-5'}>
-              {isSessionExpired && !isEnteringCode && (
+              {expiredEmail !== null && !isEnteringCode && (
                 <Banner
                   tone="info"
                   icon="clock-outline"
@@ -51,7 +51,10 @@ export function SignInScreen() {
               {isEnteringCode ? (
                 <CodeForm codeRequest={codeRequest} onBack={() => setIsEnteringCode(false)} />
               ) : (
-                <EmailForm initialEmail={codeRequest.email} onSubmit={sendFirstCode} />
+                <EmailForm
+                  initialEmail={codeRequest.email || (expiredEmail ?? '')}
+                  onSubmit={sendFirstCode}
+                />
               )}
             </Card>
             {!isEnteringCode && <ServerAddress />}

@@ -9,7 +9,7 @@ import { selectQueuedQuantity } from '../../features/orders/orderSelectors';
 import { submitOrder } from '../../features/orders/orderThunks';
 import { retryQueue } from '../../features/queue/drainQueue';
 import { selectUnsentWork } from '../../features/queue/queueSelectors';
-import { selectIsSessionExpired } from '../../features/session/sessionSlice';
+import { selectExpiredEmail } from '../../features/session/sessionSlice';
 import { endSession } from '../../features/session/sessionThunks';
 import { REQUEST_TIMEOUT_MS } from '../../services/runWithTimeout';
 
@@ -152,7 +152,7 @@ describe('an answer that is not final', () => {
     buyer.network.addFault(ORDER_REQUEST, async () => createErrorResponse(401, 'invalid_token'));
 
     await buyer.dispatch(retryQueue());
-    expect(selectIsSessionExpired(buyer.state)).toBe(true);
+    expect(selectExpiredEmail(buyer.state)).not.toBeNull();
     expect(await site.fetchOrders()).toEqual([]);
 
     await buyer.signIn(site.buyer);
