@@ -15,7 +15,7 @@ export interface EmptyStateProps {
 }
 
 const LAYOUTS = {
-  column: { rootClass: 'py-10', bodyClass: 'items-center', textClass: 'text-center' },
+  column: { rootClass: 'py-5', bodyClass: 'items-center', textClass: 'text-center' },
   row: { rootClass: 'flex-row py-3', bodyClass: 'shrink items-start', textClass: '' },
 };
 

@@ -3,7 +3,7 @@ import type { TicketPrefill } from '../domain/ticketPrefill';
 import { ListRow } from './ListRow';
 
 interface ReportProblemRowProps {
-  recordName: 'order' | 'shipment';
+  recordName: 'order' | 'shipment' | 'invoice';
   prefill: TicketPrefill;
 }
 

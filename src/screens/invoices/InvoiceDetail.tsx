@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   Banner,
-  Button,
   Card,
   DetailSkeleton,
   KeyValueList,
@@ -9,6 +8,7 @@ import {
   ScrollContent,
   SectionTitle,
 } from '../../components';
+import { ReportProblemRow } from '../../components/ReportProblemRow';
 import { formatCount } from '../../domain/formatQuantity';
 import { createInvoicePrefill } from '../../domain/invoiceDifferences';
 import { formatMoney } from '../../domain/money';
@@ -40,8 +40,8 @@ function InvoiceTotals({ invoice: { subtotal, charges, total, currency } }: { in
 function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh(): unknown }) {
   const navigation = useNavigation();
   const { flaggedLineCount, lines, currency } = invoice;
-  const reportProblem = () =>
-    navigation.navigate('NewTicket', { prefill: createInvoicePrefill(invoice) });
+  const prefill = createInvoicePrefill(invoice);
+  const reportProblem = () => navigation.navigate('NewTicket', { prefill });
 
   return (
     <>
@@ -62,15 +62,7 @@ function InvoiceContent({ invoice, onRefresh }: { invoice: Invoice; onRefresh():
         ))}
         <SectionTitle title="Charges and total" />
         <InvoiceTotals invoice={invoice} />
-        {flaggedLineCount === 0 && (
-          <Button
-            label="Report a problem"
-            icon="message-alert-outline"
-            variant="text"
-            size="medium"
-            onPress={reportProblem}
-          />
-        )}
+        {flaggedLineCount === 0 && <ReportProblemRow recordName="invoice" prefill={prefill} />}
       </ScrollContent>
       <DownloadBar invoice={invoice} />
     </>
