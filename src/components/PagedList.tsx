@@ -13,6 +13,9 @@ const ROW_CLASS = `${COLUMN_CLASS} pb-3`;
 // A new first row must come into view, instead of the list holding its position below it.
 const SCROLL_ANCHORING = { disabled: true };
 
+// By default, FlashList fills the screen two rows at a time, with a commit and a layout for each.
+const FIRST_DRAW_PROPS = { initialDrawBatchSize: 10 };
+
 interface PagedListProps<Item> {
   items: readonly Item[];
   renderItem(item: Item, index: number): ReactElement | null;
@@ -83,6 +86,7 @@ export function PagedList<Item>({
       }
       refreshControl={refreshControl}
       onEndReached={onEndReached && (() => setIsEndReached(true))}
+      overrideProps={FIRST_DRAW_PROPS}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

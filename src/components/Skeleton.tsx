@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Card } from './Card';
 
+const APPEARANCE_DELAY_MS = 150;
 const PULSE_DURATION_MS = 900;
 const LIST_ROW_COUNT = 7;
 
@@ -15,7 +16,7 @@ export function Skeleton({ className }: { className: string }) {
   return <View className={`rounded-lg bg-neutral-tint ${className}`} />;
 }
 
-export function SkeletonGroup({ children }: PropsWithChildren) {
+function Pulse({ children }: PropsWithChildren) {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -24,14 +25,30 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   }, [opacity]);
 
   return (
-    <Animated.View
+    <Animated.View style={pulseStyle}>
+      <View className="w-full max-w-content gap-3 self-center p-4">{children}</View>
+    </Animated.View>
+  );
+}
+
+/** Starts blank: saved data arrives within a few frames, and a skeleton would only delay it. */
+export function SkeletonGroup({ children }: PropsWithChildren) {
+  const [isShown, setIsShown] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), APPEARANCE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.group, pulseStyle]}
+      className="shrink grow overflow-hidden"
     >
-      <View className="w-full max-w-content gap-3 self-center p-4">{children}</View>
-    </Animated.View>
+      {isShown && <Pulse>{children}</Pulse>}
+    </View>
   );
 }
 
@@ -73,5 +90,3 @@ export function DetailSkeleton() {
     </SkeletonGroup>
   );
 }
-
-const styles = StyleSheet.create({ group: { flexShrink: 1, flexGrow: 1, overflow: 'hidden' } });
