@@ -19,10 +19,15 @@ class Part(Protocol):
     def part_number(self) -> str: ...
 
 
+def fold_case(text: str) -> str:
+    """`casefold` alone turns "İ" into two characters, so that "izole" would not find "İZOLE"."""
+    return text.casefold().replace("i\N{COMBINING DOT ABOVE}", "i")
+
+
 def create_search_text(parts: Iterable[Part], *other_values: str) -> str:
     values = [value for part in parts for value in (part.name, part.part_number)]
-    return "\n".join([*other_values, *values]).casefold()
+    return fold_case("\n".join([*other_values, *values]))
 
 
 def contains_search(search_text: InstrumentedAttribute[str], search: str) -> ColumnElement[bool]:
-    return func.strpos(search_text, search.casefold()) > 0
+    return func.strpos(search_text, fold_case(search)) > 0

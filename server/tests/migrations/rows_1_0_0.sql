@@ -25,7 +25,7 @@ INSERT INTO suppliers (id, organization_id, name, order_email) VALUES
 
 INSERT INTO products (id, site_id, supplier_id, import_key, part_number, manufacturer, name, supplier_sku, gtin, pack_quantity, specs, unit_price, moq, lead_time_days, is_deleted, updated_at) VALUES
 	('69280459-3c93-4fdb-8b4f-5d8d4a3135c6', 'afb0d006-1e08-4a1a-a245-b0502614baab', '04985782-8a9a-416a-b785-bd8366980877', 'SP-100', 'SP-100', 'Acme', 'Überspannungsschutz', NULL, NULL, 1, '{}', 10.00, 1, NULL, false, '2027-01-10 13:38:28.658075+00'),
-	('feb415cd-8080-45d3-a4da-f1664b74bc4e', 'afb0d006-1e08-4a1a-a245-b0502614baab', '04985782-8a9a-416a-b785-bd8366980877', 'CAB-3M', 'CAB-3M', 'Acme', 'Patch cable', NULL, NULL, 1, '{}', 10.00, 5, NULL, false, '2027-01-10 13:38:28.66735+00');
+	('feb415cd-8080-45d3-a4da-f1664b74bc4e', 'afb0d006-1e08-4a1a-a245-b0502614baab', '04985782-8a9a-416a-b785-bd8366980877', 'CAB-3M', 'CAB-3M', 'Acme', 'İZOLE KABLO', NULL, NULL, 1, '{}', 10.00, 5, NULL, false, '2027-01-10 13:38:28.66735+00');
 
 INSERT INTO storage_units (id, site_id, product_id, building, module, unit_code, kind, barcode, restock_target, on_hand, imported_on_hand, counted_at, is_deleted, updated_at) VALUES
 	('a13ed0c0-3503-4590-95d0-28f3a423ef29', 'afb0d006-1e08-4a1a-a245-b0502614baab', NULL, 'B1', 'M1', 'A-01', 'bin', 'BIN-1', 50, 3, 0, NULL, false, '2027-01-10 13:38:28.994842+00');
@@ -45,7 +45,7 @@ INSERT INTO invoice_charges (id, invoice_id, "position", label, amount) VALUES
 
 INSERT INTO order_lines (id, order_id, product_id, supplier_id, "position", name, part_number, manufacturer, supplier_sku, quantity, unit_price, amount) VALUES
 	('a93dce21-3869-4b13-9047-f4f074246d52', 'a97a5194-6f51-4eec-be1e-ffd241d6638e', '69280459-3c93-4fdb-8b4f-5d8d4a3135c6', '04985782-8a9a-416a-b785-bd8366980877', 0, 'Überspannungsschutz', 'SP-100', 'Acme', NULL, 4, 10.00, 40.00),
-	('d21cc1a6-09f7-4f02-9062-d8b36621c382', 'a97a5194-6f51-4eec-be1e-ffd241d6638e', 'feb415cd-8080-45d3-a4da-f1664b74bc4e', '04985782-8a9a-416a-b785-bd8366980877', 1, 'Patch cable', 'CAB-3M', 'Acme', NULL, 10, 10.00, 100.00);
+	('d21cc1a6-09f7-4f02-9062-d8b36621c382', 'a97a5194-6f51-4eec-be1e-ffd241d6638e', 'feb415cd-8080-45d3-a4da-f1664b74bc4e', '04985782-8a9a-416a-b785-bd8366980877', 1, 'İZOLE KABLO', 'CAB-3M', 'Acme', NULL, 10, 10.00, 100.00);
 
 INSERT INTO invoice_lines (id, invoice_id, order_line_id, "position", description, quantity, unit_price, amount) VALUES
 	('afa1ce22-d64b-44fd-b8e9-b5a0d56fd60a', '4edd3c6c-4d8c-4a5c-9196-1edd51349ca2', NULL, 0, 'Patch cable', 1, 10.00, 10.00);

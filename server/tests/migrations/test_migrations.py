@@ -80,5 +80,12 @@ async def test_search_finds_an_upgraded_shipment_by_its_own_lines(list_upgraded_
     assert await list_upgraded_numbers("/shipments", search="cab-3m") == ["ASH-00001-S2"]
 
 
+@pytest.mark.parametrize(
+    ("path", "number"), [("/orders", "ASH-00001"), ("/shipments", "ASH-00001-S2")]
+)
+async def test_search_matches_an_upgraded_dotted_capital_i(list_upgraded_numbers, path, number):
+    assert await list_upgraded_numbers(path, search="izole") == [number]
+
+
 async def test_identifier_finds_an_upgraded_shipment(list_upgraded_numbers):
     assert await list_upgraded_numbers("/shipments", identifier="1Z999AA1") == ["ASH-00001-S1"]

@@ -78,3 +78,10 @@ async def test_detail_keeps_the_name_at_the_time_of_the_order(warehouse, buyer, 
     detail = (await buyer.client.get(f"/orders/{order['id']}")).json()
 
     assert detail["lines"][0]["name"] == "Patch cable"
+
+
+@pytest.mark.parametrize("search", ["izole", "İzole"])
+async def test_search_matches_a_dotted_capital_i(submit_product, get_page, search):
+    await submit_product(name="İZOLE BANT")
+
+    assert list_names(await get_page(search=search)) == ["İZOLE BANT"]
