@@ -21,13 +21,19 @@ from stowline.schemas import ApiModel
 
 AnySelect = Select[*tuple[Any, ...]]
 
-# As Pydantic writes it. Every connection's time zone is UTC.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
+
+
+def format_timestamp(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Write `column` as Pydantic does: in UTC, and a whole second without a fraction."""
+    # The connection's time zone is not UTC if the environment sets PGTZ.
+    text = func.to_char(func.timezone("UTC", column), TIMESTAMP_FORMAT)
+    return func.replace(text, ".000000", "")
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     if isinstance(column.type, DateTime):
-        return func.to_char(column, TIMESTAMP_FORMAT)
+        return format_timestamp(column)
     if isinstance(column.type, Numeric):
         # As a JSON number, a decimal would be parsed into a float.
         return cast(column, Text)
