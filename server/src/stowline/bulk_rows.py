@@ -53,8 +53,8 @@ def decode_rows(model: type[Base], *column_names: str) -> TableValuedAlias:
 def create_bulk_insert(model: type[Base], *, has_ids: bool = False) -> Insert:
     """Build an INSERT into `model` that takes its rows from `encode_rows`.
 
-    A column that a row omits is NULL. PostgreSQL fills in the columns with a server default, such
-    as `created_at`, and `id` too unless `has_ids` is set.
+    A column that a row omits is NULL, even if `model` gives it a `default`. PostgreSQL fills in
+    the columns with a server default, such as `created_at`, and `id` too unless `has_ids` is set.
     """
     table = get_table(model)
     column_names = [

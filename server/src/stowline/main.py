@@ -26,7 +26,7 @@ from stowline.sign_on.router import SIGN_ON_PATH
 GZIP_LEVEL = 3
 GZIP_MINIMUM_BYTE_COUNT = 2_000
 SIGN_ON_COOKIE_SECONDS = 600
-# At Python's default of 700, the objects of one page of shipments start several collections.
+# At Python's default of 700, the objects of one large request start several collections.
 GARBAGE_COLLECTION_THRESHOLD = 20_000
 
 

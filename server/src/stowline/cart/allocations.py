@@ -26,7 +26,10 @@ StoredAllocations = Mapping[AllocationKey, schemas.CartAllocation]
 
 @dataclass(frozen=True)
 class LockedCart:
-    """A `Cart` as it was when it was locked. A lock covers one write and one order."""
+    """A `Cart` as it was when it was locked.
+
+    Writes do not update it, so call `lock_cart` again before a second cart change or order.
+    """
 
     site_id: UUID
     revision: int

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from stowline.live.events import SiteEvent, UserEvent
 
 CHANNEL = "stowline_live"
-# A payload is a JSON array of events. It must be under 8,000 bytes, and an event is under 200.
+# A payload is a JSON array of events. It must be under 8,000 bytes, and an event is under 150.
 EVENTS_PER_PAYLOAD = 40
 
 PAYLOADS = func.json_array_elements_text(cast(bindparam("payloads", type_=Text), JSON))

@@ -28,6 +28,7 @@ FIRST_LINE_NAME = (
 ).scalar_subquery()
 
 SELECT_SUMMARIES = select(
+    # No response includes search_text, which grows with the order's lines.
     *(column for column in Order.__table__.columns if column.name != "search_text"),
     Order.failure["code"].as_string().label("fail_reason"),
     FIRST_LINE_NAME.label("first_line_name"),
