@@ -167,6 +167,17 @@ describe('submitting', () => {
     expect(bodies.map(body => body.lines[0]?.baseReceivedQty)).toEqual([0, 12]);
   });
 
+  it('offers no report while a receipt is unsent', async () => {
+    const app = await openReceive();
+    app.device.setOnline(false);
+    await app.enterQuantity(12);
+
+    await app.pressButton('Submit receipt');
+
+    await findButton('Edit count');
+    expect(screen.queryByText('Report a problem')).toBeNull();
+  });
+
   it('returns an unsent receipt to the draft', async () => {
     const app = await openReceive();
     app.device.setOnline(false);

@@ -11,17 +11,19 @@ import { ShipmentSummary } from './ShipmentSummary';
 
 export function ShipmentDetail({ shipmentId }: { shipmentId: string }) {
   const { query, queuedEntries, entryToReview } = useShipment(shipmentId);
+  const hasUnsentReceipt = queuedEntries.length > 0;
   return (
     <QueryView query={query} skeleton={<DetailSkeleton />} notFound={SHIPMENT_NOT_FOUND}>
       {shipment => (
         <>
           <ScrollContent onRefresh={query.refetch}>
             {entryToReview && <ReceiptReviewCard shipment={shipment} entry={entryToReview} />}
-            <ShipmentSummary shipment={shipment} hasUnsentReceipt={queuedEntries.length > 0} />
+            <ShipmentSummary shipment={shipment} hasUnsentReceipt={hasUnsentReceipt} />
             <SectionTitle title="Contents" />
             <ShipmentLines lines={shipment.lines} />
             <ReceiptHistory shipment={shipment} queuedEntries={queuedEntries} />
-            {!hasProblemReceipt(shipment) && (
+            {/* An unsent receipt may hold damage and photos, which this report would omit. */}
+            {!hasUnsentReceipt && !hasProblemReceipt(shipment) && (
               <ReportProblemRow recordName="shipment" prefill={createShipmentReport(shipment)} />
             )}
           </ScrollContent>
