@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from fastapi.responses import StreamingResponse
-from sqlalchemy import ColumnElement, Date, Select, cast, select
+from sqlalchemy import ColumnElement, Date, Select, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from stowline.catalog.models import Supplier
@@ -98,7 +98,8 @@ def select_export_rows(
     kind: ExportKind, *, first_day: date | None, last_day: date | None
 ) -> Select[*tuple[Any, ...]]:
     def is_in_period(timestamp: InstrumentedAttribute[Any]) -> ColumnElement[bool]:
-        return cast(timestamp, Date).between(first_day or date.min, last_day or date.max)
+        day = cast(func.timezone("UTC", timestamp), Date)
+        return day.between(first_day or date.min, last_day or date.max)
 
     if kind is ExportKind.ORDERS:
         return SELECT_ORDER_LINES.where(is_in_period(Order.created_at))
