@@ -93,9 +93,10 @@ it('points to Settings when camera access is denied', async () => {
 it("shows an upload's progress", async () => {
   const app = await renderFilledForm();
   await attachPhotos(app, [createPhoto()]);
+  let failUpload: (error: Error) => void = () => {};
   app.device.services.fileTransfer.upload.mockImplementation(({ onProgress }) => {
     onProgress(0.4);
-    return new Promise(() => {});
+    return new Promise((_resolve, reject) => (failUpload = reject));
   });
 
   await pressButton(app, 'Send ticket');
@@ -103,6 +104,8 @@ it("shows an upload's progress", async () => {
   await waitFor(() =>
     expect(screen.getByLabelText('Uploading photo 1')).toHaveAccessibilityValue({ now: 40 }),
   );
+  // A pending upload has a running timeout, which would keep Jest's worker from exiting.
+  failUpload(new Error('The test has ended'));
 });
 
 it('uploads only the photo that failed on a retry', async () => {
