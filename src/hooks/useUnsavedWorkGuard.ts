@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, usePreventRemoveContext } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { type ConfirmationRequest, useConfirmation } from './useConfirmation';
 
@@ -9,6 +9,9 @@ const DISCARD_REQUEST: ConfirmationRequest = {
   cancelLabel: 'Keep editing',
   isDestructive: true,
 };
+
+// Module state, because a link switches the site from above the navigator.
+let unsavedScreenCount = 0;
 
 /**
  * Asks before the screen closes while `hasUnsavedWork` is true. Call the returned function before
@@ -21,6 +24,16 @@ export function useUnsavedWorkGuard(
   const navigation = useNavigation();
   const confirm = useConfirmation();
   const isLeavingAllowed = useRef(false);
+
+  useEffect(() => {
+    if (!hasUnsavedWork) {
+      return;
+    }
+    unsavedScreenCount += 1;
+    return () => {
+      unsavedScreenCount -= 1;
+    };
+  }, [hasUnsavedWork]);
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
     if (isLeavingAllowed.current || (await confirm({ ...DISCARD_REQUEST, ...wording }))) {
@@ -39,13 +52,5 @@ export function useUnsavedWorkGuard(
  */
 export function useDiscardConfirmation(): () => Promise<boolean> {
   const confirm = useConfirmation();
-  const { preventedRoutes } = usePreventRemoveContext();
-  // A scan result keeps the function while the user goes on editing.
-  const hasUnsavedWork = useRef(false);
-
-  useEffect(() => {
-    hasUnsavedWork.current = Object.values(preventedRoutes).some(route => route.preventRemove);
-  }, [preventedRoutes]);
-
-  return async () => !hasUnsavedWork.current || confirm(DISCARD_REQUEST);
+  return useCallback(async () => unsavedScreenCount === 0 || confirm(DISCARD_REQUEST), [confirm]);
 }

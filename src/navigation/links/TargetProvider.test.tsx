@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { SITE_ID, USER_ID } from '../../../dev/testing/factories';
+import { bin, optic } from '../../../dev/testing/cartScenarios';
+import { createSite, SITE_ID, USER_ID } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createFeed, createNotification } from '../../../dev/testing/supportFactories';
 import { navigationRef } from '../navigationRef';
@@ -53,6 +54,22 @@ it('refuses a link to a site that the user may not use', async () => {
   device.openLink(`stowline://sites/${randomUUID()}/cart`);
 
   expect(await screen.findByText(/a site you don't have access to/)).toBeOnTheScreen();
+});
+
+it("keeps unsaved work when the user declines another site's link", async () => {
+  const otherSite = createSite({ id: randomUUID(), code: 'DAL2' });
+  const app = await renderApp({
+    sites: [createSite(), otherSite],
+    products: [optic],
+    storageUnits: [bin],
+  });
+  await app.navigate('Allocation', { productId: optic.id, storageUnitId: bin.id });
+  await screen.findByLabelText('Quantity for B-01');
+
+  app.device.openLink(`stowline://sites/${otherSite.id}/cart`);
+  await app.user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+  expect(await screen.findByLabelText('Quantity for B-01')).toBeOnTheScreen();
 });
 
 it('explains an incomplete link', async () => {

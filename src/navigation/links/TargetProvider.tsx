@@ -7,6 +7,7 @@ import { switchToPermittedSite } from '../../features/sites/switchToPermittedSit
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToast } from '../../hooks/useToast';
+import { useDiscardConfirmation } from '../../hooks/useUnsavedWorkGuard';
 import { TargetContext } from './TargetContext';
 import { usePushBanner } from './usePushBanner';
 
@@ -21,22 +22,29 @@ function useIncomingLinks(openLink: (url: string) => void) {
 function useSwitchToTargetSite(target: LinkTarget | null, onRefused: () => void) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const confirmDiscard = useDiscardConfirmation();
   const isSignedIn = useAppSelector(state => selectUser(state) !== null);
   const currentSiteId = useAppSelector(selectCurrentSiteId);
 
   useEffect(() => {
-    if (target === null || !isSignedIn || target.siteId === currentSiteId) {
-      return;
-    }
-    void dispatch(switchToPermittedSite(target.siteId)).then(site => {
+    async function switchToSite(siteId: string) {
+      if (!(await confirmDiscard())) {
+        onRefused();
+        return;
+      }
+      const site = await dispatch(switchToPermittedSite(siteId));
       if (site === null) {
         onRefused();
         showToast({ tone: 'warning', message: "That item is at a site you don't have access to." });
       } else if (currentSiteId !== null) {
         showToast({ tone: 'info', message: `Switched to ${site.name}` });
       }
-    });
-  }, [target, isSignedIn, currentSiteId, dispatch, onRefused, showToast]);
+    }
+
+    if (target !== null && isSignedIn && target.siteId !== currentSiteId) {
+      void switchToSite(target.siteId);
+    }
+  }, [target, isSignedIn, currentSiteId, confirmDiscard, dispatch, onRefused, showToast]);
 }
 
 /**
