@@ -1,8 +1,10 @@
+import type { Page } from '@playwright/test';
 import { toBuffer } from 'bwip-js/node';
+import type { PageOrderSummary } from '../src/services/generated';
 import { expect, test } from './harness/test';
 
 /** Gives the page a webcam whose picture is the PNG image `png`. */
-function showToWebcam(page, png) {
+function showToWebcam(page: Page, png: Buffer) {
   return page.evaluate(async base64 => {
     const image = new Image();
     image.src = `data:image/png;base64,${base64}`;
@@ -11,7 +13,7 @@ function showToWebcam(page, png) {
       width: image.width,
       height: image.height,
     });
-    setInterval(() => canvas.getContext('2d').drawImage(image, 0, 0), 100);
+    setInterval(() => canvas.getContext('2d')?.drawImage(image, 0, 0), 100);
     navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
   }, png.toString('base64'));
 }
@@ -60,9 +62,11 @@ test('decodes a barcode that the webcam sees', async ({ createWarehouse, openDev
 });
 
 test('shares an order as a document that prints to a PDF', async ({ seed, openDevice }) => {
-  const { items } = await seed.buyer.api.get(`/orders?siteId=${seed.site.id}&status=pending`);
+  const { items } = await seed.buyer.api.get<PageOrderSummary>(
+    `/orders?siteId=${seed.site.id}&status=pending`,
+  );
   const device = await openDevice({ user: seed.buyer });
-  await device.navigate('OrderDetail', { orderId: items[0].id });
+  await device.navigate('OrderDetail', { orderId: items[0]?.id });
 
   await device.page.getByRole('button', { name: 'Export PDF' }).click();
 

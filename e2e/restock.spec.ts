@@ -53,8 +53,8 @@ test('40 bins scanned offline become one order with 40 allocations', async ({
   await submitCart(page);
 
   await expect.poll(() => listOrders(warehouse)).toMatchObject([{ status: 'pending' }]);
-  const [{ id }] = await listOrders(warehouse);
-  const { lines } = await warehouse.buyer.api.get<Order>(`/orders/${id}`);
+  const [order] = await listOrders(warehouse);
+  const { lines } = await warehouse.buyer.api.get<Order>(`/orders/${order?.id}`);
   const allocations = lines.flatMap(line => line.allocations);
   expect(allocations.map(item => [item.storageUnitId, item.quantity]).sort()).toEqual(
     warehouse.units.map(unit => [unit.id, 50 - unit.onHand]).sort(),
@@ -83,9 +83,9 @@ test('a count made offline reaches a teammate', async ({ createWarehouse, openDe
   const { buyer, teammate, units } = await createWarehouse({ units: [{ unitCode: 'U-1' }] });
   const device = await openDevice({ user: buyer });
   const teammateDevice = await openDevice({ user: teammate });
-  await teammateDevice.navigate('UnitDetail', { storageUnitId: units[0].id });
+  await teammateDevice.navigate('UnitDetail', { storageUnitId: units[0]?.id });
   await device.setOffline(true);
-  await device.navigate('UnitDetail', { storageUnitId: units[0].id });
+  await device.navigate('UnitDetail', { storageUnitId: units[0]?.id });
 
   await device.page.getByRole('button', { name: 'Count', exact: true }).click();
   await device.page.getByLabel('Pieces in U-1', { exact: true }).fill('7');

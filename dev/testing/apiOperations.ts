@@ -4,7 +4,10 @@ import * as schemas from '../../src/services/generated/zod.gen';
 
 type Schemas = typeof schemas;
 type SchemaValue<Name> = Name extends keyof Schemas ? z.infer<Schemas[Name]> : undefined;
-type OperationOfSchema<Name> = Name extends `z${infer Stem}Response` ? Uncapitalize<Stem> : never;
+// An operation that answers with a file has a path schema but no response schema.
+type OperationOfSchema<Name> = Name extends `z${infer Stem}${'Path' | 'Response'}`
+  ? Uncapitalize<Stem>
+  : never;
 
 /** The OpenAPI `operationId` in camel case, such as 'getCart'. */
 export type Operation = OperationOfSchema<keyof Schemas>;

@@ -79,7 +79,9 @@ export function createTestDevice(server: TestServer) {
         return () => networkListeners.delete(listener);
       },
     },
-    powerStatus: { isCharging: jest.fn(async () => false) },
+    powerStatus: {
+      isCharging: mockMethod<Services['powerStatus']['isCharging']>(async () => false),
+    },
     backgroundTask: {
       schedule: mockMethod<Services['backgroundTask']['schedule']>(async () => {}),
     },

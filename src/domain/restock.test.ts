@@ -27,6 +27,6 @@ describe('groupLowUnits', () => {
     const halfFull = createStorageUnit({ onHand: 1, restockTarget: 2 });
     const nearlyEmpty = createStorageUnit({ onHand: 10, restockTarget: 100 });
 
-    expect(groupLowUnits([halfFull, nearlyEmpty])[0].units).toEqual([nearlyEmpty, halfFull]);
+    expect(groupLowUnits([halfFull, nearlyEmpty])[0]?.units).toEqual([nearlyEmpty, halfFull]);
   });
 });

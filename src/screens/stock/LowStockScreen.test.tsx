@@ -36,7 +36,7 @@ it('adds only the shortages that are not on order', async () => {
   await user.press(await screen.findByText('Add all to cart'));
 
   await waitFor(() => expect(server.getRequests('updateCart')).toHaveLength(1));
-  expect(server.getRequests('updateCart')[0].body.changes).toMatchObject([
+  expect(server.getRequests('updateCart')[0]?.body.changes).toMatchObject([
     { storageUnitId: lowUnit.id, quantity: 32 },
   ]);
 });
