@@ -32,11 +32,15 @@ UPDATE_SHIPMENT = (
 )
 
 
-# The case is converted in Python, as the server does it. PostgreSQL's result depends on its locale.
+def fold_case(text: str) -> str:
+    """As the server did at this revision. PostgreSQL's `lower` would depend on its locale."""
+    return text.casefold().replace("i\N{COMBINING DOT ABOVE}", "i")
+
+
 def fill_orders(connection: sa.Connection) -> None:
     statement = sa.text(SELECT_ORDER_TEXTS).execution_options(yield_per=BATCH_SIZE)
     for orders in connection.execute(statement).partitions():
-        rows = [{"id": order.id, "search_text": order.text.casefold()} for order in orders]
+        rows = [{"id": order.id, "search_text": fold_case(order.text)} for order in orders]
         connection.execute(sa.text(UPDATE_ORDER), rows)
 
 
@@ -47,7 +51,7 @@ def fill_shipments(connection: sa.Connection) -> None:
             {
                 "id": shipment_id,
                 "identifiers": [item.replace(" ", "").upper() for item in identifiers if item],
-                "search_text": text.casefold(),
+                "search_text": fold_case(text),
             }
             for shipment_id, *identifiers, text in shipments
         ]
