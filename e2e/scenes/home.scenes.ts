@@ -38,6 +38,13 @@ scene('home-long-names', async ({ createWarehouse, openDevice }) => {
   return device;
 });
 
+scene('home-blanket-po', async ({ createWarehouse, openDevice }) => {
+  const { buyer } = await createWarehouse({ site: { blanketPoRemaining: '987654321.00' } });
+  const device = await openDevice({ user: buyer });
+  await device.page.getByLabel('Blanket PO remaining').scrollIntoViewIfNeeded();
+  return device;
+});
+
 scene('home-wrong-clock', async ({ createWarehouse, openDevice }) => {
   const { buyer } = await createWarehouse({ site: { blanketPoRemaining: '100' } });
   const device = await openDevice({ user: buyer });

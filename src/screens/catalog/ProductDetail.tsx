@@ -16,6 +16,7 @@ import { useProduct } from '../../features/catalog/catalogHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useOpenTab } from '../../navigation/useOpenTab';
 import type { Product } from '../../services/generated/types.gen';
 import { ProductFacts } from './ProductFacts';
 import { ProductHeading } from './ProductHeading';
@@ -41,7 +42,7 @@ function ProductStatistics({ product }: { product: Product }) {
       <Statistic
         label="Lead time"
         value={formatLeadTime(product.leadTimeDays)}
-        caption="from supplier"
+        caption={product.leadTimeDays === null ? 'by supplier' : 'from supplier'}
       />
     </View>
   );
@@ -64,6 +65,7 @@ function AddToCartBar({ productId }: { productId: string }) {
 
 export function ProductDetail({ productId }: { productId: string }) {
   const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
   const product = useProduct(productId);
 
   if (product === undefined) {
@@ -75,7 +77,8 @@ export function ProductDetail({ productId }: { productId: string }) {
         icon="package-variant-remove"
         tone="neutral"
         title="Product not found"
-        message="It isn't in this site's catalog. Search the catalog for a replacement."
+        message="It isn't in this site's catalog. Look for a replacement."
+        action={{ label: 'Browse the catalog', onPress: () => openTab('Catalog') }}
       />
     );
   }

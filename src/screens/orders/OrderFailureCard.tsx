@@ -29,7 +29,7 @@ export function OrderFailureCard({ order }: { order: OrderView }) {
   return (
     <Card hasPadding={false}>
       <View className="flex-row gap-3 bg-danger-tint p-4">
-        <Icon name="alert-circle-outline" color="danger" />
+        <Icon isInline name="alert-circle-outline" color="danger" />
         <View className="flex-1 gap-0.5">
           <Text variant="strong" color="danger">
             {getFailureTitle(order)}

@@ -22,14 +22,8 @@ export function OrderRow({ order, isSelected, onPress }: OrderRowProps) {
   const origin = `${formatDay(order.createdAt)} · ${order.createdByName}`;
   const failureTitle = order.status === 'failed' ? getFailureTitle(order) : null;
   const otherLines = order.lineCount > 1 ? `+${formatQuantity(order.lineCount - 1)} more` : null;
-  const label = [title, status.label, order.firstLineName, otherLines, failureTitle, origin, total];
   return (
-    <Card
-      aria-label={label.filter(Boolean).join(', ')}
-      isSelected={isSelected}
-      onPress={onPress}
-      className="gap-1.5"
-    >
+    <Card isSelected={isSelected} onPress={onPress} className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="strong" className="shrink">
           {title}

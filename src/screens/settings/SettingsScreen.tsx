@@ -21,6 +21,7 @@ import { selectUser } from '../../features/session/sessionSlice';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSignOut } from '../../hooks/useSignOut';
 import { SyncCard } from './SyncCard';
 
@@ -33,13 +34,14 @@ const THEME_OPTIONS = [
 function AccountCard() {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
+  const isLargeText = useIsLargeText();
   const site = useCurrentSite();
   return (
     <Card hasPadding={false}>
       {user && (
         <ListRow
           variant="plain"
-          leading={<Avatar name={user.displayName} />}
+          leading={!isLargeText && <Avatar name={user.displayName} />}
           title={user.displayName}
           subtitle={`${user.email}\n${user.organizationName}`}
         />

@@ -4,6 +4,7 @@ import { formatDateTime } from '../../domain/formatDate';
 import { formatCount } from '../../domain/formatQuantity';
 import { useProductCount } from '../../features/catalog/catalogHooks';
 import { useCatalogStatus } from '../../features/catalog/useCatalogStatus';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useUnsentWorkText } from '../../hooks/useUnsentWorkText';
@@ -14,10 +15,11 @@ export function SyncCard() {
   const { data: productCount = 0 } = useProductCount();
   const unsentWork = useUnsentWorkText();
   const { syncNow, isSyncing } = useSyncNow();
+  const isLargeText = useIsLargeText();
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
-        <IconSquare icon={status.icon} tone={status.tone} />
+        {!isLargeText && <IconSquare icon={status.icon} tone={status.tone} />}
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{status.label}</Text>
           <Text variant="caption">Also syncs every 6 hours on Wi-Fi or while charging</Text>
