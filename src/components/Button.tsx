@@ -57,7 +57,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${surfaceClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 py-2 active:opacity-70 ${sizeClass} ${surfaceClass} ${className}`}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon isInline name={icon} size={20} color={color} />}
