@@ -11,7 +11,7 @@ export function useSyncStatus(): StatusAppearance {
   const isOffline = useAppSelector(selectIsOffline);
   const unsentWork = useUnsentWorkText();
   const isSending = useAppSelector(selectHasSendableEntries);
-  const { syncedAt, error, isStale } = useCatalogStatus();
+  const { syncedAt, progress, error, isStale } = useCatalogStatus();
 
   if (isOffline) {
     const label = unsentWork ? `Offline – ${unsentWork} queued` : 'Offline – using saved data';
@@ -31,7 +31,9 @@ export function useSyncStatus(): StatusAppearance {
     return { label: "Catalog couldn't sync", icon: 'cloud-alert-outline', tone: 'danger' };
   }
   if (syncedAt === null) {
-    return { label: 'Downloading the catalog', icon: 'cloud-download-outline', tone: 'info' };
+    // `syncedAt` is also null just after launch, until it is read from the saved catalog.
+    const label = progress === null ? 'Checking the catalog' : 'Downloading the catalog';
+    return { label, icon: 'cloud-download-outline', tone: 'info' };
   }
   return {
     label: `Catalog synced ${formatRecentTime(syncedAt)}`,

@@ -21,8 +21,8 @@ export function CatalogScreen() {
         detail={selectedId && <ProductDetail key={selectedId} productId={selectedId} />}
         placeholder={{
           icon: 'package-variant-closed',
-          title: 'Choose a product',
-          message: 'Its price, stock and specifications appear here.',
+          title: 'No product selected',
+          message: 'Choose a product to see its price, stock and specifications.',
         }}
       />
     </Screen>

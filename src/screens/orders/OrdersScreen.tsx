@@ -35,8 +35,8 @@ function OrdersView({ submittedOrderId }: { submittedOrderId: string | undefined
         }
         placeholder={{
           icon: 'clipboard-text-outline',
-          title: 'Select an order',
-          message: 'Its progress, lines and costs appear here.',
+          title: 'No order selected',
+          message: 'Choose an order to see its progress, lines and costs.',
         }}
       />
     </Screen>
