@@ -25,6 +25,12 @@ def create_database_if_absent(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(get_database_name(database_url))
+    """Avoids WITH (FORCE), which only a superuser may use while autovacuum is connected."""
+    name = get_database_name(database_url)
     with connect_to_maintenance_database(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(name))
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = current_user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))
