@@ -2,6 +2,7 @@ import { createNextState, freeze } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../platform/storage';
 import { AppError } from '../services/AppError';
 import { createRecordStorage } from './createRecordStorage';
+import { migrateRecords } from './migrateRecords';
 import type { Records } from './records';
 
 export interface RecordStore {
@@ -23,16 +24,19 @@ interface RecordStoreOptions {
 
 export async function openRecordStore(options: RecordStoreOptions): Promise<RecordStore> {
   const storage = createRecordStorage(options.storage, options.scope);
-  let records = freeze(await storage.load(), true);
+  let storedRecords = freeze(await storage.load(), true);
+  // The migration is saved with the first update, so a full disk does not prevent the launch.
+  let records = createNextState(storedRecords, migrateRecords);
   let lastUpdate: Promise<unknown> = Promise.resolve();
 
   async function saveRecords(next: Records) {
     try {
-      await storage.save(records, next);
+      await storage.save(storedRecords, next);
     } catch (error) {
       options.onWriteFailure();
       throw new AppError('storage_full', `Saving ${options.scope} failed: ${String(error)}`);
     }
+    storedRecords = next;
     records = next;
     options.onChange(records);
   }

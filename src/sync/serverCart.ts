@@ -15,10 +15,11 @@ export function listSiteValues<Value>(table: Record<string, Value>, siteId: stri
 
 /**
  * A site gathers a tombstone for every allocation that it has ever ordered. They are stored in 256
- * shards, so that an edit copies and compares few tombstones.
+ * shards, so that an edit copies and compares few tombstones. The identifiers of units that were
+ * imported together differ only at their end.
  */
 function getShardKey(siteId: string, { storageUnitId }: AllocationReference): string {
-  return `${siteId}/${storageUnitId.slice(0, 2)}`;
+  return `${siteId}/suffix/${storageUnitId.slice(-2)}`;
 }
 
 function getTombstoneKey({ productId, storageUnitId }: AllocationReference): string {
@@ -52,6 +53,16 @@ export function getServerAllocation(
   );
 }
 
+export function putTombstone(
+  records: Records,
+  siteId: string,
+  reference: AllocationReference,
+  tombstone: Tombstone,
+): void {
+  const shard = (records.cartTombstones[getShardKey(siteId, reference)] ??= {});
+  shard[getTombstoneKey(reference)] = tombstone;
+}
+
 function putAllocation(records: Records, siteId: string, allocation: CartAllocation) {
   const { productId, storageUnitId, quantity, ...tombstone } = allocation;
   const key = getAllocationKey(siteId, allocation);
@@ -59,9 +70,7 @@ function putAllocation(records: Records, siteId: string, allocation: CartAllocat
     records.cartAllocations[key] = allocation;
     return;
   }
-  const shardKey = getShardKey(siteId, allocation);
-  records.cartTombstones[shardKey] ??= {};
-  records.cartTombstones[shardKey][getTombstoneKey({ productId, storageUnitId })] = tombstone;
+  putTombstone(records, siteId, { productId, storageUnitId }, tombstone);
   delete records.cartAllocations[key];
 }
 
