@@ -52,5 +52,35 @@ async def test_long_product_name_is_truncated(get_labels, warehouse):
     assert page.splitlines()[3].endswith("…")
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_text"),
+    [
+        ("Câble Ø 6 µm", "Câble Ø 6 µm"),
+        ("Kabel, Łódź", "Kabel, Lódz"),
+        ("Кабель", "Kabel'"),
+        ("Cat\u20116 patch", "Cat-6 patch"),
+        ("Cafe\u0301", "Café"),
+    ],
+)
+async def test_only_characters_without_a_glyph_are_transliterated(
+    get_labels, warehouse, name, expected_text
+):
+    product = await warehouse.create_product(name=name)
+    await warehouse.create_unit(product_id=product.id)
+
+    [page] = read_pages(await get_labels())
+
+    assert page.splitlines()[3] == expected_text
+
+
+async def test_line_without_a_transliteration_is_left_out(get_labels, warehouse):
+    product = await warehouse.create_product(part_number="SFP-10G-SR", name="📦")
+    await warehouse.create_unit(barcode="BIN-1", product_id=product.id)
+
+    [page] = read_pages(await get_labels())
+
+    assert page.splitlines()[2:] == ["SFP-10G-SR", "BIN-1"]
+
+
 async def test_site_without_units_gives_an_error(get_labels):
     assert (await get_labels()).json()["code"] == "no_storage_units"

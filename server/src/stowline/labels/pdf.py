@@ -1,7 +1,7 @@
 """Draws bin labels: a QR code on the left, the location and the part on the right."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from io import BytesIO
 from itertools import groupby
 
@@ -9,6 +9,7 @@ from qrcode import QRCode
 from reportlab.pdfgen.canvas import Canvas
 
 from stowline.labels.sheets import LabelSheet
+from stowline.labels.transliteration import transliterate_text
 
 QR_CODE_SIZE = 72
 RIGHT_PADDING = 6
@@ -77,7 +78,8 @@ def draw_label(canvas: Canvas, label: Label, sheet: LabelSheet) -> None:
         TextLine(label.product_name or "", "Helvetica", 7),
         TextLine(label.barcode, "Courier", 7),
     ]
-    lines = [line for line in all_lines if line.text]
+    printable_lines = [replace(line, text=transliterate_text(line.text)) for line in all_lines]
+    lines = [line for line in printable_lines if line.text]
     top = (sheet.label_height + sum(line.size for line in lines) * LINE_SPACING) / 2
     text_width = sheet.label_width - QR_CODE_SIZE - RIGHT_PADDING
     for line in lines:
