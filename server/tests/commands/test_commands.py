@@ -8,6 +8,7 @@ from stowline.cli import app
 from stowline.imports.kinds.registry import ImportKind
 from stowline.request_log import QueryStringFilter
 from tests.factories.imports import PRODUCT_HEADER, join_lines
+from tests.fixtures.database import create_temporary_database
 
 
 @pytest.fixture
@@ -56,6 +57,14 @@ def test_serve_refuses_to_start_with_one_line(run_command, variables, expected):
 
     [line] = result.stderr.splitlines()
     assert (result.exit_code, line.startswith(f"Error: {expected}")) == (1, True)
+
+
+@pytest.mark.parametrize("encoding", ["SQL_ASCII", "LATIN1"])
+def test_new_database_must_use_utf8(run_command, encoding):
+    with create_temporary_database(f"ENCODING {encoding} LOCALE 'C' TEMPLATE template0") as url:
+        result = run_command("upgrade-database", DATABASE_URL=url)
+
+    assert result.stderr.endswith(f"must have the encoding UTF8, got {encoding}.\n")
 
 
 def test_schema_of_a_newer_version_is_refused(run_command, empty_database_url):

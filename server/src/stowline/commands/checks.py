@@ -8,7 +8,7 @@ from alembic.script import ScriptDirectory
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 from pydantic_settings import SettingsError
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import Connection, NullPool, create_engine, text
 from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from stowline.database import CONNECT_TIMEOUT_SECONDS, get_driver_url
@@ -43,18 +43,27 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         exit_with_error(f"{error}. A list setting is a JSON array.")
 
 
+def require_utf8_encoding(connection: Connection) -> None:
+    encoding = connection.scalar(text("SHOW server_encoding"))
+    if encoding != "UTF8":
+        exit_with_error(f"The database at DATABASE_URL must have the encoding UTF8, got {encoding}")
+
+
 def read_schema_revision(database_url: str) -> str | None:
     """Return the database's Alembic revision, or None for an empty database."""
     try:
         url = get_driver_url(database_url)
     except (ArgumentError, ValueError):
         exit_with_error("DATABASE_URL must have the form postgresql://user:password@host/database.")
-    engine = create_engine(
-        url, poolclass=NullPool, connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS}
-    )
+    # Without a client encoding, the driver returns the text of an SQL_ASCII database as bytes.
+    connect_args = {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "UTF8"}
+    engine = create_engine(url, poolclass=NullPool, connect_args=connect_args)
     try:
         with engine.connect() as connection:
-            return MigrationContext.configure(connection).get_current_revision()
+            revision = MigrationContext.configure(connection).get_current_revision()
+            if revision is None:
+                require_utf8_encoding(connection)
+            return revision
     except DBAPIError as error:
         cause = str(error.orig).splitlines()[0]
         exit_with_error(f"Cannot connect to the database at DATABASE_URL: {cause}")
