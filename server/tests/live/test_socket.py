@@ -6,11 +6,11 @@ from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import make_url, text
+from sqlalchemy import func, make_url, select, text
 from websockets.asyncio.client import connect
 
 from stowline.live.events import NotificationCreatedEvent, SiteChangedEvent
-from stowline.live.publish import publish_event
+from stowline.live.publish import CHANNEL, publish_event
 from tests.factories.orders import create_allocation, create_change, post_order, put_cart
 from tests.fixtures.server import run_worker
 
@@ -94,6 +94,19 @@ async def test_events_beyond_the_size_of_one_payload_arrive_in_order(
 
     events = [await receive_event(socket, "notification.created") for _ in notification_ids]
     assert [event["notificationId"] for event in events] == notification_ids
+
+
+@pytest.mark.parametrize("skipped_type", ["robot.arrived", "order.changed"])
+async def test_unknown_or_invalid_event_does_not_drop_the_rest_of_its_payload(
+    socket, warehouse, begin_transaction, skipped_type
+):
+    valid_event = {"type": "site.changed", "siteId": str(warehouse.site.id)}
+    payload = json.dumps([{"type": skipped_type}, valid_event])
+
+    async with begin_transaction() as session:
+        await session.execute(select(func.pg_notify(CHANNEL, payload)))
+
+    assert await receive_event(socket, "site.changed") == valid_event
 
 
 async def test_notification_of_another_permitted_site_is_delivered(

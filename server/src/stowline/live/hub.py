@@ -9,7 +9,7 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
-from pydantic import TypeAdapter, ValidationError
+from pydantic import JsonValue, TypeAdapter, ValidationError
 
 from stowline.database import CONNECT_TIMEOUT_SECONDS, get_driver_url
 from stowline.live.events import LiveEvent, SiteEvent, UserEvent
@@ -20,7 +20,24 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_SECONDS = 1
 LISTENER_CHECK_INTERVAL_SECONDS = 10
 MAXIMUM_BACKLOG_SIZE = 1_000
-PAYLOAD_ADAPTER = TypeAdapter(list[LiveEvent])
+PAYLOAD_ADAPTER = TypeAdapter(list[JsonValue])
+
+
+def parse_events(payload: str) -> Iterator[SiteEvent | UserEvent]:
+    """Validate each event on its own: during an upgrade, a newer worker may publish new types."""
+    try:
+        items = PAYLOAD_ADAPTER.validate_json(payload)
+    except ValidationError:
+        logger.warning("Ignored a payload that is not a JSON array: %s", payload)
+        return
+    for item in items:
+        try:
+            event = LiveEvent.model_validate(item).root
+        except ValidationError:
+            logger.warning("Ignored an unknown or invalid live event: %s", item)
+            continue
+        if isinstance(event, SiteEvent | UserEvent):
+            yield event
 
 
 @dataclass(eq=False)
@@ -84,13 +101,7 @@ class LiveHub:
                     self._dispatch_payload(notify.payload)
 
     def _dispatch_payload(self, payload: str) -> None:
-        try:
-            events = [item.root for item in PAYLOAD_ADAPTER.validate_json(payload)]
-        except ValidationError:
-            logger.warning("Ignored a payload that is not a list of live events: %s", payload)
-            return
-        for event in events:
-            if isinstance(event, SiteEvent | UserEvent):
-                audience_id = event.site_id if isinstance(event, SiteEvent) else event.user_id
-                for subscription in self._subscriptions.get(audience_id, ()):
-                    subscription.deliver_event(event)
+        for event in parse_events(payload):
+            audience_id = event.site_id if isinstance(event, SiteEvent) else event.user_id
+            for subscription in self._subscriptions.get(audience_id, ()):
+                subscription.deliver_event(event)
