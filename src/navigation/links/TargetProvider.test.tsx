@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { bin, optic } from '../../../dev/testing/cartScenarios';
 import { createSite, SITE_ID, USER_ID } from '../../../dev/testing/factories';
@@ -56,20 +56,39 @@ it('refuses a link to a site that the user may not use', async () => {
   expect(await screen.findByText(/a site you don't have access to/)).toBeOnTheScreen();
 });
 
-it("keeps unsaved work when the user declines another site's link", async () => {
+describe("another site's link during unsaved work", () => {
   const otherSite = createSite({ id: randomUUID(), code: 'DAL2' });
-  const app = await renderApp({
-    sites: [createSite(), otherSite],
-    products: [optic],
-    storageUnits: [bin],
+  const otherSiteLink = `stowline://sites/${otherSite.id}`;
+
+  async function openLinkOverUnsavedWork() {
+    const app = await renderApp({
+      sites: [createSite(), otherSite],
+      products: [optic],
+      storageUnits: [bin],
+    });
+    await app.navigate('Allocation', { productId: optic.id, storageUnitId: bin.id });
+    await screen.findByLabelText('Quantity for B-01');
+    app.device.openLink(`${otherSiteLink}/cart`);
+    await screen.findByText('Discard your changes?');
+    return app;
+  }
+
+  it('keeps the work when the user declines', async () => {
+    const { user } = await openLinkOverUnsavedWork();
+
+    await user.press(screen.getByRole('button', { name: 'Keep editing' }));
+
+    expect(await screen.findByLabelText('Quantity for B-01')).toBeOnTheScreen();
   });
-  await app.navigate('Allocation', { productId: optic.id, storageUnitId: bin.id });
-  await screen.findByLabelText('Quantity for B-01');
 
-  app.device.openLink(`stowline://sites/${otherSite.id}/cart`);
-  await app.user.press(await screen.findByRole('button', { name: 'Keep editing' }));
+  it('is replaced by a link that arrives before the user answers', async () => {
+    const { device, user } = await openLinkOverUnsavedWork();
 
-  expect(await screen.findByLabelText('Quantity for B-01')).toBeOnTheScreen();
+    await act(async () => device.openLink(`${otherSiteLink}/orders/${RECORD_ID}`));
+    await user.press(screen.getByRole('button', { name: 'Discard' }));
+
+    await waitForRoute({ name: 'OrderDetail', params: { orderId: RECORD_ID } });
+  });
 });
 
 it('explains an incomplete link', async () => {

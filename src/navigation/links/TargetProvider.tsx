@@ -19,7 +19,7 @@ function useIncomingLinks(openLink: (url: string) => void) {
   }, [incomingLinks, openLink]);
 }
 
-function useSwitchToTargetSite(target: LinkTarget | null, onRefused: () => void) {
+function useSwitchToTargetSite(target: LinkTarget | null, onRefused: (target: LinkTarget) => void) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const confirmDiscard = useDiscardConfirmation();
@@ -27,14 +27,14 @@ function useSwitchToTargetSite(target: LinkTarget | null, onRefused: () => void)
   const currentSiteId = useAppSelector(selectCurrentSiteId);
 
   useEffect(() => {
-    async function switchToSite(siteId: string) {
+    async function switchToSite(linkTarget: LinkTarget) {
       if (!(await confirmDiscard())) {
-        onRefused();
+        onRefused(linkTarget);
         return;
       }
-      const site = await dispatch(switchToPermittedSite(siteId));
+      const site = await dispatch(switchToPermittedSite(linkTarget.siteId));
       if (site === null) {
-        onRefused();
+        onRefused(linkTarget);
         showToast({ tone: 'warning', message: "That item is at a site you don't have access to." });
       } else if (currentSiteId !== null) {
         showToast({ tone: 'info', message: `Switched to ${site.name}` });
@@ -42,7 +42,7 @@ function useSwitchToTargetSite(target: LinkTarget | null, onRefused: () => void)
     }
 
     if (target !== null && isSignedIn && target.siteId !== currentSiteId) {
-      void switchToSite(target.siteId);
+      void switchToSite(target);
     }
   }, [target, isSignedIn, currentSiteId, confirmDiscard, dispatch, onRefused, showToast]);
 }
@@ -55,7 +55,12 @@ export function TargetProvider({ children }: PropsWithChildren) {
   const showToast = useToast();
   const [pendingTarget, setPendingTarget] = useState<LinkTarget | null>(null);
   const state = useMemo(() => ({ pendingTarget, setPendingTarget }), [pendingTarget]);
-  const clearTarget = useCallback(() => setPendingTarget(null), []);
+  // A newer link may have replaced the refused one while the user was being asked.
+  const clearTarget = useCallback(
+    (refusedTarget: LinkTarget) =>
+      setPendingTarget(target => (target === refusedTarget ? null : target)),
+    [],
+  );
 
   const openLink = useCallback(
     (url: string) => {
