@@ -15,6 +15,7 @@ import { useSites } from '../../features/sites/useSites';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToast } from '../../hooks/useToast';
+import { useDiscardConfirmation } from '../../hooks/useUnsavedWorkGuard';
 import { getErrorMessage } from '../../services/errorMessages';
 import type { Site } from '../../services/generated/types.gen';
 
@@ -50,6 +51,7 @@ function SiteRow({ site, isCurrent, onPress }: SiteRowProps) {
 export function SiteList({ onKeepSite }: { onKeepSite?(): void }) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const confirmDiscard = useDiscardConfirmation();
   const currentSiteId = useAppSelector(selectCurrentSiteId);
   const { sites, isLoading, isFetching, error, refetch } = useSites();
   const [term, setTerm] = useState('');
@@ -58,6 +60,9 @@ export function SiteList({ onKeepSite }: { onKeepSite?(): void }) {
   async function chooseSite(site: Site) {
     if (site.id === currentSiteId) {
       onKeepSite?.();
+      return;
+    }
+    if (!(await confirmDiscard())) {
       return;
     }
     try {
