@@ -1,11 +1,5 @@
 import { useRef, useState } from 'react';
-import {
-  type LayoutChangeEvent,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type LayoutChangeEvent, Pressable, ScrollView, View } from 'react-native';
 import { formatQuantity } from '../domain/formatQuantity';
 import { GUTTER } from '../theme/tokens';
 import { Text } from './Text';
@@ -17,26 +11,43 @@ interface FilterChipsProps<Value> {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+/** Scrolls to a chip that lies beyond the row's edge. The two layouts can arrive in any order. */
+function useChipReveal() {
+  const scrollRef = useRef<ScrollView>(null);
+  const rowWidth = useRef(0);
+  const chipEnd = useRef(0);
+
+  function revealChip() {
+    const offset = chipEnd.current + GUTTER - rowWidth.current;
+    if (rowWidth.current > 0 && offset > 0) {
+      scrollRef.current?.scrollTo({ x: offset, animated: false });
+    }
+  }
+
+  function onRowLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    rowWidth.current = layout.width;
+    revealChip();
+  }
+
+  function onChipLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    chipEnd.current = layout.x + layout.width;
+    revealChip();
+  }
+
+  return { scrollRef, onRowLayout, onChipLayout };
+}
+
 export function FilterChips<Value extends string | null>({
   label,
   options,
   value,
   onChange,
 }: FilterChipsProps<Value>) {
-  const scrollRef = useRef<ScrollView>(null);
   const [initialValue] = useState(value);
-  const { width: windowWidth } = useWindowDimensions();
-
-  // A chip that is selected from the start can lie beyond the edge.
-  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const offset = layout.x + layout.width + GUTTER - windowWidth;
-    if (offset > 0) {
-      scrollRef.current?.scrollTo({ x: offset, animated: false });
-    }
-  }
+  const { scrollRef, onRowLayout, onChipLayout } = useChipReveal();
 
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} onLayout={onRowLayout}>
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -54,7 +65,7 @@ export function FilterChips<Value extends string | null>({
               key={String(option.value)}
               role="radio"
               aria-checked={isSelected}
-              onLayout={option.value === initialValue ? revealChip : undefined}
+              onLayout={option.value === initialValue ? onChipLayout : undefined}
               onPress={() => onChange(option.value)}
               className="min-h-12 justify-center py-1 active:opacity-70"
             >
