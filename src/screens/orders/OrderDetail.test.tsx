@@ -129,6 +129,16 @@ describe('Export PDF', () => {
     );
   });
 
+  it("shows progress while a supplier's copy is built", async () => {
+    const { user, device } = await openOrder({ lines: linesOfTwoSuppliers });
+    device.services.pdfRenderer.render.mockReturnValue(new Promise(() => {}));
+
+    await user.press(screen.getByText("Export a supplier's copy"));
+    await user.press(await screen.findByText('Rackwell'));
+
+    expect(await screen.findByLabelText('Exporting')).toBeOnTheScreen();
+  });
+
   it('reports a failure to build the file', async () => {
     const { user, device } = await openOrder();
     device.services.pdfRenderer.render.mockRejectedValue(new Error('WebView crashed'));

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ListRow, Sheet } from '../../components';
+import { ListRow, Sheet, Spinner } from '../../components';
 import { listOrderSuppliers } from '../../domain/orderDocument/buildOrderDocument';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
 import { exportOrderPdf } from '../../features/orders/exportOrderPdf';
@@ -18,7 +18,7 @@ export function SupplierCopyRow({ order }: { order: Order }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const suppliers = listOrderSuppliers(order.lines);
 
-  const [exportCopy] = useAsyncAction((supplier: Supplier) => {
+  const [exportCopy, isExporting] = useAsyncAction((supplier: Supplier) => {
     setIsChoosing(false);
     return dispatch(exportOrderPdf(order, supplier));
   });
@@ -32,7 +32,8 @@ export function SupplierCopyRow({ order }: { order: Order }) {
         icon="file-document-multiple-outline"
         title={TITLE}
         subtitle={isOffline ? 'Available when online' : DESCRIPTION}
-        hasChevron={!isOffline}
+        trailing={isExporting && <Spinner label="Exporting" />}
+        hasChevron={!isOffline && !isExporting}
         onPress={isOffline ? undefined : () => setIsChoosing(true)}
       />
       <Sheet
