@@ -42,3 +42,11 @@ it('opens no database for a site that was never opened', async () => {
 
   expect(openDatabase).not.toHaveBeenCalled();
 });
+
+it('sends no request for a user with one site', async () => {
+  const { store, server } = await createTestStore();
+
+  await store.dispatch(findUnitSite('FAR-1'));
+
+  expect(server.getRequests('findStorageUnits')).toEqual([]);
+});

@@ -34,9 +34,12 @@ function searchSavedCatalogs(sites: Site[], barcode: string): AppThunk<Promise<S
 
 /** Finds which of the user's other sites has a unit with `barcode`. */
 export function findUnitSite(barcode: string): AppThunk<Promise<Site | null>> {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const state = getState();
     const otherSites = selectSites(state).filter(site => site.id !== selectCurrentSiteId(state));
+    if (otherSites.length === 0) {
+      return null;
+    }
     const searchOffline = () => dispatch(searchSavedCatalogs(otherSites, barcode));
     return selectIsOffline(state)
       ? searchOffline()
