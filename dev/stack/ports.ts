@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import { type AddressInfo, createServer, type Server } from 'node:net';
@@ -36,8 +37,23 @@ export async function isPortFree(port: number): Promise<boolean> {
   return true;
 }
 
+/**
+ * A TCP port stays free until its server has started, so parallel test workers could choose the
+ * same one. Each therefore holds the UDP port of that number as a lock, until its process ends.
+ */
+async function reservePort(port: number): Promise<boolean> {
+  const lock = createSocket('udp4').unref();
+  try {
+    await once(lock.bind(port, LOOPBACK_ADDRESS), 'listening');
+    return true;
+  } catch {
+    lock.close();
+    return false;
+  }
+}
+
 /** Finds a port for a server that starts later, so it avoids those that the system hands out. */
 export async function findFreePort(): Promise<number> {
   const port = randomInt(FIRST_CANDIDATE_PORT, FIRST_EPHEMERAL_PORT);
-  return (await isPortFree(port)) ? port : findFreePort();
+  return (await reservePort(port)) && (await isPortFree(port)) ? port : findFreePort();
 }
