@@ -35,13 +35,16 @@ test("the banner of another site's new invoice switches site and opens it", asyn
 }) => {
   const warehouse = await createWarehouse({ otherSites: [{ products: [{}] }] });
   const [, otherSite = warehouse.site] = warehouse.sites;
-  const { page } = await openDevice({ user: warehouse.buyer });
+  const device = await openDevice({ user: warehouse.buyer });
+  const { page } = device;
+  await device.waitForLiveConnection();
   await postInvoice(warehouse, otherSite, { number: 'GX-4471' });
 
   await page.getByRole('status').getByRole('button', { name: 'Open' }).click();
 
-  await expect(getInvoiceHeading(page)).toBeVisible();
+  // The toast is checked first, because it expires.
   await expect(page.getByText('Switched to Site B')).toBeVisible();
+  await expect(getInvoiceHeading(page)).toBeVisible();
 });
 
 test('a link opens its invoice on a cold start', async ({ createWarehouse, openDevice }) => {

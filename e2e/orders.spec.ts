@@ -59,6 +59,7 @@ test('a cold start without a network lists saved and queued orders', async ({
   await placeOrder(warehouse, warehouse.teammate, { 'BIN-2': 10 });
   await setCartQuantities(warehouse, warehouse.buyer, { 'BIN-1': 20 });
   const device = await openCart(openDevice, warehouse.buyer);
+  await device.waitForQueries();
   await device.setOffline(true);
   await submitCart(device.page);
   await expect(getButton(device.page, /Queued.*Optic/)).toBeVisible();

@@ -45,6 +45,8 @@ test('a code in 30 consecutive frames counts once', async ({ createWarehouse, op
   const { page } = device;
   await openScanner(device);
   await expect(page.getByRole('button', { name: 'Turn torch on' })).toBeVisible();
+  // On a busy machine, two frames could be further apart than the interval for a new scan.
+  await page.clock.setFixedTime(Date.now());
 
   await page.evaluate(async () => {
     for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) {

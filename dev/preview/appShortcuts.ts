@@ -3,6 +3,7 @@ import { signIn } from '../../src/features/session/sessionThunks';
 import { refreshSites, switchSite } from '../../src/features/sites/sitesThunks';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { Services } from '../../src/platform/services';
+import { api } from '../../src/services/api';
 import type { SignInResult } from '../../src/services/generated';
 import { getSharedStore } from '../../src/store';
 
@@ -18,6 +19,10 @@ export function createAppShortcuts(services: Services) {
         dispatch(switchSite(siteId));
         await dispatch(syncCatalog());
       }
+    },
+    async waitForQueries(): Promise<void> {
+      const { dispatch } = await getSharedStore(services);
+      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type WebSocket } from '@playwright/test';
 import type { DeviceSwitches } from '../../dev/preview/device';
 import { STORAGE_PREFIX } from '../../dev/preview/standIns/storage';
 import type { RootStackParameters } from '../../src/navigation/routes';
@@ -17,10 +17,19 @@ interface PhotoFile {
 
 /** One phone or tablet: the preview in a browser context of its own. */
 export class Device {
+  /** The latest socket that the server has answered. Its first frame is `ready`. */
+  private liveSocket: WebSocket | undefined;
+
   constructor(
     readonly page: Page,
     private readonly serverUrl: string,
-  ) {}
+  ) {
+    page.on('websocket', socket =>
+      socket.once('framereceived', () => {
+        this.liveSocket = socket;
+      }),
+    );
+  }
 
   /** Scans with the camera if it runs, else with the hardware scanner, once either listens. */
   async scan(value: string): Promise<void> {
@@ -75,6 +84,16 @@ export class Device {
 
   async waitForLaunch(): Promise<void> {
     await expect(this.page.locator('#launch-screen')).toHaveCount(0);
+  }
+
+  /** An event from before this point is never delivered, so it shows no banner. */
+  async waitForLiveConnection(): Promise<void> {
+    await expect.poll(() => this.liveSocket?.isClosed()).toBe(false);
+  }
+
+  /** Waits for the requests that run without a screen, such as that of the saved order list. */
+  waitForQueries(): Promise<void> {
+    return this.page.evaluate(() => window.appShortcuts.waitForQueries());
   }
 
   /** Opens a route of src/navigation/routes.ts directly. */

@@ -47,6 +47,7 @@ scene('notifications-long-names', async ({ openDevice, createWarehouse }) => {
 
 scene('notifications-banner', async ({ openDevice, seed }) => {
   const device = await openDevice({ user: seed.buyer });
+  await device.waitForLiveConnection();
   await postInvoice(seed, seed.site, { number: 'INV-205102' });
   await expect(device.page.getByText('New invoice INV-205102')).toBeVisible();
   return device;
