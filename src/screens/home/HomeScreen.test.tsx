@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { format } from 'date-fns';
+import { addDays, format } from 'date-fns';
 import {
   bin,
   openCart,
@@ -9,6 +9,7 @@ import {
 } from '../../../dev/testing/cartScenarios';
 import { createCartAllocation, createProduct, createSite } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { shiftClock, shiftClockToNoon } from '../../../dev/testing/shiftClock';
 import { createShipment } from '../../../dev/testing/shipmentFactories';
 import type { SiteSummary } from '../../services/generated';
 
@@ -63,10 +64,9 @@ it('warns when the blanket PO is running low', async () => {
 it('warns when the catalog is more than 7 days old', async () => {
   const app = await renderApp();
   await act(async () => app.device.setOnline(false));
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + EIGHT_DAYS_MS);
+  shiftClock(EIGHT_DAYS_MS);
   await app.restart();
   expect(await screen.findByText('Catalog is out of date')).toBeOnTheScreen();
-  clock.mockRestore();
 });
 
 it("warns when the device's clock differs from the server's", async () => {
@@ -106,10 +106,11 @@ it('counts the orders that are queued offline', async () => {
 });
 
 it.each([
-  ['1 shipment arriving today', Date.now()],
-  ['1 shipment overdue', Date.now() - EIGHT_DAYS_MS],
-])('opens the shipment of "%s"', async (name, eta) => {
-  const shipment = createShipment({ eta: format(eta, 'yyyy-MM-dd') });
+  ['1 shipment arriving today', 0],
+  ['1 shipment overdue', -8],
+])('opens the shipment of "%s"', async (name, dayOffset) => {
+  shiftClockToNoon();
+  const shipment = createShipment({ eta: format(addDays(Date.now(), dayOffset), 'yyyy-MM-dd') });
   await renderApp({
     arrange: ({ server }) => {
       server.setResponse('listShipments', { items: [shipment], nextCursor: null });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { createSite } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { shiftClockToNoon } from '../../../dev/testing/shiftClock';
 import {
   createFeed,
   createInvoice,
@@ -29,7 +30,8 @@ async function renderFeed(notifications: Notification[]) {
 const findInvoiceDetail = () => screen.findByRole('button', { name: 'Download PDF' });
 
 it('puts a heading above each day', async () => {
-  await renderFeed([createNotification({ createdAt: new Date().toISOString() })]);
+  shiftClockToNoon();
+  await renderFeed([createNotification({ createdAt: new Date(Date.now()).toISOString() })]);
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addDays, format } from 'date-fns';
 import { createPagedHandler } from '../../../dev/testing/createPagedHandler';
 import { renderShipments } from '../../../dev/testing/renderShipments';
+import { shiftClockToNoon } from '../../../dev/testing/shiftClock';
 import { createShipment, createShipmentLine } from '../../../dev/testing/shipmentFactories';
 import type { Shipment } from '../../services/generated';
 
@@ -14,6 +15,8 @@ async function openShipments(...shipments: Shipment[]) {
   await app.openTab('Shipments');
   return app;
 }
+
+beforeEach(shiftClockToNoon);
 
 it('groups shipments as overdue, today and later', async () => {
   await openShipments(...[3, 0, -2].map(offset => createShipment({ eta: getEta(offset) })));

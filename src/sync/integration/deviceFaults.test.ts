@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
 import { createFileDatabases } from '../../../dev/testing/createFileDatabases';
+import { shiftClock } from '../../../dev/testing/shiftClock';
 import { setUpBackend } from '../../../dev/testing/sync/setUpBackend';
 import { waitUntil } from '../../../dev/testing/waitUntil';
 import { countProducts } from '../../database/productQueries';
@@ -83,7 +84,8 @@ describe('when the storage is full', () => {
 });
 
 describe('when the catalog database is corrupt', () => {
-  const SQLITE_PAGE_SIZE = 4096;
+  /** Where SQLite's file header stores the page size. */
+  const PAGE_SIZE_OFFSET = 16;
   let directory: string;
 
   beforeEach(() => {
@@ -91,20 +93,22 @@ describe('when the catalog database is corrupt', () => {
   });
   afterEach(() => rmSync(directory, { recursive: true }));
 
-  function overwriteFiles(offset: number) {
+  function overwriteFiles(firstPageIndex: number) {
     for (const name of readdirSync(directory)) {
       const filePath = path.join(directory, name);
-      writeFileSync(filePath, readFileSync(filePath).fill('x', offset));
+      const content = readFileSync(filePath);
+      const pageSize = content.readUInt16BE(PAGE_SIZE_OFFSET);
+      writeFileSync(filePath, content.fill('x', firstPageIndex * pageSize));
     }
   }
 
   it.each([
     ['its header', 0],
-    ['its tables', 2 * SQLITE_PAGE_SIZE],
-  ])('syncs it again after damage to %s, and keeps the queue', async (_name, offset) => {
+    ['its tables', 2],
+  ])('syncs it again after damage to %s, and keeps the queue', async (_name, pageIndex) => {
     const { site, buyer } = await openCart({ databases: createFileDatabases(directory) });
     await buyer.submitCart();
-    overwriteFiles(offset);
+    overwriteFiles(pageIndex);
     await buyer.restart();
 
     await buyer.dispatch(readCatalog(countProducts));
@@ -120,16 +124,9 @@ describe.each([
   ['fast', millisecondsInDay],
   ['slow', -millisecondsInDay],
 ])("when the device's clock is a day %s", (_name, errorMs) => {
-  function shiftClock() {
-    const getRealTime = Date.now.bind(Date);
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + errorMs);
-  }
-
-  afterEach(() => jest.restoreAllMocks());
-
   it('measures the offset and warns the user', async () => {
     const { buyer } = await openCart();
-    shiftClock();
+    shiftClock(errorMs);
 
     await buyer.sync();
 
@@ -141,7 +138,7 @@ describe.each([
 
   it('still receives catalog changes and places the order', async () => {
     const { site, buyer } = await openCart();
-    shiftClock();
+    shiftClock(errorMs);
     await site.importCatalog({ products: [{}, {}, {}] });
 
     await buyer.submitCart();
