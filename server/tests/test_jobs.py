@@ -1,7 +1,9 @@
 import asyncio
 from datetime import timedelta
 
-from stowline.jobs import Job, run_job
+from sqlalchemy import select
+
+from stowline.jobs import Job, run_job, schedule_jobs
 
 
 async def test_job_is_skipped_while_another_worker_runs_it(app):
@@ -22,3 +24,18 @@ async def test_job_is_skipped_while_another_worker_runs_it(app):
     may_finish.set()
     await first_run
     assert len(sessions) == 1
+
+
+async def test_running_job_finishes_before_the_scheduler_stops(app):
+    has_started, has_finished = asyncio.Event(), asyncio.Event()
+
+    async def run_query(session):
+        has_started.set()
+        await session.execute(select(1))
+        has_finished.set()
+
+    job = Job("test-job", timedelta(milliseconds=10), run_query)
+    async with schedule_jobs([job], app.state.session_factory):
+        await has_started.wait()
+
+    assert has_finished.is_set()

@@ -1,6 +1,8 @@
 """Periodic jobs. Every worker schedules them, and an advisory lock lets one run each at a time."""
 
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, timedelta
 from functools import partial
@@ -53,14 +55,27 @@ async def run_job(job: Job, session_factory: SessionFactory) -> None:
             await job.run(session)
 
 
-def create_scheduler(session_factory: SessionFactory, settings: Settings) -> AsyncIOScheduler:
+@asynccontextmanager
+async def schedule_jobs(
+    jobs: Sequence[Job], session_factory: SessionFactory
+) -> AsyncIterator[None]:
+    """On exit, wait for the running jobs. A cancelled delivery would send its messages again."""
+    locks = {job: asyncio.Lock() for job in jobs}
+
+    async def run_with_lock(job: Job) -> None:
+        async with locks[job]:
+            await run_job(job, session_factory)
+
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job in list_jobs(settings):
-        scheduler.add_job(
-            run_job,
-            "interval",
-            seconds=job.interval.total_seconds(),
-            args=[job, session_factory],
-            name=job.name,
-        )
-    return scheduler
+    for job in jobs:
+        seconds = job.interval.total_seconds()
+        scheduler.add_job(run_with_lock, "interval", seconds=seconds, args=[job], name=job.name)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        # AsyncIOScheduler.shutdown cancels running jobs, even with wait=True.
+        scheduler.pause()
+        for lock in locks.values():
+            await lock.acquire()
+        scheduler.shutdown()

@@ -16,7 +16,7 @@ from stowline.body_limit import BodyLimitMiddleware
 from stowline.console.app import mount_console
 from stowline.database import create_engine, create_session_factory
 from stowline.default_headers import DefaultHeadersMiddleware
-from stowline.jobs import create_scheduler
+from stowline.jobs import list_jobs, schedule_jobs
 from stowline.live.hub import LiveHub
 from stowline.settings import Settings
 from stowline.sign_on.provider import create_provider_client
@@ -37,12 +37,10 @@ async def run_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     app.state.live_hub = LiveHub(settings.database_url)
     listener = asyncio.create_task(app.state.live_hub.listen_forever())
-    scheduler = create_scheduler(app.state.session_factory, settings)
-    scheduler.start()
     try:
-        yield
+        async with schedule_jobs(list_jobs(settings), app.state.session_factory):
+            yield
     finally:
-        scheduler.shutdown()
         listener.cancel()
         await asyncio.wait([listener])
         await engine.dispose()
