@@ -6,6 +6,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { CARD_GAP } from '../theme/tokens';
 import { FormScrollView } from './FormScrollView';
 import { Spinner } from './Spinner';
+import { useReportListItems } from './SplitView';
 
 const COLUMN_CLASS = 'w-full max-w-content gap-3 self-center px-4';
 const ROW_CLASS = `${COLUMN_CLASS} pb-3`;
@@ -51,6 +52,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  useReportListItems(items.length > 0);
   // FlashList reports its end only once, so the report is kept until it can be acted on.
   const [isEndReached, setIsEndReached] = useState(false);
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openCart, submitCart } from '../../../dev/testing/cartScenarios';
 import { createOrder } from '../../../dev/testing/factories';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { setWindowSize } from '../../../dev/testing/setWindowSize';
 
 const pendingOrder = createOrder({ number: 'IAD1-1001' });
 const shippedOrder = createOrder({ number: 'IAD1-1002', status: 'shipped' });
@@ -98,4 +99,32 @@ it('takes a dismissed order that the server refused off the list', async () => {
   await app.user.press(await screen.findByText('Dismiss order'));
 
   expect(await screen.findByText('No orders yet')).toBeOnTheScreen();
+});
+
+describe('on a tablet', () => {
+  beforeEach(() => setWindowSize('tablet'));
+
+  it('invites a selection beside a list with orders', async () => {
+    await openOrders();
+
+    expect(await screen.findByText('No order selected')).toBeOnTheScreen();
+  });
+
+  it('invites no selection beside an empty list', async () => {
+    await openOrders({ orders: [] });
+    await screen.findByText('No orders yet');
+
+    expect(screen.queryByText('No order selected')).not.toBeOnTheScreen();
+  });
+
+  it('invites no selection once a filtered list has failed', async () => {
+    const { server, user } = await openOrders();
+    await screen.findByText('No order selected');
+    server.setError('listOrders', 500, 'internal_error');
+
+    await user.press(screen.getByRole('radio', { name: 'Shipped' }));
+    await screen.findByText('Try again');
+
+    expect(screen.queryByText('No order selected')).not.toBeOnTheScreen();
+  });
 });
