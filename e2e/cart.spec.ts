@@ -28,6 +28,20 @@ test('acceptance check 3: scanning a unit with 18 of 50 prefills 32', async ({
   await expect(getSheetQuantity(device.page, 'U-1')).toHaveValue('32');
 });
 
+test('a tap outside the allocation sheet closes it, also on the permanent drawer', async ({
+  createWarehouse,
+  openDevice,
+}) => {
+  const warehouse = await createWarehouse(OPTIC_WAREHOUSE);
+  const device = await openDevice({ user: warehouse.buyer });
+  await device.navigate('Allocation', { productId: warehouse.getProduct('SFP-10G-SR').id });
+  await expect(getButton(device.page, 'Add all low')).toBeVisible();
+
+  await device.page.mouse.click(20, 60);
+
+  await expect(device.page.getByRole('dialog')).toBeHidden();
+});
+
 test('acceptance check 4: allocations of 4 and 3 against an MOQ of 10 disable Submit', async ({
   createWarehouse,
   openDevice,

@@ -1,7 +1,6 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, type IconName } from '../components';
 import { useUnreadCount } from '../features/notifications/useUnreadCount';
@@ -9,6 +8,8 @@ import { useIsTablet } from '../hooks/useIsTablet';
 import { useSignOut } from '../hooks/useSignOut';
 import { DrawerItem } from './DrawerItem';
 import { PhoneDrawerProfile, TabletDrawerProfile } from './DrawerProfile';
+import { DrawerScrim } from './DrawerScrim';
+import { navigationRef } from './navigationRef';
 import type { RootStackParameters } from './routes';
 
 type RouteName = keyof RootStackParameters;
@@ -28,6 +29,10 @@ const DESTINATIONS: Destination[] = [
   { routeName: 'Notifications', label: 'Notifications', icon: 'bell-outline' },
   { routeName: 'Settings', label: 'Settings', icon: 'cog-outline' },
 ];
+
+function isDestination(routeName: string): boolean {
+  return DESTINATIONS.some(destination => destination.routeName === routeName);
+}
 
 interface DestinationItemProps extends Destination {
   isRail: boolean;
@@ -55,8 +60,13 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
   const isTablet = useIsTablet();
   const isOpen = useDrawerStatus() === 'open';
   const unreadCount = useUnreadCount();
-  const [mainRoute] = state.routes;
-  const activeRouteName = (mainRoute && getFocusedRouteNameFromRoute(mainRoute)) ?? 'Tabs';
+  const stackRouteNames = state.routes[0]?.state?.routes.map(route => route.name) ?? [];
+  // A detail screen belongs to the destination from which it was opened.
+  const activeRouteName = stackRouteNames.filter(isDestination).at(-1) ?? 'Tabs';
+  // On iOS, a sheet's route covers the whole window. Elsewhere it covers only the stack.
+  const isBesideSheet =
+    isTablet && stackRouteNames.at(-1) === 'Allocation' && Platform.OS !== 'ios';
+  const isHidden = isTablet ? isBesideSheet : !isOpen;
 
   const openRoute = useCallback(
     (routeName: RouteName) => {
@@ -68,7 +78,7 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
   const openSiteSelector = useCallback(() => openRoute('SiteSelector'), [openRoute]);
 
   return (
-    <View role="navigation" aria-hidden={!isTablet && !isOpen} className="flex-1 bg-card">
+    <View role="navigation" aria-hidden={isHidden} className="flex-1 bg-card">
       <ScrollView
         bounces={false}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
@@ -98,6 +108,7 @@ export function DrawerContent({ state, navigation, isRail }: DrawerContentProps)
           <SignOutItem isRail={isRail} />
         </View>
       </ScrollView>
+      {isBesideSheet && <DrawerScrim onPress={() => navigationRef.goBack()} />}
     </View>
   );
 }
