@@ -23,11 +23,11 @@ export function ActionBar({ label, value, notice, children }: ActionBarProps) {
   return (
     <KeyboardStickyView offset={{ opened: bottomInset + tabBarHeight }}>
       <View
-        className={`items-center px-3 ${isShortWindow ? 'pb-1' : 'pb-3'}`}
+        className={`w-full max-w-content self-center px-3 ${isShortWindow ? 'pb-1' : 'pb-3'}`}
         style={{ marginBottom: bottomInset }}
       >
         <View
-          className={`w-full max-w-content gap-2 border border-card-border bg-card ${isShortWindow ? 'rounded-card p-1' : 'rounded-bar p-3'}`}
+          className={`gap-2 border border-card-border bg-card ${isShortWindow ? 'rounded-card p-1' : 'rounded-bar p-3'}`}
           style={floatingShadow}
         >
           {notice}

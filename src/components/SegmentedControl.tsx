@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
     >
       {options.map(option => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'primary' : 'neutral';
+        const color = isSelected ? 'onFill' : 'neutral';
         return (
           <Pressable
             key={option.value}
@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-transparent'}`}
+            className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-xl px-2 active:opacity-70 ${isSelected ? 'bg-primary-fill' : 'bg-transparent'}`}
           >
             {option.icon && !isLargeText && (
               <Icon isInline name={option.icon} size={18} color={color} />

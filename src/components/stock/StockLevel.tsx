@@ -13,7 +13,8 @@ export function StockLevel({ unit }: { unit: StorageUnit }) {
   return (
     <View className={`gap-1.5 ${widthClass}`}>
       <Text variant="captionStrong">
-        {level}{' '}
+        {level}
+        {isAtTarget ? ' · ' : ' '}
         <Text variant="caption" color={isAtTarget ? 'success' : 'secondaryText'}>
           {isAtTarget ? 'At target' : 'on hand'}
         </Text>

@@ -51,6 +51,14 @@ it('counts a product that Sync now downloads', async () => {
   expect(await screen.findByRole('button', { name: 'Catalog, 1 product' })).toBeOnTheScreen();
 });
 
+it('gives no product count before the first sync has ended', async () => {
+  await renderApp({
+    arrange: ({ server }) => server.setError('getCatalogPage', 500, 'internal_error'),
+  });
+  await screen.findByText("Catalog couldn't sync");
+  expect(screen.getByLabelText('Catalog, products: not known yet')).toBeOnTheScreen();
+});
+
 it('lists unread helpdesk replies as needing attention', async () => {
   await renderWithSummary({ unreadTicketCount: 2 });
   expect(await screen.findByRole('button', { name: '2 new replies' })).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../components';
 import { useCartLineCount } from '../../features/cart/cartHooks';
 import { useProductCount } from '../../features/catalog/catalogHooks';
+import { useCatalogStatus } from '../../features/catalog/useCatalogStatus';
 import { useInboundSummary } from '../../features/shipments/useInboundSummary';
 import { useSiteSummary } from '../../features/sites/useSiteSummary';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -12,7 +13,10 @@ export function HomeTiles() {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { data: summary } = useSiteSummary();
-  const { data: productCount } = useProductCount();
+  const { syncedAt } = useCatalogStatus();
+  const { data: savedProductCount } = useProductCount();
+  // Before the first sync ends, the saved products are only a part of the catalog.
+  const productCount = syncedAt === null ? undefined : savedProductCount;
   const { inboundCount } = useInboundSummary();
   const cartLineCount = useCartLineCount();
   return (

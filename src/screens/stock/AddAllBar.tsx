@@ -4,6 +4,7 @@ import { isAddable, loadRestockPlans } from '../../features/stock/stockThunks';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCartEditing } from '../../hooks/useCartEditing';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useToast } from '../../hooks/useToast';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import type { StorageUnit } from '../../services/generated';
@@ -16,6 +17,8 @@ interface AddAllBarProps {
 export function AddAllBar({ unitCount, loadUnits }: AddAllBarProps) {
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
+  // A tablet's list pane can be narrower than any phone.
+  const isTablet = useIsTablet();
   const showToast = useToast();
   const { applyEditsWithUndo } = useCartEditing();
 
@@ -33,7 +36,13 @@ export function AddAllBar({ unitCount, loadUnits }: AddAllBarProps) {
 
   return (
     <ActionBar label="Below target" value={formatQuantity(unitCount)}>
-      <Button label="Add all to cart" icon="cart-plus" isLoading={isAdding} onPress={addAll} />
+      <Button
+        label={isTablet ? 'Add all' : 'Add all to cart'}
+        aria-label="Add all to cart"
+        icon="cart-plus"
+        isLoading={isAdding}
+        onPress={addAll}
+      />
     </ActionBar>
   );
 }
