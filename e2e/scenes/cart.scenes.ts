@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { placeOrder, setCartQuantities, type UnitQuantities } from '../../dev/fixtures/orders';
 import { importCatalog } from '../../dev/fixtures/warehouse';
 import { MAXIMUM_ALLOCATION_COUNT } from '../../src/sync/cartSequence';
@@ -26,6 +27,24 @@ async function arrangeConflicts(fixtures: CartFixtures) {
   await placeOrder(warehouse, warehouse.teammate, { NUT: 500 });
   await device.setOffline(false);
   await expect(page.getByText('2 conflicts', { exact: true }).last()).toBeVisible();
+  return device;
+}
+
+function refuseCartUpdates(page: Page, status: number, code: string) {
+  const json = { code, message: 'The test refused this update', details: {} };
+  return page.route(/\/cart\?/, route =>
+    route.request().method() === 'PUT' ? route.fulfill({ status, json }) : route.fallback(),
+  );
+}
+
+async function arrangeRefusedEdits(fixtures: CartFixtures) {
+  const { device, page } = await arrangeCart(fixtures);
+  await refuseCartUpdates(page, 422, 'invalid_request');
+  await getButton(page, /^Increase.*D01-1/).click();
+  await expect(page.getByText('1 change not saved')).toBeVisible();
+  await refuseCartUpdates(page, 404, 'storage_unit_not_found');
+  await getButton(page, /^Increase.*B04-2/).click();
+  await expect(page.getByText('2 changes not saved')).toBeVisible();
   return device;
 }
 
@@ -152,5 +171,21 @@ scene('conflict-resolver-empty', async ({ createWarehouse, openDevice }) => {
   const device = await openDevice({ user: (await createWarehouse()).buyer });
   await device.navigate('ConflictResolver');
   await expect(device.page.getByText('Nothing to resolve')).toBeVisible();
+  return device;
+});
+
+scene('cart-refused-edits', arrangeRefusedEdits);
+
+scene('refused-edits', async fixtures => {
+  const device = await arrangeRefusedEdits(fixtures);
+  await getButton(device.page, /^Review$/).click();
+  await expect(getButton(device.page, 'Discard all')).toBeVisible();
+  return device;
+});
+
+scene('home-refused-edits', async fixtures => {
+  const device = await arrangeRefusedEdits(fixtures);
+  await openTab(device.page, 'Home');
+  await expect(device.page.getByText('2 cart changes not saved')).toBeVisible();
   return device;
 });

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AllocationScreen } from '../screens/allocation/AllocationScreen';
 import { ConflictResolverScreen } from '../screens/cart/ConflictResolverScreen';
+import { RefusedEditsScreen } from '../screens/cart/RefusedEditsScreen';
 import { ProductDetailScreen } from '../screens/catalog/ProductDetailScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
@@ -38,6 +39,7 @@ export function RootStack() {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Allocation" component={AllocationScreen} options={SHEET_OPTIONS} />
       <Stack.Screen name="ConflictResolver" component={ConflictResolverScreen} />
+      <Stack.Screen name="RefusedEdits" component={RefusedEditsScreen} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
       <Stack.Screen name="Receive" component={ReceiveScreen} />

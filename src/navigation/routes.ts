@@ -29,6 +29,7 @@ export type RootStackParameters = {
   ProductDetail: { productId: string };
   Allocation: { productId: string; storageUnitId?: string };
   ConflictResolver: undefined;
+  RefusedEdits: undefined;
   /** A queued order's `orderId` is its clientRequestId. */
   OrderDetail: { orderId: string };
   ShipmentDetail: { shipmentId: string };

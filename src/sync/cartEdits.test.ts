@@ -83,7 +83,7 @@ describe('applyCartEdits', () => {
     edit({ quantity: 2, seenQuantity: 2 });
 
     expect([...getCartItems(records, SITE_ID).values()]).toEqual([
-      { ...reference, quantity: 5, isPending: false, hasConflict: false },
+      { ...reference, quantity: 5, isPending: false, hasConflict: false, isRefused: false },
     ]);
   });
 

@@ -7,7 +7,7 @@ import {
   MAXIMUM_ALLOCATION_COUNT,
 } from './cartSequence';
 import { addQueueEntry, createEntryId } from './queueEntry';
-import type { Records } from './records';
+import type { Records, Refusal } from './records';
 import { getAllocationKey, getServerAllocation, type AllocationReference } from './serverCart';
 
 export interface AllocationEdit extends AllocationReference {
@@ -20,12 +20,18 @@ export interface AllocationEdit extends AllocationReference {
 /** Without a `baseVersion`, the change is based on the saved copy of the server's cart. */
 type NewChange = Omit<CartChange, 'baseVersion'> & { baseVersion?: number };
 
-export function addConflict(records: Records, siteId: string, edit: AllocationEdit): void {
+export function addConflict(
+  records: Records,
+  siteId: string,
+  edit: AllocationEdit,
+  refusal?: Refusal,
+): void {
   records.cartConflicts[getAllocationKey(siteId, edit)] = {
     productId: edit.productId,
     storageUnitId: edit.storageUnitId,
     quantity: edit.quantity,
     editedAt: new Date().toISOString(),
+    refusal,
   };
 }
 
@@ -69,7 +75,10 @@ export function queueCartChanges(records: Records, siteId: string, newChanges: N
   addUpdateEntries(records, siteId, [...changes.values()]);
 }
 
-/** Queues the user's edits. An edit of an allocation that is in conflict changes their side of it. */
+/**
+ * Queues the user's edits. An edit of an allocation that is in conflict changes their side of it,
+ * and an edit of one that was refused replaces the refused edit.
+ */
 export function applyCartEdits(
   records: Records,
   { siteId, userId }: { siteId: string; userId: string },
@@ -81,13 +90,17 @@ export function applyCartEdits(
   for (const edit of edits) {
     const key = getAllocationKey(siteId, edit);
     const stored = getServerAllocation(records, siteId, edit);
+    const refusal = records.cartConflicts[key]?.refusal;
     const isChangedByTeammate =
       !queuedChanges.has(key) &&
       stored.updatedBy !== null &&
       stored.updatedBy !== userId &&
       stored.quantity !== (edit.seenQuantity ?? stored.quantity);
 
-    if (!(key in records.cartConflicts) && !isChangedByTeammate) {
+    if (refusal) {
+      delete records.cartConflicts[key];
+      changes.push({ ...edit, baseVersion: refusal.baseVersion });
+    } else if (!(key in records.cartConflicts) && !isChangedByTeammate) {
       changes.push(edit);
     } else if (edit.quantity === stored.quantity) {
       delete records.cartConflicts[key];

@@ -8,7 +8,10 @@ export interface CartItem extends AllocationReference {
   /** True while the server has not accepted this quantity. */
   isPending: boolean;
   hasConflict: boolean;
+  isRefused: boolean;
 }
+
+const NO_FLAGS = { isPending: false, hasConflict: false, isRefused: false };
 
 type CartTables = Pick<Records, 'cartAllocations' | 'queueEntries' | 'cartConflicts'>;
 
@@ -21,12 +24,12 @@ export function getCartItems(tables: CartTables, siteId: string): Map<string, Ca
 
   function addLayer(
     layer: Iterable<AllocationReference & { quantity: number }>,
-    flags: Pick<CartItem, 'isPending' | 'hasConflict'>,
+    flags: Partial<typeof NO_FLAGS>,
   ) {
     for (const { productId, storageUnitId, quantity } of layer) {
       const key = getAllocationKey(siteId, { productId, storageUnitId });
       if (quantity > 0) {
-        items.set(key, { productId, storageUnitId, quantity, ...flags });
+        items.set(key, { productId, storageUnitId, quantity, ...NO_FLAGS, ...flags });
       } else {
         items.delete(key);
       }
@@ -34,11 +37,12 @@ export function getCartItems(tables: CartTables, siteId: string): Map<string, Ca
   }
 
   const queuedChanges = getQueuedChanges(listCartEntries(tables.queueEntries, siteId));
-  addLayer(listSiteValues(tables.cartAllocations, siteId), {
-    isPending: false,
-    hasConflict: false,
-  });
-  addLayer(queuedChanges.values(), { isPending: true, hasConflict: false });
-  addLayer(listSiteValues(tables.cartConflicts, siteId), { isPending: true, hasConflict: true });
+  const unresolvedEdits = listSiteValues(tables.cartConflicts, siteId);
+  const conflicts = unresolvedEdits.filter(edit => !edit.refusal);
+  const refusedEdits = unresolvedEdits.filter(edit => edit.refusal);
+  addLayer(listSiteValues(tables.cartAllocations, siteId), {});
+  addLayer(queuedChanges.values(), { isPending: true });
+  addLayer(conflicts, { isPending: true, hasConflict: true });
+  addLayer(refusedEdits, { isPending: true, isRefused: true });
   return items;
 }

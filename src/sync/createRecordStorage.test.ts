@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../dev/testing/createMemoryStorage';
 import { openTestRecordStore } from '../../dev/testing/openTestRecordStore';
+import { getCartItems } from './cartOverlay';
 import type { Records } from './records';
 
 const LONG_TEXT = 'x'.repeat(3_000_000);
@@ -66,6 +67,20 @@ describe('a restart', () => {
     const store = await openTestRecordStore(storage);
 
     expect(store.getRecords().drafts).toEqual({ 'site/receipt/1': { quantity: 12 } });
+  });
+
+  it('restores an edit that version 1.0.0 stored without a refusal as a conflict', async () => {
+    const storage = createMemoryStorage();
+    await storage.setMany({
+      'records/v1/server/user/cartConflicts/3/0':
+        '{"site/p/u":{"productId":"p","storageUnitId":"u","quantity":6,"editedAt":"2027-01-04T10:00:00.000Z"}}',
+    });
+
+    const store = await openTestRecordStore(storage);
+
+    expect([...getCartItems(store.getRecords(), 'site').values()]).toMatchObject([
+      { productId: 'p', storageUnitId: 'u', quantity: 6, hasConflict: true, isRefused: false },
+    ]);
   });
 });
 

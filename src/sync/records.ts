@@ -1,12 +1,20 @@
 import type { CartAllocation } from '../services/generated';
 import type { QueueEntry } from './queueEntry';
 
-/** The user's side of an allocation that a teammate changed first. */
+/** The server's refusal of an edit for a reason other than a stale `baseVersion`. */
+export interface Refusal {
+  code: string;
+  /** The refused change's base, on which it is sent again. */
+  baseVersion: number;
+}
+
+/** An edit that waits for the user. Without a `refusal`, a teammate changed the allocation first. */
 export interface ConflictingEdit {
   productId: string;
   storageUnitId: string;
   quantity: number;
   editedAt: string;
+  refusal?: Refusal;
 }
 
 /** A site keeps thousands, so each leaves out its quantity of 0 and what its key holds. */

@@ -16,6 +16,7 @@ import {
   selectCartProductIds,
   selectCartQuantity,
   selectIsCartFetched,
+  selectRefusedEdits,
 } from './cartSelectors';
 
 const TEAMMATE_EDIT_DURATION_MS = 4_000;
@@ -59,6 +60,10 @@ export function useCartQuantity(productId: string, storageUnitId?: string) {
 
 export function useCartConflicts() {
   return useAppSelector(selectCartConflicts, areDeeplyEqual);
+}
+
+export function useRefusedEdits() {
+  return useAppSelector(selectRefusedEdits, areDeeplyEqual);
 }
 
 /** Returns the name of the teammate who has just changed the allocation, otherwise null. */

@@ -8,7 +8,11 @@ import type { CartAllocation, Product } from '../../services/generated';
 import type { RootState } from '../../store';
 import { getCartItems, type CartItem } from '../../sync/cartOverlay';
 import type { ConflictingEdit } from '../../sync/records';
-import { getServerAllocation, listSiteValues } from '../../sync/serverCart';
+import {
+  getServerAllocation,
+  listSiteValues,
+  type AllocationReference,
+} from '../../sync/serverCart';
 import {
   pickRows,
   selectCatalog,
@@ -31,6 +35,13 @@ export interface CartLine {
 
 export interface CartConflict extends ConflictingEdit {
   theirs: CartAllocation;
+}
+
+export interface RefusedEdit extends AllocationReference {
+  quantity: number;
+  /** The quantity in the server's cart. */
+  storedQuantity: number;
+  errorCode: string;
 }
 
 const selectSiteId = (state: RootState) => selectCurrentSiteId(state) ?? '';
@@ -140,11 +151,21 @@ export function selectCartQuantity(state: RootState, productId: string, storageU
   );
 }
 
-export const selectCartConflicts = createSelector(
+const selectUnresolvedEdits = createSelector(
   [selectConflictingEdits, selectServerAllocations, selectTombstones, selectSiteId],
   (edits, cartAllocations, cartTombstones, siteId): CartConflict[] =>
     listSiteValues(edits, siteId).map(edit => ({
       ...edit,
       theirs: getServerAllocation({ cartAllocations, cartTombstones }, siteId, edit),
     })),
+);
+
+export const selectCartConflicts = createSelector([selectUnresolvedEdits], edits =>
+  edits.filter(edit => !edit.refusal),
+);
+
+export const selectRefusedEdits = createSelector([selectUnresolvedEdits], edits =>
+  edits.flatMap(({ refusal, theirs, ...edit }): RefusedEdit[] =>
+    refusal ? [{ ...edit, storedQuantity: theirs.quantity, errorCode: refusal.code }] : [],
+  ),
 );

@@ -1,8 +1,8 @@
 import { isRejection, toFailure } from '../../services/AppError';
 import { zCartConflictDetails, zCartUpdateResult } from '../../services/generated/zod.gen';
-import { applyRefusedUpdate } from '../../sync/cartAnswers';
+import { applyRefusedUpdate, applyUpdateConflicts } from '../../sync/cartAnswers';
 import { rebaseCartEntries } from '../../sync/cartSequence';
-import { mergeAllocations, mergeCart } from '../../sync/serverCart';
+import { mergeCart } from '../../sync/serverCart';
 import type { QueueHandler } from '../queue/QueueHandler';
 import { selectRecords } from '../records/recordsSlice';
 
@@ -29,12 +29,11 @@ export const cartUpdateHandler: QueueHandler<'cartUpdate'> = {
       if (!isRejection(error)) {
         throw error;
       }
-      // After any other refusal every change goes to the resolver, where it can be sent again.
-      const conflicts = zCartConflictDetails.safeParse(toFailure(error).details).data?.conflicts;
-      return records => {
-        mergeAllocations(records, siteId, conflicts ?? []);
-        applyRefusedUpdate(records, entry, conflicts ?? payload.changes);
-      };
+      const { code, details } = toFailure(error);
+      const conflicts = zCartConflictDetails.safeParse(details).data?.conflicts;
+      return conflicts
+        ? records => applyUpdateConflicts(records, entry, conflicts)
+        : records => applyRefusedUpdate(records, entry, code);
     }
   },
 };

@@ -50,13 +50,14 @@ interface CartAllocationRowProps {
 
 export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) {
   const { productId, product } = line;
-  const { storageUnitId, storageUnit, quantity, isPending, hasConflict } = allocation;
+  const { storageUnitId, storageUnit, quantity, isPending, hasConflict, isRefused } = allocation;
   const { applyEdits, applyEditsWithUndo } = useCartEditing();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const teammateName = useTeammateEdit(productId, storageUnitId);
-  // A row in conflict shows the user's quantity, not the teammate's.
-  const editorName = hasConflict ? null : teammateName;
+  const isUnresolved = hasConflict || isRefused;
+  // An unresolved row shows the user's quantity, not the teammate's.
+  const editorName = isUnresolved ? null : teammateName;
   const isFlashing = editorName !== null;
   // An animated style is costly to create, so the flash is mounted only until it has faded.
   const isFlashMounted = useDebouncedValue(isFlashing, FLASH_FADE_MS) || isFlashing;
@@ -96,7 +97,8 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
           </Text>
           {editorName && <Avatar name={editorName} size="small" />}
           {hasConflict && <Mark icon="call-split" label="Conflict" color="danger" />}
-          {isUnsent && !hasConflict && (
+          {isRefused && <Mark icon="cloud-alert-outline" label="Not saved" color="danger" />}
+          {isUnsent && !isUnresolved && (
             <Mark icon="cloud-upload-outline" label="Not sent" color="secondaryText" />
           )}
         </View>

@@ -17,6 +17,7 @@ import {
   useCartConflicts,
   useCartProductIds,
   useIsCartLoading,
+  useRefusedEdits,
 } from '../../features/cart/cartHooks';
 import { refreshSite } from '../../features/sync/refreshSite';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -28,6 +29,7 @@ import { CARD_GAP } from '../../theme/tokens';
 import { CartLineCard } from './CartLineCard';
 import { CartSubmitBar } from './CartSubmitBar';
 import { CartSummary } from './CartSummary';
+import { describeRefusals } from './describeRefusals';
 import { LeftOutCard } from './LeftOutCard';
 
 function ConflictBanner() {
@@ -43,6 +45,23 @@ function ConflictBanner() {
       title={formatCount(conflictCount, 'conflict')}
       message="A teammate changed what you also changed."
       action={{ label: 'Resolve', onPress: () => navigation.navigate('ConflictResolver') }}
+    />
+  );
+}
+
+function RefusalBanner() {
+  const navigation = useNavigation();
+  const edits = useRefusedEdits();
+  if (edits.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="danger"
+      icon="cloud-alert-outline"
+      title={`${formatCount(edits.length, 'change')} not saved`}
+      message={describeRefusals(edits)}
+      action={{ label: 'Review', onPress: () => navigation.navigate('RefusedEdits') }}
     />
   );
 }
@@ -129,6 +148,7 @@ export function CartScreen({ navigation, route }: BottomTabScreenProps<TabParame
   const header = (
     <>
       <ConflictBanner />
+      <RefusalBanner />
       {leftOutItems.length > 0 && (
         <LeftOutCard
           items={leftOutItems}

@@ -5,7 +5,12 @@ import { ActionBar, Button } from '../../components';
 import { validateCartLine } from '../../domain/cartRules';
 import { formatCount } from '../../domain/formatQuantity';
 import { formatMoney } from '../../domain/money';
-import { useCartConflicts, useCartCosts, useCartLines } from '../../features/cart/cartHooks';
+import {
+  useCartConflicts,
+  useCartCosts,
+  useCartLines,
+  useRefusedEdits,
+} from '../../features/cart/cartHooks';
 import { useCurrentSite } from '../../features/sites/useCurrentSite';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatSubmitBlocker } from './formatSubmitBlocker';
@@ -24,6 +29,7 @@ export function CartSubmitBar({ hasSubtotal, onShowLine }: CartSubmitBarProps) {
   const lines = useCartLines();
   const costs = useCartCosts();
   const conflictCount = useCartConflicts().length;
+  const refusedCount = useRefusedEdits().length;
   const isLargeText = useIsLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -31,7 +37,7 @@ export function CartSubmitBar({ hasSubtotal, onShowLine }: CartSubmitBarProps) {
   const blockedLines = lines.filter(line => validateCartLine(line) !== null);
   const [blockedLine] = blockedLines;
   const problem = blockedLine && validateCartLine(blockedLine);
-  const isBlocked = conflictCount > 0 || blockedLines.length > 0;
+  const isBlocked = conflictCount > 0 || refusedCount > 0 || blockedLines.length > 0;
   // At large text, the blocker and the subtotal together would leave no room for the lines.
   const isSubtotalShown = hasSubtotal && !(isLargeText && isBlocked);
   const subtotal = formatMoney(costs.subtotal, site.currency);
@@ -47,6 +53,10 @@ export function CartSubmitBar({ hasSubtotal, onShowLine }: CartSubmitBarProps) {
       const openResolver = () => navigation.navigate('ConflictResolver');
       const reason = `Resolve ${formatCount(conflictCount, 'conflict')} to submit`;
       return <SubmitBlocker reason={reason} onPress={openResolver} />;
+    }
+    if (refusedCount > 0) {
+      const reason = `Review ${formatCount(refusedCount, 'unsaved change')} to submit`;
+      return <SubmitBlocker reason={reason} onPress={() => navigation.navigate('RefusedEdits')} />;
     }
     if (!blockedLine || !problem) {
       return null;

@@ -1,12 +1,11 @@
 import { Pressable, View } from 'react-native';
-import { Banner, Card, Icon, Stepper, Text } from '../../components';
+import { Banner, Icon, Stepper, Text } from '../../components';
 import { MAXIMUM_QUANTITY } from '../../domain/cartRules';
-import { getProductName, getUnitCode } from '../../domain/catalogNames';
 import { formatRecentTime } from '../../domain/formatDate';
 import { formatQuantity } from '../../domain/formatQuantity';
-import { formatUnitLocation } from '../../domain/storageUnit';
 import type { CartConflict } from '../../features/cart/cartSelectors';
 import { useProduct, useStorageUnit } from '../../features/catalog/catalogHooks';
+import { AllocationCard, formatAllocationName } from './AllocationCard';
 import { getChosenQuantity, type ConflictChoice } from './conflictChoices';
 
 function formatSideQuantity(quantity: number): string {
@@ -59,14 +58,8 @@ export function ConflictCard({ conflict, choice, onChoose }: ConflictCardProps) 
   const { theirs } = conflict;
   const product = useProduct(conflict.productId);
   const unit = useStorageUnit(conflict.storageUnitId);
-  const name = product === undefined ? '' : getProductName(product);
-  const label = `${name} in ${getUnitCode(unit)}`;
   return (
-    <Card aria-label={label} className="gap-3">
-      <View className="gap-0.5">
-        <Text variant="strong">{name}</Text>
-        {unit && <Text variant="caption">{formatUnitLocation(unit)}</Text>}
-      </View>
+    <AllocationCard product={product} unit={unit}>
       {theirs.orderNumber && (
         <Banner
           tone="info"
@@ -101,12 +94,12 @@ export function ConflictCard({ conflict, choice, onChoose }: ConflictCardProps) 
           {choice ? 'Quantity in the cart' : 'Or enter a quantity'}
         </Text>
         <Stepper
-          label={`Quantity of ${label}`}
+          label={`Quantity of ${formatAllocationName(product, unit)}`}
           value={getChosenQuantity(conflict, choice ?? { side: 'mine' })}
           maximum={MAXIMUM_QUANTITY}
           onChange={quantity => onChoose({ side: 'typed', quantity })}
         />
       </View>
-    </Card>
+    </AllocationCard>
   );
 }

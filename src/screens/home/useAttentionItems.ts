@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '../../components';
 import { formatCount } from '../../domain/formatQuantity';
-import { useCartConflicts } from '../../features/cart/cartHooks';
+import { useCartConflicts, useRefusedEdits } from '../../features/cart/cartHooks';
 import { selectFailedOrders } from '../../features/orders/orderSelectors';
 import { useInboundSummary } from '../../features/shipments/useInboundSummary';
 import { useSiteSummary } from '../../features/sites/useSiteSummary';
@@ -65,6 +65,7 @@ export function useAttentionItems(): AttentionItem[] {
   const openTab = useOpenTab();
   const { data: summary } = useSiteSummary();
   const conflictCount = useCartConflicts().length;
+  const refusedCount = useRefusedEdits().length;
   const failedOrders = useAppSelector(selectFailedOrders);
   const receivingItems = useReceivingItems();
   const replyCount = summary?.unreadTicketCount ?? 0;
@@ -94,6 +95,14 @@ export function useAttentionItems(): AttentionItem[] {
       title: formatCount(conflictCount, 'cart conflict'),
       subtitle: "Keep your quantity or your teammate's",
       onPress: () => navigation.navigate('ConflictResolver'),
+    },
+    {
+      count: refusedCount,
+      icon: 'cloud-alert-outline',
+      tone: 'danger',
+      title: `${formatCount(refusedCount, 'cart change')} not saved`,
+      subtitle: 'See why and choose what to do',
+      onPress: () => navigation.navigate('RefusedEdits'),
     },
     ...receivingItems,
     {

@@ -1,9 +1,11 @@
 import { loseResponse } from '../../../dev/testing/sync/FaultyNetwork';
 import { setUpBackend } from '../../../dev/testing/sync/setUpBackend';
 import { waitUntil } from '../../../dev/testing/waitUntil';
+import { selectRefusedEdits } from '../../features/cart/cartSelectors';
 import { editCart, refreshCart, resolveConflicts } from '../../features/cart/cartThunks';
 import { selectIsOffline } from '../../features/connectivity/connectivitySlice';
 import { selectUnsentWork } from '../../features/queue/queueSelectors';
+import { createEntryId } from '../queueEntry';
 
 const { createSite, openDevice } = setUpBackend();
 
@@ -225,5 +227,34 @@ describe('with live sync running', () => {
     await waitUntil(() => selectUnsentWork(buyer.state).cartEditCount === 0);
     expect(buyer.getQuantity(allocation)).toBe(11);
     expect(await site.fetchCartAllocations()).toHaveLength(2);
+  });
+});
+
+describe('an update with one product that the server does not have', () => {
+  async function sendUnknownProduct() {
+    const site = await createSite({ units: Array(4).fill({}) });
+    const buyer = await openDevice(site.buyer);
+    const unknownEdit = { ...site.getAllocation(1, 1), productId: createEntryId(), quantity: 2 };
+    const validEdits = [1, 2, 3, 4].map(unitNumber => ({
+      ...site.getAllocation(1, unitNumber),
+      quantity: 3,
+    }));
+    await buyer.dispatch(editCart([...validEdits, unknownEdit]));
+    await buyer.sync();
+    return { site, buyer, unknownEdit };
+  }
+
+  it("keeps only that change, with the server's reason", async () => {
+    const { buyer, unknownEdit } = await sendUnknownProduct();
+
+    expect(selectRefusedEdits(buyer.state)).toMatchObject([
+      { ...unknownEdit, errorCode: 'product_not_found' },
+    ]);
+  });
+
+  it('applies the other changes', async () => {
+    const { site } = await sendUnknownProduct();
+
+    expect(await site.fetchCartAllocations()).toHaveLength(4);
   });
 });
