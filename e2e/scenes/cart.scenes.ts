@@ -39,7 +39,7 @@ function refuseCartUpdates(page: Page, status: number, code: string) {
 
 async function arrangeRefusedEdits(fixtures: CartFixtures) {
   const { device, page } = await arrangeCart(fixtures);
-  await refuseCartUpdates(page, 422, 'invalid_request');
+  await refuseCartUpdates(page, 404, 'site_not_found');
   await getButton(page, /^Increase.*D01-1/).click();
   await expect(page.getByText('1 change not saved')).toBeVisible();
   await refuseCartUpdates(page, 404, 'storage_unit_not_found');

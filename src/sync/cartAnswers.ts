@@ -8,7 +8,7 @@ import { getAllocationKey, mergeAllocations } from './serverCart';
 type CartUpdateEntry = QueueEntry<'cartUpdate'>;
 
 /** The error codes with which one change makes the server refuse a whole update. */
-const SINGLE_CHANGE_CODES = ['product_not_found', 'storage_unit_not_found'];
+const SINGLE_CHANGE_CODES = ['product_not_found', 'storage_unit_not_found', 'invalid_request'];
 
 // Each function runs in the write that takes the answered entry out of its sequence.
 

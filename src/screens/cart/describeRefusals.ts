@@ -11,7 +11,7 @@ const REASONS: Record<string, RefusalReason> = {
   storage_unit_not_found: { message: 'The storage unit is no longer in use.', canRetry: false },
   // The user sees a site's cart only after their access has been restored.
   site_not_found: { message: "You didn't have access to this site at the time.", canRetry: true },
-  invalid_request: { message: "The change is outside the server's limits.", canRetry: true },
+  invalid_request: { message: "The change is outside the server's limits.", canRetry: false },
 };
 
 const UNKNOWN_REASON = { message: "The server didn't accept the change.", canRetry: true };
