@@ -52,10 +52,15 @@ it('counts a product that Sync now downloads', async () => {
 });
 
 it('gives no product count before the first sync has ended', async () => {
-  await renderApp({
-    arrange: ({ server }) => server.setError('getCatalogPage', 500, 'internal_error'),
-  });
+  const newSite = createSite({ id: '00000000-0000-4000-8000-0000000000bb', name: 'Trinity Park' });
+  const app = await renderApp({ sites: [createSite(), newSite] });
+  app.server.setError('getCatalogPage', 500, 'internal_error');
+  await app.navigate('SiteSelector');
+
+  fireEvent.press(await screen.findByText('Trinity Park'));
+  await screen.findByRole('heading', { name: 'Trinity Park' });
   await screen.findByText("Catalog couldn't sync");
+
   expect(screen.getByLabelText('Catalog, products: not known yet')).toBeOnTheScreen();
 });
 

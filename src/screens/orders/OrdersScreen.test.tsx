@@ -122,7 +122,7 @@ describe('on a tablet', () => {
     await screen.findByText('No order selected');
     server.setError('listOrders', 500, 'internal_error');
 
-    await user.press(screen.getByRole('radio', { name: 'Shipped' }));
+    await user.press(screen.getByRole('radio', { name: 'Cancelled' }));
     await screen.findByText('Try again');
 
     expect(screen.queryByText('No order selected')).not.toBeOnTheScreen();
