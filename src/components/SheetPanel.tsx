@@ -75,19 +75,19 @@ export function SheetPanel({
   const isFooterScrolling = isKeyboardVisible && (isShortWindow || isLargeText);
   return (
     <View aria-hidden={!isOpen} className={`flex-1 ${isOpen ? '' : 'pointer-events-none'}`}>
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onClose()}
-          className="flex-1 bg-scrim"
-        />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + (isShortWindow ? 8 : 24) }]}
       >
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            className="flex-1 bg-scrim"
+          />
+        </Animated.View>
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
             onAccessibilityEscape={onClose}
@@ -133,6 +133,6 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAXIMUM_WIDTH },
 });
