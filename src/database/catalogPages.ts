@@ -72,7 +72,7 @@ function createProductStatements(products: Product[]): SqlStatement[] {
   ];
 }
 
-/** These save the rows and the cursor. In one transaction, an interrupted sync resumes exactly. */
+/** Run the statements in one transaction, so that the cursor is saved together with its rows. */
 export function createPageStatements(page: CatalogPage): SqlStatement[] {
   const syncedAt = page.hasMore ? null : new Date().toISOString();
   return [
