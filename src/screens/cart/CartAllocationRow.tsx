@@ -46,9 +46,10 @@ function Mark({ icon, label, color }: { icon: IconName; label: string; color: Co
 interface CartAllocationRowProps {
   line: CartLine;
   allocation: CartLineAllocation;
+  onFocusChange(isFocused: boolean): void;
 }
 
-export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) {
+export function CartAllocationRow({ line, allocation, onFocusChange }: CartAllocationRowProps) {
   const { productId, product } = line;
   const { storageUnitId, storageUnit, quantity, isPending, hasConflict, isRefused } = allocation;
   const { applyEdits, applyEditsWithUndo } = useCartEditing();
@@ -109,6 +110,7 @@ export function CartAllocationRow({ line, allocation }: CartAllocationRowProps) 
         quantity={quantity}
         isDisabled={hasConflict || !isAvailable(product)}
         onChange={changeQuantity}
+        onFocusChange={onFocusChange}
       />
     </View>
   );

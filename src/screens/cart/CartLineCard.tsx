@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Divider, IconButton, ShowMoreButton, Text } from '../../components';
 import { ProductHeading } from '../../components/cart/ProductHeading';
@@ -33,6 +33,7 @@ export const CartLineCard = memo((props: CartLineCardProps) => {
   const { currency } = useCurrentSite();
   const { applyEditsWithUndo } = useCartEditing();
   const line = useCartLine(productId);
+  const [focusedUnitId, setFocusedUnitId] = useState<string | null>(null);
   if (!line) {
     return null;
   }
@@ -40,6 +41,10 @@ export const CartLineCard = memo((props: CartLineCardProps) => {
   const { product, allocations } = line;
   const name = getProductName(product);
   const problem = validateCartLine(line);
+  // A teammate's new unit can move the focused row past the limit, with its typed quantity unsaved.
+  const visibleAllocations = allocations.filter(
+    ({ storageUnitId }, index) => index < visibleCount || storageUnitId === focusedUnitId,
+  );
 
   function removeLine() {
     const edits = allocations.map(({ storageUnitId, quantity }) => ({
@@ -64,17 +69,18 @@ export const CartLineCard = memo((props: CartLineCardProps) => {
           <CartLineFix key={productId} line={line} problem={problem} onRemoveLine={removeLine} />
         </View>
       )}
-      {allocations.slice(0, visibleCount).map(allocation => (
+      {visibleAllocations.map(allocation => (
         // The list recycles cards; the key keeps typed text from moving to another product.
         <CartAllocationRow
           key={`${productId} ${allocation.storageUnitId}`}
           line={line}
           allocation={allocation}
+          onFocusChange={isFocused => setFocusedUnitId(isFocused ? allocation.storageUnitId : null)}
         />
       ))}
       <ShowMoreButton
         itemName="units"
-        hiddenCount={allocations.length - visibleCount}
+        hiddenCount={allocations.length - visibleAllocations.length}
         visibleCount={visibleCount}
         className="mx-4 my-2"
         onChange={count => onVisibleCountChange(productId, count)}

@@ -116,6 +116,18 @@ describe('a product with many units', () => {
 
     expect(getQuantityFields()).toHaveLength(15);
   });
+
+  it('keeps a typed quantity when a teammate adds a unit above it', async () => {
+    const app = await openCart({ storageUnits: [bin, ...storageUnits], cartAllocations });
+    const getTenthField = () => screen.getByLabelText('Quantity of Optic in U-10');
+    fireEvent(getTenthField(), 'focus');
+    fireEvent.changeText(getTenthField(), '7');
+
+    await publishCart(app, [createCartAllocation(optic, bin, TEAMMATE_EDIT)]);
+
+    await screen.findByLabelText(QUANTITY_LABEL);
+    expect(getTenthField()).toHaveDisplayValue('7');
+  });
 });
 
 describe("a teammate's edit", () => {
