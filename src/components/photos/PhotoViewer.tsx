@@ -39,9 +39,11 @@ export function PhotoViewer({ attachments, initialIndex, onClose }: PhotoViewerP
       >
         <ActivityIndicator aria-hidden size="large" color={DARK_COLORS.secondaryText} />
         <ZoomableView key={index} onSwipeSideways={moveIndex} onSwipeDown={onClose}>
-          {attachment && (
-            <AttachmentImage attachment={attachment} label={getLabel(index)} size="full" />
-          )}
+          <View className="absolute" style={insets}>
+            {attachment && (
+              <AttachmentImage attachment={attachment} label={getLabel(index)} size="full" />
+            )}
+          </View>
         </ZoomableView>
         <View
           className="absolute rounded-xl bg-scrim"
